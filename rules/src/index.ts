@@ -1,0 +1,14 @@
+export * from './days.ts';
+export * from './draws/boxes.ts';
+export * from './draws/roundDates.ts';
+export * from './draws/roundRobin.ts';
+export * from './score/checkScore.ts';
+export * from './score/describe.ts';
+export * from './score/game.ts';
+export * from './score/likelyScores.ts';
+export * from './score/progress.ts';
+export * from './score/summarise.ts';
+export * from './sports.ts';
+export * from './table/points.ts';
+export * from './table/standings.ts';
+export type { Result, Totals } from './table/totals.ts';
