@@ -1,0 +1,20 @@
+import { endpoint } from '../../endpoint.ts';
+import { club, clubDetails, membership } from './schemas.ts';
+
+export const createClub = endpoint({
+  method: 'POST',
+  path: '/clubs',
+  access: 'user',
+  summary: 'Creates a club, with you as its admin',
+  body: clubDetails,
+  reply: membership,
+});
+
+export const editClub = endpoint({
+  method: 'PUT',
+  path: '/clubs/:id',
+  access: 'admin',
+  summary: "Changes the club's name, sports or time zone",
+  body: clubDetails,
+  reply: club,
+});

@@ -1,0 +1,79 @@
+import { SCORINGS, scoringsOf, SPORTS } from '@league/rules';
+import type { InferType, TestContext } from 'yup';
+import { choice, day, flag, id, line, record, whole, words } from '../../fields.ts';
+
+export const COMPETITION_TYPES = ['box', 'ladder', 'fixtures'] as const;
+export type CompetitionType = (typeof COMPETITION_TYPES)[number];
+
+export const FORMATS = ['singles', 'doublesFixed', 'doublesRotating'] as const;
+export type Format = (typeof FORMATS)[number];
+
+export const COMPETITION_STATUSES = ['draft', 'live', 'finished'] as const;
+export type CompetitionStatus = (typeof COMPETITION_STATUSES)[number];
+
+export const BOX_SIZE = { min: 4, usual: 5, max: 8 } as const;
+
+/** The first result fixes these. */
+export const LOCKED_SETTINGS = ['sport', 'type', 'format', 'scoring'] as const;
+
+const siblings = ({ parent }: TestContext): Record<string, unknown> =>
+  parent as Record<string, unknown>;
+
+export const competitionSettings = record({
+  name: line(60).required('Give the competition a name'),
+  type: choice(COMPETITION_TYPES),
+  sport: choice(SPORTS),
+  format: choice(FORMATS),
+  scoring: choice(SCORINGS).test(
+    'suitsSport',
+    "This sport isn't scored that way",
+    (scoring, context) => {
+      const sport = SPORTS.find((known) => known === siblings(context).sport);
+      return !sport || scoring === 'standard' || scoringsOf(sport).includes(scoring);
+    },
+  ),
+  startDate: day(),
+  endDate: day()
+    .nullable()
+    .optional()
+    .test('afterStart', "The end can't be before the start", (endDate, context) => {
+      const { startDate } = siblings(context);
+      return !endDate || typeof startDate !== 'string' || endDate >= startDate;
+    }),
+  boxSize: whole().min(BOX_SIZE.min).max(BOX_SIZE.max).nullable().optional(),
+  returnLeg: flag().optional(),
+});
+export type CompetitionSettings = InferType<typeof competitionSettings>;
+
+/** All that a match needs of its competition to be named and scored with no connection. */
+const briefFields = {
+  id: id(),
+  name: words(),
+  type: choice(COMPETITION_TYPES),
+  sport: choice(SPORTS),
+  format: choice(FORMATS),
+  scoring: choice(SCORINGS),
+  endDate: day().nullable(),
+};
+export const competitionBrief = record(briefFields);
+export type CompetitionBrief = InferType<typeof competitionBrief>;
+
+export const competition = record({
+  ...briefFields,
+  status: choice(COMPETITION_STATUSES),
+  startDate: day(),
+  boxSize: whole().nullable(),
+  returnLeg: flag(),
+  entrantCount: whole(),
+  boxCount: whole(),
+  hasResults: flag(),
+  /** Where the viewer stands, if they are entered. */
+  myPlace: record({ entrantId: id(), box: whole(), rank: whole(), played: whole() }).nullable(),
+  canManage: flag(),
+});
+export type Competition = InferType<typeof competition>;
+
+/** Whether matches are shown round by round, with byes. */
+export function isPlayedInRounds({ type, format }: Pick<Competition, 'type' | 'format'>): boolean {
+  return type === 'fixtures' || format === 'doublesRotating';
+}

@@ -1,0 +1,24 @@
+import { endpoint } from '../../endpoint.ts';
+import { flag, list, record, whole } from '../../fields.ts';
+import { match } from '../matches/schemas.ts';
+
+export const getHome = endpoint({
+  method: 'GET',
+  path: '/clubs/:id/home',
+  access: 'member',
+  summary: 'All that Home shows',
+  reply: record({
+    /** Your next matches to play, soonest first. */
+    fixtures: list(match),
+    /** Your results that are awaiting confirmation or disputed. */
+    unsettled: list(match),
+    /** What needs an admin. Null for other members. */
+    admin: record({
+      applicants: whole(),
+      disputes: whole(),
+      hasPlayers: flag(),
+      hasCompetition: flag(),
+    }).nullable(),
+  }),
+  follows: ['competitions', 'members'],
+});

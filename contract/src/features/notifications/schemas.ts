@@ -1,0 +1,9 @@
+/** What a notification is about. `id` is that of the match, announcement or club that it opens. */
+export type NotificationType =
+  'announcement' | 'confirmationRequest' | 'challenge' | 'dispute' | 'joinRequest' | 'approval';
+
+export interface Notification {
+  title: string;
+  body: string;
+  data: { type: NotificationType; id: string; clubId: string };
+}

@@ -1,0 +1,21 @@
+export * as api from './api.ts';
+export * from './changes.ts';
+export * from './client.ts';
+export * from './endpoint.ts';
+export * as fields from './fields.ts';
+export { ID_PATTERN, type Page } from './fields.ts';
+export * from './limits.ts';
+export * from './refusal.ts';
+export * from './validate.ts';
+
+export * from './features/accounts/schemas.ts';
+export * from './features/clubs/schemas.ts';
+export * from './features/competitions/schemas.ts';
+export * from './features/entrants/schemas.ts';
+export * from './features/invites/schemas.ts';
+export * from './features/matches/schemas.ts';
+export * from './features/members/schemas.ts';
+export * from './features/notifications/schemas.ts';
+export * from './features/results/schemas.ts';
+export * from './features/standings/schemas.ts';
+export * from './features/subscription/schemas.ts';

@@ -1,0 +1,13 @@
+const KB = 1024;
+
+export const LIMITS = {
+  jsonBytes: 256 * KB,
+  entrants: 5_000,
+  entrantsInOneDraw: 64,
+  pageSize: 30,
+} as const;
+
+/** "256 KB" or "5 MB". */
+export function describeBytes(bytes: number): string {
+  return bytes < KB * KB ? `${bytes / KB} KB` : `${bytes / KB / KB} MB`;
+}
