@@ -1,0 +1,49 @@
+import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
+import pg from 'pg';
+import type { Logger } from 'pino';
+import { StartupFault } from '../startupFault.ts';
+import { withPreparedStatements } from './preparedStatements.ts';
+import type { Tables } from './tables.ts';
+
+export type Db = Kysely<Tables>;
+
+export async function connect(url: string, log: Logger): Promise<{ db: Db; pool: pg.Pool }> {
+  const pool = new pg.Pool({
+    connectionString: url,
+    connectionTimeoutMillis: 10_000,
+    types: contractTypes(),
+  });
+  // A broken connection also fails its query, where it is handled. Unheard, it would end the process.
+  pool.on('connect', (client) => client.on('error', () => undefined));
+  pool.on('error', ({ message }) =>
+    log.warn({ reason: message }, 'lost an idle database connection'),
+  );
+  await pool.query('select').catch((error: unknown) => {
+    throw unreachableDatabase(url, error);
+  });
+
+  const db = new Kysely<Tables>({
+    dialect: new PostgresDialect({ pool: withPreparedStatements(pool) }),
+    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+  });
+  return { db, pool };
+}
+
+export function unreachableDatabase(url: string, cause: unknown): StartupFault {
+  const reason = cause instanceof Error && cause.message ? ` (${cause.message})` : '';
+  const host = URL.parse(url)?.host ?? 'DATABASE_URL';
+  return new StartupFault(
+    `Can't use PostgreSQL at ${host}${reason}: start it, or set DATABASE_URL to one that is running.`,
+  );
+}
+
+/** Values as the contract carries them: counts as numbers, and days and times as ISO text. */
+function contractTypes(): pg.CustomTypesConfig {
+  const { DATE, INT8, TIMESTAMPTZ } = pg.types.builtins;
+  const parseTime = pg.types.getTypeParser(TIMESTAMPTZ) as (text: string) => Date;
+  const types = new pg.TypeOverrides();
+  types.setTypeParser(INT8, Number);
+  types.setTypeParser(DATE, String);
+  types.setTypeParser(TIMESTAMPTZ, (text) => parseTime(text).toISOString());
+  return types;
+}

@@ -1,0 +1,11 @@
+import { sql, type RawBuilder } from 'kysely';
+
+/** For `where(column, '=', anyOf(values))`. Unlike `in`, its text is the same for any length. */
+export function anyOf<Value extends string | number>(values: readonly Value[]): RawBuilder<Value> {
+  return sql`any(${values})`;
+}
+
+/** Many rows as one parameter, for a bulk write. It needs an alias with the columns' types. */
+export function recordSet(rows: readonly object[]): RawBuilder<unknown> {
+  return sql`json_to_recordset(${JSON.stringify(rows)})`;
+}

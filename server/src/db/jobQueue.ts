@@ -1,0 +1,75 @@
+import { fromKysely, PgBoss } from 'pg-boss';
+import type { Logger } from 'pino';
+import type { Context } from '../context.ts';
+import type { Db } from './connect.ts';
+
+/** A job that throws is tried again, so `run` must be safe to repeat. */
+export interface Job<Payload extends object = object> {
+  name: string;
+  /** Also runs on this schedule, in one process only. */
+  cron?: string;
+  run: (ctx: Context, payload: Payload) => Promise<void>;
+}
+
+export type AnyJob = Job<never>;
+
+export interface JobQueue {
+  /** Given a transaction, the job exists only if that commits. */
+  enqueue: <Payload extends object>(
+    db: Db,
+    job: Job<Payload>,
+    payload: Payload,
+    options?: { delaySeconds?: number },
+  ) => Promise<void>;
+  work: (jobs: readonly AnyJob[], context: () => Context) => Promise<void>;
+  /** Resolves when no job that is due is left. */
+  drain: () => Promise<void>;
+  close: () => Promise<void>;
+}
+
+const QUEUE = {
+  notify: true,
+  retryLimit: 6,
+  retryDelay: 5,
+  retryBackoff: true,
+  deleteAfterSeconds: 60 * 60,
+};
+// A new job wakes a worker at once. Polling picks up retries and delayed jobs.
+const WORKER = { burstWhenBatchFull: true, notifyPollingIntervalSeconds: 5 };
+
+export async function openJobQueue(connectionString: string, log: Logger): Promise<JobQueue> {
+  const boss = new PgBoss({ connectionString, max: 3, useListenNotify: true });
+  boss.on('error', ({ message }) => log.warn({ reason: message }, 'job queue fault'));
+  await boss.start();
+
+  return {
+    async enqueue(db, job, payload, options) {
+      await boss.send(job.name, payload, {
+        db: fromKysely(db.withoutPlugins()),
+        startAfter: options?.delaySeconds,
+      });
+    },
+    async work(jobs, context) {
+      for (const job of jobs) await boss.createQueue(job.name, QUEUE);
+      for (const job of jobs) {
+        if (job.cron) await boss.schedule(job.name, job.cron, {});
+        await boss.work<never>(job.name, WORKER, async (batch) => {
+          for (const { data } of batch) await runJob(context(), job, data);
+        });
+      }
+    },
+    async drain() {
+      while ((await boss.drain()).processed > 0);
+    },
+    close: () => boss.stop(),
+  };
+}
+
+async function runJob(ctx: Context, job: AnyJob, payload: never): Promise<void> {
+  try {
+    await job.run(ctx, payload);
+  } catch (error) {
+    ctx.log.error({ err: error, job: job.name }, 'job failed');
+    throw error;
+  }
+}

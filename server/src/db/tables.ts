@@ -1,0 +1,19 @@
+import type { AccountTables } from '../features/accounts/tables.ts';
+import type { ClubTables } from '../features/clubs/tables.ts';
+import type { CompetitionTables } from '../features/competitions/tables.ts';
+import type { EntrantTables } from '../features/entrants/tables.ts';
+import type { InviteTables } from '../features/invites/tables.ts';
+import type { MatchTables } from '../features/matches/tables.ts';
+import type { MemberTables } from '../features/members/tables.ts';
+import type { NotificationTables } from '../features/notifications/tables.ts';
+
+export interface Tables
+  extends
+    AccountTables,
+    ClubTables,
+    CompetitionTables,
+    EntrantTables,
+    InviteTables,
+    MatchTables,
+    MemberTables,
+    NotificationTables {}

@@ -1,0 +1,42 @@
+import type { NewSession } from '@league/contract';
+import { DAY_MS, later } from '@league/rules';
+import type { Context, UserContext } from '../../context.ts';
+import { endStreamsOf } from '../live/signals.ts';
+import { getAccount } from './queries.ts';
+import { hashSecret, newToken } from './secrets.ts';
+
+const IDLE_LIFE_MS = 90 * DAY_MS;
+
+export async function startSession(ctx: Context, userId: string): Promise<NewSession> {
+  const token = newToken();
+  await ctx.db
+    .insertInto('sessions')
+    .values({
+      userId,
+      tokenHash: hashSecret(token),
+      createdAt: ctx.now,
+      expiresAt: later(ctx.now, IDLE_LIFE_MS),
+    })
+    .execute();
+  return { token, account: await getAccount(ctx, userId) };
+}
+
+/** Keeps a session in use from expiring. It writes once a day at most. */
+export async function renewSession({ db, now, sessionId }: UserContext): Promise<void> {
+  await db
+    .updateTable('sessions')
+    .set({ expiresAt: later(now, IDLE_LIFE_MS) })
+    .where('id', '=', sessionId)
+    .where('expiresAt', '<', later(now, IDLE_LIFE_MS - DAY_MS))
+    .execute();
+}
+
+export async function endSession(ctx: UserContext): Promise<void> {
+  await ctx.db.deleteFrom('sessions').where('id', '=', ctx.sessionId).execute();
+  await endStreamsOf(ctx, ctx.sessionId);
+}
+
+export async function endEverySession(ctx: Context, userId: string): Promise<void> {
+  await ctx.db.deleteFrom('sessions').where('userId', '=', userId).execute();
+  await endStreamsOf(ctx, userId);
+}

@@ -1,0 +1,7 @@
+import type { Throttle } from '../../db/throttles.ts';
+
+export const PASSWORD_TRIES: Throttle = { name: 'password', tries: 10, perMinutes: 15 };
+export const CODE_EMAILS: Throttle = { name: 'code-email', tries: 5, perMinutes: 30 };
+
+/** Loose, because a whole club signs up on the clubhouse Wi-Fi. */
+export const TRIES_FROM_ADDRESS: Throttle = { name: 'auth-address', tries: 1000, perMinutes: 15 };

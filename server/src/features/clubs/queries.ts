@@ -1,0 +1,39 @@
+import { Refusal, type Club, type Membership } from '@league/contract';
+import type { Context, UserContext } from '../../context.ts';
+import { CLUB_COLUMNS, presentClub } from './present.ts';
+
+export async function listMemberships({ db, now }: Context, userId: string): Promise<Membership[]> {
+  const rows = await db
+    .selectFrom('memberships as m')
+    .innerJoin('clubs', 'clubs.id', 'm.clubId')
+    .select(['m.id as memberId', 'm.role', 'm.status', ...CLUB_COLUMNS])
+    .where('m.userId', '=', userId)
+    .where('m.status', '!=', 'removed')
+    .orderBy('m.joinedAt')
+    .execute();
+  return rows.map(({ memberId, role, status, ...club }) => ({
+    id: memberId,
+    role,
+    status,
+    club: presentClub(club, now),
+  }));
+}
+
+export async function getMembership(ctx: UserContext, clubId: string): Promise<Membership> {
+  const membership = (await listMemberships(ctx, ctx.userId)).find(
+    ({ club }) => club.id === clubId,
+  );
+  if (!membership) throw Refusal.notFound();
+  return membership;
+}
+
+/** Makes changes to a club's admins or subscription go one at a time. */
+export async function lockClub({ db, now }: Context, clubId: string): Promise<Club> {
+  const stored = await db
+    .selectFrom('clubs')
+    .select(CLUB_COLUMNS)
+    .where('id', '=', clubId)
+    .forNoKeyUpdate()
+    .executeTakeFirstOrThrow(Refusal.notFound);
+  return presentClub(stored, now);
+}

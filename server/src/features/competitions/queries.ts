@@ -1,0 +1,58 @@
+import { Refusal, type api, type Competition, type Page, type Query } from '@league/contract';
+import { sql, type RawBuilder } from 'kysely';
+import type { ClubContext } from '../../context.ts';
+import { pageThrough } from '../../db/page.ts';
+
+/** Whether the viewer may see the competition aliased `c`: drafts are for admins. */
+export function isVisibleTo({ club, member }: ClubContext): RawBuilder<boolean> {
+  return member.role === 'admin'
+    ? sql`c.club_id = ${club.id}`
+    : sql`c.club_id = ${club.id} and c.status != 'draft'`;
+}
+
+function competitions(ctx: ClubContext) {
+  return ctx.db
+    .selectFrom('competitions as c')
+    .leftJoin('entrantMembers as em', (join) =>
+      join.onRef('em.competitionId', '=', 'c.id').on('em.memberId', '=', ctx.member.id),
+    )
+    .leftJoin('entrants as mine', (join) =>
+      join.onRef('mine.id', '=', 'em.entrantId').on('mine.withdrawn', 'is', false),
+    )
+    .select(['c.id', 'c.name', 'c.type', 'c.sport', 'c.format', 'c.scoring', 'c.status'])
+    .select([
+      'c.startDate',
+      'c.endDate',
+      'c.boxSize',
+      'c.returnLeg',
+      'c.entrantCount',
+      'c.boxCount',
+    ])
+    .select([
+      sql<Competition['myPlace']>`case when mine.id is not null then json_build_object(
+        'entrantId', mine.id, 'box', mine.box, 'rank', mine.rank, 'played', mine.played
+      ) end`.as('myPlace'),
+      sql<boolean>`(
+        select true from matches m where m.competition_id = c.id and m.result is not null limit 1
+      ) is not null`.as('hasResults'),
+      sql.lit(ctx.member.role === 'admin').as('canManage'),
+    ])
+    .where(isVisibleTo(ctx));
+}
+
+export function getCompetition(ctx: ClubContext, id: string): Promise<Competition> {
+  return competitions(ctx).where('c.id', '=', id).executeTakeFirstOrThrow(Refusal.notFound);
+}
+
+export function listCompetitions(
+  ctx: ClubContext,
+  query: Query<typeof api.listCompetitions>,
+): Promise<Page<Competition>> {
+  const ordered = competitions(ctx)
+    .orderBy(sql`c.status = 'finished'`)
+    .orderBy(sql`mine.id is null`)
+    .orderBy('c.startDate', 'desc')
+    .orderBy('c.name')
+    .orderBy('c.id');
+  return pageThrough(query.sport ? ordered.where('c.sport', '=', query.sport) : ordered, query);
+}

@@ -1,0 +1,28 @@
+import type { CompetitionStatus, CompetitionType, Format } from '@league/contract';
+import type { Day, Scoring, Sport } from '@league/rules';
+import type { Generated, Selectable } from 'kysely';
+import type { Timestamp } from '../../db/columns.ts';
+
+export interface CompetitionTables {
+  competitions: {
+    id: Generated<string>;
+    clubId: string;
+    name: string;
+    sport: Sport;
+    type: CompetitionType;
+    format: Format;
+    scoring: Scoring;
+    startDate: Day;
+    endDate: Day | null;
+    boxSize: number | null;
+    returnLeg: Generated<boolean>;
+    status: Generated<CompetitionStatus>;
+    /** Kept by `countEntrants`, so that a list of competitions counts nothing. */
+    entrantCount: Generated<number>;
+    boxCount: Generated<number>;
+    createdAt: Timestamp;
+    finishedAt: Timestamp | null;
+  };
+}
+
+export type CompetitionRow = Selectable<CompetitionTables['competitions']>;

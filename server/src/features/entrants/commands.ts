@@ -1,0 +1,77 @@
+import { BOX_SIZE, Refusal } from '@league/contract';
+import { sql } from 'kysely';
+import type { ClubContext, Context } from '../../context.ts';
+import { lockCompetition, refuseIfFinished } from '../competitions/lock.ts';
+import type { CompetitionRow } from '../competitions/tables.ts';
+import { drawFixtures } from '../fixtures/draw.ts';
+import { recomputeStandings } from '../standings/recompute.ts';
+import { arrangeDraft, countEntrants } from './arrange.ts';
+import { isCurrent, loadEntrants, type Placed } from './queries.ts';
+
+export async function seedEntrant(ctx: ClubContext, id: string, seed: number): Promise<void> {
+  const { competition, entrant } = await lockEntrant(ctx, ctx.club.id, id);
+  if (competition.status !== 'draft')
+    throw new Refusal('conflict', 'Seeding is fixed once a competition has started');
+  await arrangeDraft(ctx, competition, (seeded) =>
+    seeded.filter((other) => other.id !== id).toSpliced(seed - 1, 0, entrant),
+  );
+}
+
+/** Matches played in the old box stay there, and still count for the opponents. */
+export async function moveEntrant(ctx: ClubContext, id: string, box: number): Promise<void> {
+  const { competition, entrant } = await lockEntrant(ctx, ctx.club.id, id);
+  if (box === entrant.box) return;
+  if (competition.type !== 'box' || box > competition.boxCount + 1)
+    throw Refusal.ofField('box', 'There is no such box');
+  if ((await loadEntrants(ctx, competition.id, [box])).filter(isCurrent).length >= BOX_SIZE.max) {
+    throw Refusal.ofField('box', `A box holds ${BOX_SIZE.max} at most`);
+  }
+
+  await ctx.db.updateTable('entrants').set({ box }).where('id', '=', id).execute();
+  await countEntrants(ctx, competition.id);
+  if (competition.status === 'draft') return;
+  await drawFixtures(ctx, competition, [entrant.box, box]);
+  await recomputeStandings(ctx, competition, [entrant.box, box]);
+}
+
+/** Someone who has played stays in the table, marked as withdrawn. Anyone else just goes. */
+export async function withdrawEntrant(ctx: Context, clubId: string, id: string): Promise<void> {
+  const { db } = ctx;
+  const { competition, entrant } = await lockEntrant(ctx, clubId, id);
+  const isTheirs = sql<boolean>`competition_id = ${competition.id} and players && ${entrant.memberIds}`;
+
+  await db.deleteFrom('matches').where(isTheirs).where('result', 'is', null).execute();
+  const played = await db
+    .selectFrom('matches')
+    .select('id')
+    .where(isTheirs)
+    .limit(1)
+    .executeTakeFirst();
+  if (played)
+    await db.updateTable('entrants').set({ withdrawn: true }).where('id', '=', id).execute();
+  else await db.deleteFrom('entrants').where('id', '=', id).execute();
+
+  if (competition.status === 'draft') return arrangeDraft(ctx, competition);
+  await countEntrants(ctx, competition.id);
+  await recomputeStandings(ctx, competition, [entrant.box]);
+}
+
+async function lockEntrant(
+  ctx: Context,
+  clubId: string,
+  id: string,
+): Promise<{ competition: CompetitionRow; entrant: Placed }> {
+  const competition = await lockCompetition(
+    ctx,
+    clubId,
+    sql`(select competition_id from entrants where id = ${id})`,
+  );
+  refuseIfFinished(competition);
+  const entrant = await ctx.db
+    .selectFrom('entrants')
+    .selectAll()
+    .where('id', '=', id)
+    .where('withdrawn', 'is', false)
+    .executeTakeFirstOrThrow(Refusal.notFound);
+  return { competition, entrant };
+}

@@ -1,0 +1,61 @@
+import type { Entrant, Page } from '@league/contract';
+import { sql, type RawBuilder } from 'kysely';
+import type { ClubContext, Context } from '../../context.ts';
+import { anyOf } from '../../db/expressions.ts';
+import { pageThrough, type PageQuery } from '../../db/page.ts';
+import { peopleIn } from '../members/people.ts';
+
+export interface Placed {
+  id: string;
+  memberIds: string[];
+  seed: number;
+  box: number;
+  withdrawn: boolean;
+}
+
+/** Entrants by box and seed, withdrawn ones too: those of `boxes`, or all. */
+export function loadEntrants(
+  { db }: Context,
+  competitionId: string,
+  boxes?: readonly number[],
+): Promise<Placed[]> {
+  const entrants = db
+    .selectFrom('entrants')
+    .select(['id', 'memberIds', 'seed', 'box', 'withdrawn'])
+    .where('competitionId', '=', competitionId)
+    .orderBy('box')
+    .orderBy('seed');
+  return (boxes ? entrants.where('box', '=', anyOf(boxes)) : entrants).execute();
+}
+
+export function isCurrent({ withdrawn }: Placed): boolean {
+  return !withdrawn;
+}
+
+export function listEntrants(
+  { db, club }: ClubContext,
+  competitionId: string,
+  query: PageQuery,
+): Promise<Page<Entrant>> {
+  const entrants = db
+    .selectFrom('entrants as e')
+    .select(['e.id', 'e.box', 'e.seed', 'e.withdrawn', peopleIn('e.memberIds').as('members')])
+    .where('e.clubId', '=', club.id)
+    .where('e.competitionId', '=', competitionId)
+    .where('e.withdrawn', 'is', false)
+    .orderBy('e.box')
+    .orderBy('e.seed');
+  return pageThrough(entrants, query);
+}
+
+/** The box that was asked for, or else the viewer's own, or else the first. */
+export function boxInView(
+  { member }: ClubContext,
+  competitionId: string,
+  asked: number | undefined,
+): RawBuilder<number> {
+  return sql`coalesce(${asked ?? null}::integer, (
+    select mine.box from entrant_members em join entrants mine on mine.id = em.entrant_id
+    where em.member_id = ${member.id} and em.competition_id = ${competitionId}
+  ), 1)`;
+}

@@ -1,0 +1,49 @@
+import { LIMITS, type api, type Reply } from '@league/contract';
+import { sql } from 'kysely';
+import type { ClubContext } from '../../context.ts';
+import { clubMatches, presentMatch } from '../matches/present.ts';
+
+type Home = Reply<typeof api.getHome>;
+
+export async function getHome(ctx: ClubContext): Promise<Home> {
+  const rows = await clubMatches(ctx)
+    .where(sql<boolean>`m.players @> array[${ctx.member.id}::uuid]`)
+    .where('m.confirmedAt', 'is', null)
+    .where(
+      sql<boolean>`(m.result is not null or (c.status = 'live' and not (m.is_challenge and m.status = 'void')))`,
+    )
+    .orderBy(sql`m.result is null`)
+    .orderBy('m.scheduledAt')
+    .orderBy('m.dueOn')
+    .orderBy('m.round')
+    .orderBy('m.id')
+    .limit(sql.lit(LIMITS.pageSize))
+    .execute();
+  const matches = rows.map((row) => presentMatch(ctx, row));
+
+  return {
+    fixtures: matches.filter(({ result }) => !result),
+    unsettled: matches.filter(({ result }) => result),
+    admin: ctx.member.role === 'admin' ? await getAdminSummary(ctx) : null,
+  };
+}
+
+function getAdminSummary({ db, club, member }: ClubContext): Promise<Home['admin']> {
+  const inClub = sql`club_id = ${club.id}`;
+  return db
+    .selectNoFrom([
+      sql<number>`(select count(*) from memberships where ${inClub} and status = 'pending')`.as(
+        'applicants',
+      ),
+      sql<number>`(select count(*) from matches where ${inClub} and dispute_reason is not null)`.as(
+        'disputes',
+      ),
+      sql<boolean>`exists (select from memberships where ${inClub} and status = 'active' and id != ${member.id})`.as(
+        'hasPlayers',
+      ),
+      sql<boolean>`exists (select from competitions where ${inClub} and status != 'draft')`.as(
+        'hasCompetition',
+      ),
+    ])
+    .executeTakeFirstOrThrow();
+}

@@ -1,0 +1,38 @@
+import type { AnyJob } from '../db/jobQueue.ts';
+import type { Route } from '../http/route.ts';
+import { accountJobs } from './accounts/jobs.ts';
+import { accountRoutes } from './accounts/routes.ts';
+import { clubRoutes } from './clubs/routes.ts';
+import { competitionRoutes } from './competitions/routes.ts';
+import { entrantRoutes } from './entrants/routes.ts';
+import { fixtureRoutes } from './fixtures/routes.ts';
+import { homeRoutes } from './home/routes.ts';
+import { inviteRoutes } from './invites/routes.ts';
+import { liveRoutes } from './live/routes.ts';
+import { matchRoutes } from './matches/routes.ts';
+import { memberRoutes } from './members/routes.ts';
+import { notificationJobs } from './notifications/jobs.ts';
+import { resultJobs } from './results/jobs.ts';
+import { resultRoutes } from './results/routes.ts';
+import { standingRoutes } from './standings/routes.ts';
+import { subscriptionRoutes } from './subscription/routes.ts';
+import { systemRoutes } from './system/routes.ts';
+
+export const routes: Route[] = [
+  ...accountRoutes,
+  ...clubRoutes,
+  ...competitionRoutes,
+  ...entrantRoutes,
+  ...fixtureRoutes,
+  ...homeRoutes,
+  ...inviteRoutes,
+  ...liveRoutes,
+  ...matchRoutes,
+  ...memberRoutes,
+  ...resultRoutes,
+  ...standingRoutes,
+  ...subscriptionRoutes,
+  ...systemRoutes,
+];
+
+export const jobs: AnyJob[] = [...accountJobs, ...notificationJobs, ...resultJobs];

@@ -1,0 +1,35 @@
+import type { Invite, Page } from '@league/contract';
+import type { Selectable } from 'kysely';
+import type { ClubContext, Context } from '../../context.ts';
+import { pageThrough, type PageQuery } from '../../db/page.ts';
+import type { InviteTables } from './tables.ts';
+
+type InviteRow = Selectable<InviteTables['invites']>;
+
+export async function listInvites(ctx: ClubContext, query: PageQuery): Promise<Page<Invite>> {
+  const invites = ctx.db
+    .selectFrom('invites')
+    .selectAll()
+    .where('clubId', '=', ctx.club.id)
+    .orderBy('createdAt', 'desc')
+    .orderBy('id');
+  const { items, next } = await pageThrough(invites, query);
+  return { items: items.map((row) => presentInvite(ctx, row)), next };
+}
+
+export function presentInvite({ settings, now }: Context, row: InviteRow): Invite {
+  const { id, code, expiresAt, uses } = row;
+  return {
+    id,
+    code,
+    expiresAt,
+    uses,
+    status: statusOf(row, now),
+    link: `${settings.PUBLIC_URL}/join/${code}`,
+  };
+}
+
+export function statusOf({ revoked, expiresAt }: InviteRow, now: Date): Invite['status'] {
+  if (revoked) return 'revoked';
+  return expiresAt !== null && expiresAt <= now.toISOString() ? 'expired' : 'open';
+}

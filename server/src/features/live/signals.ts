@@ -1,0 +1,21 @@
+import type { Change } from '@league/contract';
+import { sql } from 'kysely';
+import type { Context } from '../../context.ts';
+
+export const CHANNEL = 'league_signals';
+
+/** What one server process tells them all. Inside a transaction, it goes out on commit. */
+export type Signal = { clubId: string; change: Change } | { endStreamsOf: string };
+
+export function publishChange(ctx: Context, clubId: string, change: Change): Promise<void> {
+  return send(ctx, { clubId, change });
+}
+
+/** Ends the open event streams of a membership, a session or a user, by its id. */
+export function endStreamsOf(ctx: Context, id: string): Promise<void> {
+  return send(ctx, { endStreamsOf: id });
+}
+
+async function send({ db }: Context, signal: Signal): Promise<void> {
+  await sql`select pg_notify(${CHANNEL}, ${JSON.stringify(signal)})`.execute(db);
+}

@@ -1,0 +1,71 @@
+import type { ServerResponse } from 'node:http';
+import { HEARTBEAT_MS } from '@league/contract';
+import type { Logger } from 'pino';
+import { listen } from '../../db/listen.ts';
+import { CHANNEL, type Signal } from './signals.ts';
+
+interface Stream {
+  response: ServerResponse;
+  /** The membership, session and user whose end is also the stream's. */
+  ownerIds: readonly string[];
+}
+
+/** The event streams that are open to this process. */
+export interface Streams {
+  open: (clubId: string, stream: Stream) => void;
+  close: () => Promise<void>;
+}
+
+export async function openStreams(databaseUrl: string, log: Logger): Promise<Streams> {
+  const byClub = new Map<string, Set<Stream>>();
+  const all = (): Stream[] => [...byClub.values()].flatMap((streams) => [...streams]);
+
+  function deliver(signal: Signal): void {
+    if ('change' in signal)
+      write(byClub.get(signal.clubId) ?? [], `data: ${JSON.stringify(signal.change)}`);
+    else end(all().filter(({ ownerIds }) => ownerIds.includes(signal.endStreamsOf)));
+  }
+
+  const stopListening = await listen(databaseUrl, log, {
+    channel: CHANNEL,
+    onMessage: (payload) => deliver(JSON.parse(payload) as Signal),
+    // Each app then reconnects and fetches again, which covers whatever we missed.
+    onReconnect: () => end(all()),
+  });
+  const heartbeat = setInterval(() => write(all(), ': heartbeat'), HEARTBEAT_MS);
+
+  return {
+    open(clubId, stream) {
+      if (stream.response.destroyed) return;
+      const streams = byClub.get(clubId) ?? new Set();
+      byClub.set(clubId, streams.add(stream));
+      stream.response.once('close', () => {
+        streams.delete(stream);
+        if (streams.size === 0) byClub.delete(clubId);
+      });
+      stream.response.writeHead(200, {
+        'Content-Type': 'text/event-stream',
+        'Cache-Control': 'no-store, no-transform',
+        'X-Accel-Buffering': 'no',
+        Connection: 'close',
+      });
+      write([stream], ': open');
+    },
+    async close() {
+      clearInterval(heartbeat);
+      await stopListening();
+      end(all());
+    },
+  };
+}
+
+function write(streams: Iterable<Stream>, line: string): void {
+  const frame = Buffer.from(`${line}\n\n`);
+  for (const { response } of streams) {
+    if (!response.writableEnded) response.write(frame);
+  }
+}
+
+function end(streams: readonly Stream[]): void {
+  for (const { response } of streams) response.end();
+}

@@ -1,0 +1,51 @@
+import type { CompetitionBrief, Match, Page } from '@league/contract';
+import { sql } from 'kysely';
+import type { ClubContext } from '../../context.ts';
+import { pageThrough, type PageQuery } from '../../db/page.ts';
+import { peopleIn } from '../members/people.ts';
+import { abilities, sideOf } from '../results/abilities.ts';
+
+/** Of the competition aliased `c`. */
+export const COMPETITION_BRIEF = sql<CompetitionBrief>`json_build_object(
+  'id', c.id, 'name', c.name, 'type', c.type, 'sport', c.sport,
+  'format', c.format, 'scoring', c.scoring, 'endDate', c.end_date
+)`.as('competition');
+
+/** The club's matches, as `m` with their competition as `c`, for a caller to narrow and order. */
+export function clubMatches({ db, club }: ClubContext) {
+  return db
+    .selectFrom('matches as m')
+    .innerJoin('competitions as c', 'c.id', 'm.competitionId')
+    .select(['m.id', 'm.box', 'm.round', 'm.dueOn', 'm.scheduledAt', 'm.isChallenge', 'm.status'])
+    .select(['m.result', 'm.counterResult', 'm.disputeReason', 'm.autoConfirmAt'])
+    .select([peopleIn('m.sideA').as('sideA'), peopleIn('m.sideB').as('sideB'), COMPETITION_BRIEF])
+    .where('m.clubId', '=', club.id);
+}
+
+type MatchQuery = ReturnType<typeof clubMatches>;
+
+/** Adds what depends on who is looking, so that the app repeats none of that logic. */
+export function presentMatch({ member }: ClubContext, row: Omit<Match, 'mySide' | 'can'>): Match {
+  const state = {
+    ...row,
+    sideA: row.sideA.map(({ id }) => id),
+    sideB: row.sideB.map(({ id }) => id),
+  };
+  const mySide = sideOf(state, member.id);
+  const isInvolved = mySide !== null || member.role === 'admin';
+  return {
+    ...row,
+    disputeReason: isInvolved ? row.disputeReason : null,
+    mySide,
+    can: abilities(state, member),
+  };
+}
+
+export async function pageOfMatches(
+  ctx: ClubContext,
+  ordered: MatchQuery,
+  query: PageQuery,
+): Promise<Page<Match>> {
+  const { items, next } = await pageThrough(ordered, query);
+  return { items: items.map((row) => presentMatch(ctx, row)), next };
+}

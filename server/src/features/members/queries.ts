@@ -1,0 +1,41 @@
+import type { api, Member, MembershipStatus, Page, Query } from '@league/contract';
+import { sql } from 'kysely';
+import type { ClubContext } from '../../context.ts';
+import { pageThrough, type PageQuery } from '../../db/page.ts';
+
+function membersWith({ db, club }: ClubContext, status: MembershipStatus) {
+  return db
+    .selectFrom('memberships as m')
+    .select([
+      'm.id',
+      'm.name',
+      'm.photoUrl',
+      'm.role',
+      'm.joinedAt',
+      sql<boolean>`m.user_id is not null`.as('hasAccount'),
+    ])
+    .where('m.clubId', '=', club.id)
+    .where('m.status', '=', status);
+}
+
+export function listMembers(
+  ctx: ClubContext,
+  query: Query<typeof api.listMembers>,
+): Promise<Page<Member>> {
+  let members = membersWith(ctx, 'active')
+    .orderBy(sql`lower(m.name)`)
+    .orderBy('m.id');
+  if (query.search)
+    members = members.where(sql<boolean>`strpos(lower(m.name), lower(${query.search})) > 0`);
+  if (query.notInCompetition) {
+    members = members.where(sql<boolean>`not exists (
+      select from entrant_members em join entrants e on e.id = em.entrant_id
+      where em.member_id = m.id and em.competition_id = ${query.notInCompetition} and not e.withdrawn
+    )`);
+  }
+  return pageThrough(members, query);
+}
+
+export function listApplicants(ctx: ClubContext, query: PageQuery): Promise<Page<Member>> {
+  return pageThrough(membersWith(ctx, 'pending').orderBy('m.joinedAt').orderBy('m.id'), query);
+}

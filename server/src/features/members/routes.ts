@@ -1,0 +1,11 @@
+import { api } from '@league/contract';
+import { atomicRoute, route } from '../../http/route.ts';
+import { decideApplicants, dropApplication } from './applications.ts';
+import { listApplicants, listMembers } from './queries.ts';
+
+export const memberRoutes = [
+  route(api.listMembers, (ctx, { query }) => listMembers(ctx, query)),
+  route(api.listApplicants, (ctx, { query }) => listApplicants(ctx, query)),
+  atomicRoute(api.decideApplicants, (ctx, { body }) => decideApplicants(ctx, body)),
+  atomicRoute(api.dropApplication, (ctx, { id }) => dropApplication(ctx, id)),
+];

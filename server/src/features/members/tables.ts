@@ -1,0 +1,20 @@
+import type { MembershipStatus, Role } from '@league/contract';
+import type { Generated } from 'kysely';
+import type { Timestamp } from '../../db/columns.ts';
+
+export interface MemberTables {
+  /** Matches and entrants point here, so a row that has played is never deleted. */
+  memberships: {
+    id: Generated<string>;
+    clubId: string;
+    /** Null for someone with no account. */
+    userId: string | null;
+    /** The name that the club sees. It follows the account's, if there is one. */
+    name: string;
+    /** Set only once the club has approved the photo. */
+    photoUrl: string | null;
+    role: Generated<Role>;
+    status: MembershipStatus;
+    joinedAt: Timestamp;
+  };
+}

@@ -1,0 +1,39 @@
+import type { MatchResult } from '@league/contract';
+import { describeMargin } from '@league/rules';
+import type { ClubContext } from '../../context.ts';
+import { notifyMembers } from '../notifications/notifyMembers.ts';
+import { sideOf } from './abilities.ts';
+import type { LockedMatch } from './transitions.ts';
+
+export function askForConfirmation(
+  ctx: ClubContext,
+  match: LockedMatch,
+  result: MatchResult,
+): Promise<void> {
+  const verdict = result.winner === sideOf(match, ctx.member.id) ? 'lost' : 'won';
+  return notifyMembers(
+    ctx,
+    { memberIds: opponentsOf(ctx, match) },
+    {
+      title: 'Confirm your result',
+      body: `${ctx.member.name} says you ${verdict} ${describeMargin(match.competition, result)} in ${match.competition.name}.`,
+      data: { type: 'confirmationRequest', id: match.id, clubId: match.clubId },
+    },
+  );
+}
+
+export async function reportDispute(ctx: ClubContext, match: LockedMatch): Promise<void> {
+  await notifyMembers(
+    ctx,
+    { role: 'admin' },
+    {
+      title: 'Result disputed',
+      body: `${ctx.member.name} disputes a result in ${match.competition.name}.`,
+      data: { type: 'dispute', id: match.id, clubId: match.clubId },
+    },
+  );
+}
+
+function opponentsOf({ member }: ClubContext, match: LockedMatch): string[] {
+  return sideOf(match, member.id) === 'A' ? match.sideB : match.sideA;
+}

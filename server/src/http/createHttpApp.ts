@@ -1,0 +1,53 @@
+import cors from '@koa/cors';
+import { Router, type RouterMiddleware } from '@koa/router';
+import { Refusal } from '@league/contract';
+import Koa from 'koa';
+import { newContext, type Services } from '../context.ts';
+import { answerFailures } from './answerFailures.ts';
+import { authorise } from './authorise.ts';
+import { readBody, readParams, readQuery } from './readInput.ts';
+import type { Route } from './route.ts';
+import { serveWebApp } from './serveWebApp.ts';
+
+export function createHttpApp(services: Services, routes: readonly Route[]): Koa {
+  const { PUBLIC_URL, TRUSTED_PROXIES, WEB_DIR } = services.settings;
+  const router = new Router();
+  for (const route of routes) {
+    router.register(route.endpoint.path, [route.endpoint.method], serve(services, route));
+  }
+
+  const app = new Koa({ proxy: TRUSTED_PROXIES > 0, maxIpsCount: TRUSTED_PROXIES });
+  app.on('error', (error: unknown) =>
+    services.log.debug({ reason: String(error) }, 'reply cut short'),
+  );
+  return app
+    .use(cors({ origin: new URL(PUBLIC_URL).origin, maxAge: 7200 }))
+    .use(answerFailures(services))
+    .use(router.routes())
+    .use(serveWebApp(WEB_DIR))
+    .use(() => {
+      throw new Refusal('notFound', 'There is no such endpoint');
+    });
+}
+
+/** Every request takes this way: authorise, validate, handle, reply. */
+function serve(services: Services, { endpoint, handle }: Route): RouterMiddleware {
+  return async (http) => {
+    const params = readParams(http.params);
+    const ctx = await authorise(
+      newContext(services),
+      endpoint,
+      http.get('Authorization'),
+      params.id,
+    );
+    const request = {
+      ...params,
+      query: readQuery(endpoint, http),
+      body: await readBody(endpoint, http),
+      http,
+    };
+    http.set('Cache-Control', 'no-store');
+    // `route` has tied the handler's types to its endpoint, which the lines above enforce.
+    http.body = (await handle(ctx as never, request as never)) ?? {};
+  };
+}

@@ -1,0 +1,87 @@
+import { randomUUID } from 'node:crypto';
+import type { ClubDetails } from '@league/contract';
+import { admit, emailOf, foundClub, signUp } from '@league/dev/actors/index.ts';
+import type { Actor, Player, Stage, StagedClub } from '@league/dev/actors/index.ts';
+import { createDatabaseIfMissing, dropDatabase, siblingDatabase } from '@league/dev/databases.ts';
+import { createStandIns } from '@league/dev/standIns/index.ts';
+import { createServer, type Server } from '@league/server/createServer.ts';
+import { jobs } from '@league/server/features/index.ts';
+import type { Ports } from '@league/server/ports/index.ts';
+import { readSettings } from '@league/server/settings.ts';
+
+/** A real server on a throwaway database. */
+export interface World extends Stage {
+  server: Server;
+  databaseUrl: string;
+  /** Signs someone up, with an email address that nobody else here has. */
+  person: (name: string) => Promise<Actor>;
+  /** A club on trial, whose admin is Olivia Grant, with these approved members. */
+  club: (
+    names?: string[],
+    details?: Partial<ClubDetails>,
+  ) => Promise<StagedClub & { players: Player[] }>;
+  /** Resolves when every queued job has run. */
+  finishJobs: () => Promise<void>;
+  /** Moves the clock on, then runs every scheduled job once. */
+  passTime: (ms: number) => Promise<void>;
+  close: () => Promise<void>;
+}
+
+export interface WorldOptions {
+  settings?: Record<string, string>;
+  /** Real adapters to use in place of stand-ins. */
+  ports?: Partial<Ports>;
+}
+
+export async function createThrowawayDatabase(): Promise<string> {
+  const url = siblingDatabase(`league_test_${randomUUID().replaceAll('-', '')}`);
+  await createDatabaseIfMissing(url);
+  return url;
+}
+
+export async function startWorld(options: WorldOptions = {}): Promise<World> {
+  const databaseUrl = await createThrowawayDatabase();
+  const standIns = createStandIns();
+  const settings = readSettings({
+    DATABASE_URL: databaseUrl,
+    PUBLIC_URL: 'http://127.0.0.1',
+    HOST: '127.0.0.1',
+    PORT: '0',
+    LOG_LEVEL: 'error',
+    ...options.settings,
+  });
+  const server = await createServer(settings, { ...standIns, ...options.ports });
+  const url = `http://127.0.0.1:${server.port}`;
+  // Links need the port, which the system has only now chosen.
+  settings.PUBLIC_URL = options.settings?.PUBLIC_URL ?? url;
+  const { db, jobs: queue } = server.context();
+
+  let people = 0;
+  const person = (name: string): Promise<Actor> =>
+    signUp({ ...standIns, url }, name, emailOf(`${name}${(people += 1)}`));
+
+  return {
+    ...standIns,
+    url,
+    server,
+    databaseUrl,
+    person,
+    async club(names = [], details) {
+      const club = await foundClub(await person('Olivia Grant'), details);
+      return {
+        ...club,
+        players: await Promise.all(names.map(async (name) => admit(club, await person(name)))),
+      };
+    },
+    finishJobs: queue.drain,
+    async passTime(ms) {
+      standIns.clock.advance(ms);
+      for (const job of jobs.filter(({ cron }) => cron)) await queue.enqueue(db, job, {} as never);
+      await queue.drain();
+    },
+    async close() {
+      await server.close();
+      await dropDatabase(databaseUrl);
+    },
+  };
+}
