@@ -1,0 +1,4 @@
+export * from './findCached';
+export * from './reads';
+export * from './useCheckedForm';
+export * from './writes';

@@ -1,0 +1,28 @@
+import type { Endpoint, Input, Reply } from '@league/contract';
+import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
+import { useServices } from '../services';
+import { showFailure } from '../ui';
+
+/** Calls an endpoint, then refreshes what is on screen. For forms, which show their own errors. */
+export function useSend(): <E extends Endpoint>(endpoint: E, input: Input<E>) => Promise<Reply<E>> {
+  const { call } = useServices();
+  const queryClient = useQueryClient();
+  return async (endpoint, input) => {
+    const reply = await call(endpoint, input);
+    await queryClient.invalidateQueries();
+    return reply;
+  };
+}
+
+/** A write behind a button. It needs a connection, and a failure is shown as a toast. */
+export function useWrite<E extends Endpoint>(
+  endpoint: E,
+  onDone?: (reply: Reply<E>) => void,
+): UseMutationResult<Reply<E>, Error, Input<E>> {
+  const send = useSend();
+  return useMutation<Reply<E>, Error, Input<E>>({
+    mutationFn: (input) => send(endpoint, input),
+    onSuccess: onDone,
+    onError: showFailure,
+  });
+}

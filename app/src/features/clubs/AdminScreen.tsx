@@ -1,0 +1,57 @@
+import { api } from '@league/contract';
+import { useNavigation } from '@react-navigation/native';
+import CreditCard from 'lucide-react-native/icons/credit-card';
+import QrCode from 'lucide-react-native/icons/qr-code';
+import Scale from 'lucide-react-native/icons/scale';
+import Settings from 'lucide-react-native/icons/settings';
+import UserCheck from 'lucide-react-native/icons/user-check';
+import type { ReactNode } from 'react';
+import { useRead } from '../../api';
+import { ListRow, RowGroup, Screen, Section } from '../../ui';
+import { useClub } from './currentClub';
+
+export function AdminScreen(): ReactNode {
+  const navigation = useNavigation();
+  const club = useClub();
+  const waiting = useRead(api.getHome, { id: club.id }).data?.admin;
+
+  return (
+    <Screen title="Admin" subtitle={club.name} refreshable>
+      <Section title="To deal with">
+        <RowGroup>
+          <ListRow
+            glyph={UserCheck}
+            title="Approvals"
+            count={waiting?.applicants}
+            onPress={() => navigation.navigate('Approvals')}
+          />
+          <ListRow
+            glyph={Scale}
+            title="Disputes"
+            count={waiting?.disputes}
+            onPress={() => navigation.navigate('Disputes')}
+          />
+        </RowGroup>
+      </Section>
+      <Section title="People">
+        <RowGroup>
+          <ListRow glyph={QrCode} title="Invites" onPress={() => navigation.navigate('Invites')} />
+        </RowGroup>
+      </Section>
+      <Section title="Club">
+        <RowGroup>
+          <ListRow
+            glyph={Settings}
+            title="Club details"
+            onPress={() => navigation.navigate('EditClub')}
+          />
+          <ListRow
+            glyph={CreditCard}
+            title="Subscription"
+            onPress={() => navigation.navigate('Subscription')}
+          />
+        </RowGroup>
+      </Section>
+    </Screen>
+  );
+}

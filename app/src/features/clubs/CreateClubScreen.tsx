@@ -1,0 +1,20 @@
+import { api, clubDetails } from '@league/contract';
+import type { ReactNode } from 'react';
+import { useCheckedForm, useSend } from '../../api';
+import { Screen, SubmitButton } from '../../ui';
+import { useSession } from '../accounts/useSession';
+import { ClubFields } from './ClubFields';
+
+export function CreateClubScreen(): ReactNode {
+  const send = useSend();
+  const chooseClub = useSession((session) => session.chooseClub);
+  const form = useCheckedForm(clubDetails, { name: '', sports: [] }, async (body) => {
+    chooseClub((await send(api.createClub, { body })).club.id);
+  });
+
+  return (
+    <Screen title="Create club" footer={<SubmitButton form={form} label="Create club" />}>
+      <ClubFields control={form.control} />
+    </Screen>
+  );
+}

@@ -1,0 +1,24 @@
+import type { Club, Membership } from '@league/contract';
+import { dayIn, type Day } from '@league/rules';
+import { createContext, use } from 'react';
+
+export const CurrentMembershipContext = createContext<Membership | undefined>(undefined);
+
+export function useCurrentMembership(): Membership | undefined {
+  return use(CurrentMembershipContext);
+}
+
+/** For screens that exist only while the person has a club. */
+export function useMembership(): Membership {
+  const membership = useCurrentMembership();
+  if (!membership) throw new Error('This screen needs a club');
+  return membership;
+}
+
+export function useClub(): Club {
+  return useMembership().club;
+}
+
+export function useToday(): Day {
+  return dayIn(useClub().timeZone, new Date());
+}

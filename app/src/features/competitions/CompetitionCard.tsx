@@ -1,0 +1,60 @@
+import type { Competition } from '@league/contract';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import {
+  Badge,
+  Card,
+  count,
+  dotted,
+  nameDeadline,
+  ordinal,
+  Row,
+  SportMark,
+  Stack,
+  Text,
+  Touchable,
+} from '../../ui';
+import { useToday } from '../clubs/currentClub';
+import { describeKind } from './labels';
+
+export function CompetitionCard({ competition }: { competition: Competition }): ReactNode {
+  const navigation = useNavigation();
+  const today = useToday();
+  const { id, name, sport, status, format, endDate, entrantCount } = competition;
+  const place = describePlace(competition);
+  const timeLeft =
+    status === 'live' && endDate && (endDate < today ? 'Ended' : nameDeadline(endDate, today));
+
+  return (
+    <Touchable
+      label={dotted(name, describeKind(competition), place)}
+      onPress={() => navigation.navigate('Competition', { id })}
+    >
+      <Card>
+        <Row>
+          <SportMark sport={sport} size={44} />
+          <Stack gap="none" fill>
+            <Text variant="heading">{name}</Text>
+            <Text variant="small" colour="muted">
+              {describeKind(competition)}
+            </Text>
+          </Stack>
+        </Row>
+        <Row wrap gap="sm">
+          {status === 'draft' && <Badge tone="warning" label="Draft" />}
+          {status === 'finished' && <Badge label="Finished" />}
+          {place && <Badge tone="good" label={place} />}
+          <Text variant="small" colour="muted">
+            {dotted(count(entrantCount, format === 'doublesFixed' ? 'pair' : 'player'), timeLeft)}
+          </Text>
+        </Row>
+      </Card>
+    </Touchable>
+  );
+}
+
+function describePlace({ myPlace, status, boxCount }: Competition): string | null {
+  if (!myPlace || status === 'draft') return null;
+  if (myPlace.played === 0) return boxCount > 1 ? `You're in box ${myPlace.box}` : "You're in";
+  return `${status === 'finished' ? 'You were' : "You're"} ${ordinal(myPlace.rank)}${boxCount > 1 ? ` in box ${myPlace.box}` : ''}`;
+}

@@ -1,0 +1,88 @@
+import { BOX_SIZE, type CompetitionSettings, type CompetitionType } from '@league/contract';
+import { scoringsOf, usualScoring } from '@league/rules';
+import type { ReactNode } from 'react';
+import { useWatch, type UseFormReturn } from 'react-hook-form';
+import { ChoiceField, DateField, Notice, optionsFrom, TextField } from '../../ui';
+import { useClub } from '../clubs/currentClub';
+import { sportOptions } from '../clubs/sportOptions';
+import { FORMAT_LABELS, SCORING_LABELS, TYPE_LABELS } from './labels';
+
+const TYPE_HINTS: Record<CompetitionType, string> = {
+  box: 'Small groups by standard. Everyone plays everyone in their box.',
+  ladder: 'Players challenge those just above them to climb.',
+  fixtures: 'One table. Everyone plays everyone, round by round.',
+};
+
+const BOX_SIZES = Array.from({ length: BOX_SIZE.max - BOX_SIZE.min + 1 }, (_, index) => ({
+  value: BOX_SIZE.min + index,
+  label: String(BOX_SIZE.min + index),
+}));
+
+const MEETINGS = [
+  { value: false, label: 'Once' },
+  { value: true, label: 'With a return leg' },
+];
+
+interface Props {
+  form: UseFormReturn<CompetitionSettings>;
+  hasResults?: boolean;
+}
+
+export function CompetitionFields({ form: { control, setValue }, hasResults }: Props): ReactNode {
+  const { sports } = useClub();
+  const [type, sport] = useWatch({ control, name: ['type', 'sport'] });
+  const scorings = scoringsOf(sport).map((value) => ({ value, label: SCORING_LABELS[value] }));
+  const lockable = { control, disabled: hasResults };
+
+  return (
+    <>
+      <TextField control={control} name="name" label="Name" autoCapitalize="words" />
+      {hasResults && (
+        <Notice title="Results are in, so type, sport, format and scoring are fixed" />
+      )}
+      <ChoiceField
+        {...lockable}
+        name="type"
+        label="Type"
+        hint={TYPE_HINTS[type]}
+        options={optionsFrom(TYPE_LABELS)}
+      />
+      <ChoiceField
+        {...lockable}
+        name="sport"
+        label="Sport"
+        options={sportOptions([...sports, sport])}
+        onChosen={(chosen) => setValue('scoring', usualScoring(chosen), { shouldValidate: true })}
+      />
+      <ChoiceField
+        {...lockable}
+        name="format"
+        label="Format"
+        options={optionsFrom(FORMAT_LABELS)}
+      />
+      {scorings.length > 1 && (
+        <ChoiceField {...lockable} name="scoring" label="Scoring" options={scorings} />
+      )}
+      {type === 'box' && (
+        <ChoiceField
+          control={control}
+          name="boxSize"
+          label="Box size"
+          hint="The most in one box."
+          options={BOX_SIZES}
+        />
+      )}
+      {type === 'fixtures' && (
+        <ChoiceField control={control} name="returnLeg" label="Everyone meets" options={MEETINGS} />
+      )}
+      <DateField control={control} name="startDate" label="Start date" />
+      <DateField
+        control={control}
+        name="endDate"
+        label="End date"
+        hint="Optional. Matches played after it don't count."
+        optional
+      />
+    </>
+  );
+}

@@ -1,0 +1,63 @@
+import type { Competition } from '@league/contract';
+import type { StaticScreenProps } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
+import { Loaded, optionsFrom, Screen, Segments } from '../../ui';
+import { DraftEntrants } from '../entrants/DraftEntrants';
+import { FixturesTab } from '../fixtures/FixturesTab';
+import { GenerateFixturesButton } from '../fixtures/GenerateFixturesButton';
+import { HistoryTab } from '../matches/HistoryTab';
+import { StandingsTab } from '../standings/StandingsTab';
+import { BoxPicker } from './BoxPicker';
+import { CompetitionTools } from './CompetitionTools';
+import { describeKind } from './labels';
+import { useCompetition } from './useCompetition';
+
+const TABS = { standings: 'Standings', fixtures: 'Fixtures', history: 'History' };
+
+export function CompetitionScreen({ route }: StaticScreenProps<{ id: string }>): ReactNode {
+  const read = useCompetition(route.params.id);
+  const { data } = read;
+
+  return (
+    <Screen
+      title={data?.name ?? 'Competition'}
+      subtitle={data && describeKind(data)}
+      fixed
+      footer={
+        data?.status === 'draft' &&
+        data.entrantCount > 0 && <GenerateFixturesButton competition={data} />
+      }
+    >
+      <Loaded read={read}>
+        {(competition) => (
+          <>
+            {competition.canManage && <CompetitionTools competition={competition} />}
+            {competition.status === 'draft' ? (
+              <DraftEntrants competition={competition} />
+            ) : (
+              <Tabs key={competition.id} competition={competition} />
+            )}
+          </>
+        )}
+      </Loaded>
+    </Screen>
+  );
+}
+
+function Tabs({ competition }: { competition: Competition }): ReactNode {
+  const [tab, setTab] = useState<keyof typeof TABS>('standings');
+  const [chosenBox, setBox] = useState<number>();
+  const box = chosenBox ?? competition.myPlace?.box ?? 1;
+
+  return (
+    <>
+      <Segments label="Competition" options={optionsFrom(TABS)} value={tab} onChange={setTab} />
+      {tab !== 'history' && competition.boxCount > 1 && (
+        <BoxPicker competition={competition} box={box} onChange={setBox} />
+      )}
+      {tab === 'standings' && <StandingsTab competition={competition} box={box} />}
+      {tab === 'fixtures' && <FixturesTab competition={competition} box={box} />}
+      {tab === 'history' && <HistoryTab competition={competition} />}
+    </>
+  );
+}

@@ -1,0 +1,44 @@
+import { api, BOX_SIZE, competitionSettings } from '@league/contract';
+import { usualScoring } from '@league/rules';
+import { StackActions, useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useCheckedForm, useSend } from '../../api';
+import { Screen, SubmitButton } from '../../ui';
+import { useClub, useToday } from '../clubs/currentClub';
+import { CompetitionFields } from './CompetitionFields';
+
+export function NewCompetitionScreen(): ReactNode {
+  const navigation = useNavigation();
+  const send = useSend();
+  const club = useClub();
+  const startDate = useToday();
+  const [sport = 'squash'] = club.sports;
+
+  const form = useCheckedForm(
+    competitionSettings,
+    {
+      name: '',
+      type: 'box',
+      sport,
+      format: 'singles',
+      scoring: usualScoring(sport),
+      boxSize: BOX_SIZE.usual,
+      returnLeg: false,
+      startDate,
+      endDate: null,
+    },
+    async (body) => {
+      const { id } = await send(api.createCompetition, { id: club.id, body });
+      navigation.dispatch(StackActions.replace('Competition', { id }));
+    },
+  );
+
+  return (
+    <Screen
+      title="New competition"
+      footer={<SubmitButton form={form} label="Create competition" />}
+    >
+      <CompetitionFields form={form} />
+    </Screen>
+  );
+}

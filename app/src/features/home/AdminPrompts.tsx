@@ -1,0 +1,65 @@
+import type { api, Reply } from '@league/contract';
+import { useNavigation } from '@react-navigation/native';
+import Scale from 'lucide-react-native/icons/scale';
+import UserCheck from 'lucide-react-native/icons/user-check';
+import type { ReactNode } from 'react';
+import { Button, Card, count, ListRow, RowGroup, Text } from '../../ui';
+
+type Summary = NonNullable<Reply<typeof api.getHome>['admin']>;
+
+const FIRST_STEPS = {
+  invite: {
+    step: 1,
+    label: 'Invite players',
+    screen: 'Invites',
+    detail: 'Share one code with the whole club. Players join for free.',
+  },
+  start: {
+    step: 2,
+    label: 'Start a competition',
+    screen: 'NewCompetition',
+    detail: 'Set up a box league, a ladder or a round of fixtures.',
+  },
+} as const;
+
+/** A new club's next step, and whatever is waiting for an admin. */
+export function AdminPrompts({
+  summary: { applicants, disputes, hasPlayers, hasCompetition },
+}: {
+  summary: Summary;
+}): ReactNode {
+  const navigation = useNavigation();
+  const next = FIRST_STEPS[hasPlayers ? 'start' : 'invite'];
+
+  return (
+    <>
+      {applicants + disputes > 0 && (
+        <RowGroup>
+          {applicants > 0 && (
+            <ListRow
+              glyph={UserCheck}
+              title={`${count(applicants, 'person', 'people')} waiting to join`}
+              onPress={() => navigation.navigate('Approvals')}
+            />
+          )}
+          {disputes > 0 && (
+            <ListRow
+              glyph={Scale}
+              title={`${count(disputes, 'dispute')} to settle`}
+              onPress={() => navigation.navigate('Disputes')}
+            />
+          )}
+        </RowGroup>
+      )}
+      {!hasCompetition && (
+        <Card>
+          <Text variant="label" colour="accent">
+            Step {next.step} of 2
+          </Text>
+          <Text>{next.detail}</Text>
+          <Button label={next.label} onPress={() => navigation.navigate(next.screen)} />
+        </Card>
+      )}
+    </>
+  );
+}

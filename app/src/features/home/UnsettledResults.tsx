@@ -1,0 +1,28 @@
+import type { Match } from '@league/contract';
+import type { ReactNode } from 'react';
+import { Section } from '../../ui';
+import { MatchCard } from '../matches/MatchCard';
+import { ResultToConfirm } from '../results/ResultToConfirm';
+
+export function UnsettledResults({ matches }: { matches: Match[] }): ReactNode {
+  const toConfirm = matches.filter(({ can }) => can.confirm);
+  const waiting = matches.filter(({ can }) => !can.confirm);
+  return (
+    <>
+      {toConfirm.length > 0 && (
+        <Section title="Results to confirm">
+          {toConfirm.map((match) => (
+            <ResultToConfirm key={match.result?.entryId} match={match} />
+          ))}
+        </Section>
+      )}
+      {waiting.length > 0 && (
+        <Section title="Waiting on others">
+          {waiting.map((match) => (
+            <MatchCard key={match.id} match={match} withCompetition />
+          ))}
+        </Section>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,24 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { Loaded, Screen } from '../../ui';
+import { ResultActions } from '../results/ResultActions';
+import { MatchEvents } from './MatchEvents';
+import { MatchSummary } from './MatchSummary';
+import { useMatch } from './useMatch';
+
+export function MatchScreen({ route }: StaticScreenProps<{ id: string }>): ReactNode {
+  const read = useMatch(route.params.id);
+  return (
+    <Screen title="Match" subtitle={read.data?.match.competition.name} refreshable>
+      <Loaded read={read}>
+        {({ match, events }) => (
+          <>
+            <MatchSummary match={match} />
+            <ResultActions match={match} />
+            <MatchEvents match={match} events={events} />
+          </>
+        )}
+      </Loaded>
+    </Screen>
+  );
+}

@@ -1,0 +1,76 @@
+import { nameSide } from '@league/contract';
+import { nameGame, otherSide, type Side } from '@league/rules';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Card, Input, Row, space, Text, typeface, useTheme } from '../../ui';
+import { CELL_OF, peopleOn, sidesInOrder, type Meeting } from '../matches/sides';
+import type { ScoreForm } from './useScoreForm';
+
+interface Props {
+  meeting: Meeting;
+  form: ScoreForm;
+}
+
+/** A scoreboard that grows sideways, so that the pad under it never moves. */
+export function ScoreCells(props: Props): ReactNode {
+  const { meeting } = props;
+  const [upper, lower] = sidesInOrder(meeting);
+  return (
+    <Card gap="sm" style={styles.board}>
+      <Text variant="strong">{nameSide(peopleOn(meeting, upper))}</Text>
+      <SideCells {...props} side={upper} />
+      <SideCells {...props} side={lower} />
+      <Text variant="strong">{nameSide(peopleOn(meeting, lower))}</Text>
+    </Card>
+  );
+}
+
+function SideCells({ meeting, form, side }: Props & { side: Side }): ReactNode {
+  const { accent, accentSoft } = useTheme();
+  const cell = CELL_OF[side];
+  return (
+    <Row gap="sm">
+      {form.rows.map((game, index) => {
+        const isAhead = (game[cell] ?? 0) > (game[CELL_OF[otherSide(side)]] ?? Infinity);
+        const isFaulty = form.fault?.game === index + 1;
+        return (
+          <Input
+            key={index}
+            label={`${nameGame(meeting.competition, index + 1)}, ${nameSide(peopleOn(meeting, side))}`}
+            value={String(game[cell] ?? '')}
+            onChangeText={(text) => form.setGame(index, { ...game, [cell]: toScore(text) })}
+            invalid={isFaulty}
+            inputMode="numeric"
+            maxLength={2}
+            maxFontSizeMultiplier={1.4}
+            selectTextOnFocus
+            style={[
+              styles.cell,
+              isAhead &&
+                !isFaulty && { color: accent, backgroundColor: accentSoft, borderColor: accent },
+            ]}
+          />
+        );
+      })}
+    </Row>
+  );
+}
+
+function toScore(text: string): number | null {
+  const digits = text.normalize('NFKC').replace(/\D/g, '');
+  return digits ? Number(digits) : null;
+}
+
+const styles = StyleSheet.create({
+  board: { paddingVertical: space.md },
+  cell: {
+    width: 56,
+    minWidth: 0,
+    flexShrink: 1,
+    padding: 0,
+    textAlign: 'center',
+    fontFamily: typeface.heavy,
+    fontSize: 22,
+    fontVariant: ['tabular-nums'],
+  },
+});

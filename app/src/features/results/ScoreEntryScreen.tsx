@@ -1,0 +1,67 @@
+import { isSubscribed, type Match } from '@league/contract';
+import { describeFault } from '@league/rules';
+import type { StaticScreenProps } from '@react-navigation/native';
+import Undo from 'lucide-react-native/icons/undo-2';
+import type { ReactNode } from 'react';
+import { usePendingResult } from '../../offline/useResultQueue';
+import { Button, FailureNotice, Notice, NotLoaded, Screen } from '../../ui';
+import { useClub, useToday } from '../clubs/currentClub';
+import { describeVerdict } from '../matches/sides';
+import { useMatch } from '../matches/useMatch';
+import { InactiveNotice } from '../subscription/InactiveNotice';
+import { OutcomeFields } from './OutcomeFields';
+import { ScoreCells } from './ScoreCells';
+import { ScorePad } from './ScorePad';
+import { useScoreForm } from './useScoreForm';
+import { useSubmitScore } from './useSubmitScore';
+
+export function ScoreEntryScreen({
+  route: { params },
+}: StaticScreenProps<{ id: string; as?: 'admin' }>): ReactNode {
+  const read = useMatch(params.id);
+  const isOpen = isSubscribed(useClub());
+  if (isOpen && read.data)
+    return <ScoreEntry match={read.data.match} isCorrection={params.as === 'admin'} />;
+  return (
+    <Screen title="Enter score">{isOpen ? <NotLoaded read={read} /> : <InactiveNotice />}</Screen>
+  );
+}
+
+function ScoreEntry({ match, isCorrection }: { match: Match; isCorrection: boolean }): ReactNode {
+  const earlier = usePendingResult(match.id)?.entry ?? match.result;
+  const form = useScoreForm(match.competition, useToday(), earlier);
+  const submit = useSubmitScore(match, isCorrection);
+  const { finished, fault, next, rows } = form;
+  const hasGames = form.outcome !== 'walkover';
+
+  return (
+    <Screen
+      title={isCorrection ? 'Edit result' : 'Enter score'}
+      subtitle={match.competition.name}
+      action={
+        hasGames &&
+        rows.some(({ a, b }) => Boolean(a) || Boolean(b)) && (
+          <Button compact kind="plain" glyph={Undo} label="Undo" onPress={form.undo} />
+        )
+      }
+      footer={
+        <>
+          {fault && <Notice tone="danger" title={describeFault(match.competition, fault)} />}
+          <FailureNotice failure={submit.error} />
+          <Button
+            label={finished ? `Submit: ${describeVerdict(match, finished)}` : 'Submit'}
+            disabled={!finished}
+            busy={submit.isPending || submit.isSuccess}
+            onPress={() => finished && submit.mutate(finished)}
+          />
+        </>
+      }
+    >
+      {hasGames && <ScoreCells meeting={match} form={form} />}
+      {hasGames && next && (
+        <ScorePad meeting={match} {...next} onPick={(game) => form.setGame(next.index, game)} />
+      )}
+      <OutcomeFields meeting={match} form={form} />
+    </Screen>
+  );
+}

@@ -1,0 +1,99 @@
+import type { ResultEntry } from '@league/contract';
+import {
+  checkOutcome,
+  followScore,
+  scoringRules,
+  tieBreakAt,
+  withoutEmptyRows,
+} from '@league/rules';
+import type {
+  Day,
+  GameEntry,
+  GameRule,
+  Outcome,
+  ScoreFault,
+  ScoreFormat,
+  Side,
+} from '@league/rules';
+import { useForm, useWatch, type Control } from 'react-hook-form';
+
+export interface ScoreValues {
+  games: GameEntry[];
+  outcome: Outcome;
+  concededBy: Side | null;
+  playedOn: Day | null;
+}
+
+export type FinishedScore = Omit<ResultEntry, 'entryId'>;
+
+export interface ScoreForm {
+  control: Control<ScoreValues>;
+  outcome: Outcome;
+  /** The games so far, and a blank one while the match needs another. */
+  rows: GameEntry[];
+  /** The row that the pad fills, with the match tie-break if one may be played there. */
+  next: { index: number; tieBreak: GameRule | undefined } | null;
+  fault: ScoreFault | null;
+  /** Set once there is nothing left to fill in. */
+  finished: FinishedScore | null;
+  setGame: (index: number, game: GameEntry) => void;
+  undo: () => void;
+}
+
+export function useScoreForm(
+  format: ScoreFormat,
+  today: Day,
+  earlier: ResultEntry | null,
+): ScoreForm {
+  const rules = scoringRules(format);
+  const { control, setValue } = useForm<ScoreValues>({
+    defaultValues: {
+      games: Array.from({ length: rules.bestOf }, (_, index) => earlier?.games[index] ?? BLANK),
+      outcome: earlier?.outcome ?? 'played',
+      concededBy: earlier?.concededBy ?? null,
+      playedOn: earlier?.playedOn ?? today,
+    },
+  });
+  const [games, outcome, conceder, playedOn] = useWatch({
+    control,
+    name: ['games', 'outcome', 'concededBy', 'playedOn'],
+  });
+
+  const typed = outcome === 'walkover' ? [] : withoutEmptyRows(games);
+  const concededBy = outcome === 'played' ? null : conceder;
+  const { won, winner, fault, stoppedMidGame } = followScore(rules, typed);
+  const check = checkOutcome(format, { games: typed, outcome, concededBy });
+  const index = won.a + won.b;
+  const isHalfTyped =
+    typed.length === index + 1 && (typed[index]?.a == null || typed[index].b == null);
+  const isExcused = isHalfTyped || (outcome === 'retired' && stoppedMidGame);
+  const lateRetirement = winner && concededBy && !check.ok ? check : null;
+
+  function setGame(at: number, game: GameEntry): void {
+    setValue(
+      'games',
+      games.map((other, position) => (position === at ? game : other)),
+    );
+  }
+
+  return {
+    control,
+    outcome,
+    rows: games.slice(0, Math.max(typed.length, winner ? 0 : index + 1)),
+    next: winner ? null : { index, tieBreak: tieBreakAt(rules, won) },
+    fault: isExcused ? null : (fault ?? lateRetirement),
+    finished:
+      check.ok && playedOn
+        ? {
+            games: typed.map(({ a, b }) => ({ a: a ?? 0, b: b ?? 0 })),
+            outcome,
+            concededBy,
+            playedOn,
+          }
+        : null,
+    setGame,
+    undo: () => setGame(typed.length - 1, BLANK),
+  };
+}
+
+const BLANK: GameEntry = { a: null, b: null };

@@ -1,0 +1,73 @@
+import { api, nameSide, type Competition, type TableRow } from '@league/contract';
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useRead } from '../../api';
+import { Loaded, RowGroup, SideAvatar, space, Text, useTheme } from '../../ui';
+import { cellStyle, GridCell } from './GridCell';
+
+interface Props {
+  competition: Competition;
+  box: number;
+  rows: TableRow[];
+}
+
+/** The box as it hangs on a clubhouse wall: read along a row for that player's scores. */
+export function BoxGrid({ competition, box, rows }: Props): ReactNode {
+  const { line, accentSoft } = useTheme();
+  const grid = useRead(api.getGrid, { id: competition.id, query: { box } });
+
+  return (
+    <Loaded read={grid}>
+      {({ matches }) => (
+        <RowGroup>
+          <ScrollView horizontal tabIndex={0} contentContainerStyle={styles.grid}>
+            <View aria-hidden style={styles.row}>
+              <View style={styles.name} />
+              {rows.map(({ id, members }) => (
+                <View key={id} style={[cellStyle, { borderColor: line }]}>
+                  <SideAvatar people={members} size={32} />
+                </View>
+              ))}
+            </View>
+            {rows.map((row) => {
+              const isMine = row.id === competition.myPlace?.entrantId;
+              return (
+                <View
+                  key={row.id}
+                  style={[
+                    styles.row,
+                    styles.ruled,
+                    { borderColor: line },
+                    isMine && { backgroundColor: accentSoft },
+                  ]}
+                >
+                  <View style={styles.name}>
+                    <Text variant="label" numberOfLines={3}>
+                      {nameSide(row.members)}
+                    </Text>
+                  </View>
+                  {rows.map((opponent) => (
+                    <GridCell
+                      key={opponent.id}
+                      row={row}
+                      opponent={opponent}
+                      matches={matches}
+                      isMine={isMine}
+                    />
+                  ))}
+                </View>
+              );
+            })}
+          </ScrollView>
+        </RowGroup>
+      )}
+    </Loaded>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexGrow: 1, flexDirection: 'column' },
+  row: { flexDirection: 'row' },
+  ruled: { borderTopWidth: 1 },
+  name: { flexGrow: 1, width: 96, justifyContent: 'center', paddingHorizontal: space.sm },
+});

@@ -1,0 +1,47 @@
+import { createStaticNavigation, DefaultTheme } from '@react-navigation/native';
+import { useIsRestoring } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { useAccount } from '../features/accounts/useAccount';
+import { useSession } from '../features/accounts/useSession';
+import { CurrentMembershipContext } from '../features/clubs/currentClub';
+import { column, NotLoaded, space, useIsDark, useTheme } from '../ui';
+import { RootStack } from './RootStack';
+
+const Navigator = createStaticNavigation(RootStack);
+
+export function Navigation(): ReactNode {
+  const { ground } = useTheme();
+  const dark = useIsDark();
+  const account = useAccount();
+  const isSignedIn = useSession(({ token }) => token !== null);
+  const clubId = useSession((session) => session.clubId);
+
+  if (useIsRestoring()) return null;
+  if (isSignedIn && !account.data) {
+    return (
+      <SafeAreaView style={[column, { padding: space.lg }]}>
+        <NotLoaded read={account} />
+      </SafeAreaView>
+    );
+  }
+
+  const memberships = account.data?.memberships ?? [];
+  const current =
+    memberships.find(({ club }) => club.id === clubId) ??
+    memberships.find(({ status }) => status === 'active') ??
+    memberships[0];
+  return (
+    <CurrentMembershipContext value={current}>
+      <Navigator
+        theme={{ ...DefaultTheme, dark, colors: { ...DefaultTheme.colors, background: ground } }}
+        linking={{
+          enabled: 'auto',
+          prefixes: ['racketleague://'],
+          config: { initialRouteName: 'Tabs' },
+        }}
+        documentTitle={{ formatter: () => current?.club.name ?? 'Racket League' }}
+      />
+    </CurrentMembershipContext>
+  );
+}

@@ -1,0 +1,86 @@
+import type { StaticParamList } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { EnterCodeScreen } from '../features/accounts/EnterCodeScreen';
+import { RequestCodeScreen } from '../features/accounts/RequestCodeScreen';
+import { ResetPasswordScreen } from '../features/accounts/ResetPasswordScreen';
+import { SignInScreen } from '../features/accounts/SignInScreen';
+import { SignUpScreen } from '../features/accounts/SignUpScreen';
+import { WelcomeScreen } from '../features/accounts/WelcomeScreen';
+import { ClubChoiceScreen } from '../features/clubs/ClubChoiceScreen';
+import { CreateClubScreen } from '../features/clubs/CreateClubScreen';
+import { EditClubScreen } from '../features/clubs/EditClubScreen';
+import { CompetitionScreen } from '../features/competitions/CompetitionScreen';
+import { EditCompetitionScreen } from '../features/competitions/EditCompetitionScreen';
+import { NewCompetitionScreen } from '../features/competitions/NewCompetitionScreen';
+import { AddPlayersScreen } from '../features/entrants/AddPlayersScreen';
+import { InvitesScreen } from '../features/invites/InvitesScreen';
+import { JoinClubScreen } from '../features/invites/JoinClubScreen';
+import { DisputesScreen } from '../features/matches/DisputesScreen';
+import { MatchScreen } from '../features/matches/MatchScreen';
+import { ApprovalsScreen } from '../features/members/ApprovalsScreen';
+import { JoinPendingScreen } from '../features/members/JoinPendingScreen';
+import { ScoreEntryScreen } from '../features/results/ScoreEntryScreen';
+import { SubscribeScreen } from '../features/subscription/SubscribeScreen';
+import { StackLayout } from './StackLayout';
+import { Tabs } from './Tabs';
+import { during, useHasAdminTools } from './useStage';
+
+/** Every screen. The first one that a stage allows is where that stage starts. */
+export const RootStack = createNativeStackNavigator({
+  layout: (props) => <StackLayout {...props} />,
+  screenOptions: { headerShown: false },
+  groups: {
+    SignedOut: {
+      if: during('signedOut'),
+      screens: {
+        Welcome: WelcomeScreen,
+        SignUp: SignUpScreen,
+        SignIn: SignInScreen,
+        RequestCode: RequestCodeScreen,
+        EnterCode: EnterCodeScreen,
+        ResetPassword: ResetPasswordScreen,
+      },
+    },
+    NoClub: { if: during('noClub'), screens: { ClubChoice: ClubChoiceScreen } },
+    Applying: { if: during('applying'), screens: { JoinPending: JoinPendingScreen } },
+    Unsubscribed: { if: during('unsubscribed'), screens: { Subscribe: SubscribeScreen } },
+    InClub: {
+      if: during('inClub'),
+      screens: {
+        Tabs,
+        Competition: CompetitionScreen,
+        Match: MatchScreen,
+        ScoreEntry: ScoreEntryScreen,
+      },
+    },
+    AdminTools: {
+      if: useHasAdminTools,
+      screens: {
+        AddPlayers: AddPlayersScreen,
+        Approvals: ApprovalsScreen,
+        Disputes: DisputesScreen,
+        EditClub: EditClubScreen,
+        EditCompetition: EditCompetitionScreen,
+        Invites: InvitesScreen,
+        NewCompetition: NewCompetitionScreen,
+        Subscription: SubscribeScreen,
+      },
+    },
+    SignedIn: {
+      if: during('noClub', 'applying', 'unsubscribed', 'inClub'),
+      screens: {
+        CreateClub: CreateClubScreen,
+        JoinClub: { screen: JoinClubScreen, linking: 'join/:code?' },
+      },
+    },
+  },
+});
+
+export type Screens = StaticParamList<typeof RootStack>;
+
+type RootStackType = typeof RootStack;
+
+declare module '@react-navigation/core' {
+  // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- it merges with the library's
+  interface RootNavigator extends RootStackType {}
+}

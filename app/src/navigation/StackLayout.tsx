@@ -1,0 +1,26 @@
+import { PortalProvider } from '@gorhom/portal';
+import { CommonActions, type NavigationAction } from '@react-navigation/native';
+import { useEffect, useRef, type ReactNode } from 'react';
+import { useCurrentMembership } from '../features/clubs/currentClub';
+import { useStage } from './useStage';
+
+interface Props {
+  state: { routeNames: string[] };
+  navigation: { dispatch: (action: NavigationAction) => void };
+  children: ReactNode;
+}
+
+/** Hosts the sheets, and goes back to the first screen when the club or the stage changes. */
+export function StackLayout({ state, navigation, children }: Props): ReactNode {
+  const place = [useStage(), useCurrentMembership()?.club.id].join();
+  const lastPlace = useRef(place);
+  const [firstScreen] = state.routeNames;
+
+  useEffect(() => {
+    if (lastPlace.current === place || !firstScreen) return;
+    lastPlace.current = place;
+    navigation.dispatch(CommonActions.reset({ routes: [{ name: firstScreen }] }));
+  }, [place, firstScreen, navigation]);
+
+  return <PortalProvider>{children}</PortalProvider>;
+}

@@ -1,0 +1,27 @@
+import { isSubscribed } from '@league/contract';
+import { useSession } from '../features/accounts/useSession';
+import { useCurrentMembership } from '../features/clubs/currentClub';
+
+/** Which set of screens a person can reach. */
+export type Stage = 'signedOut' | 'noClub' | 'applying' | 'unsubscribed' | 'inClub';
+
+export function useStage(): Stage {
+  const isSignedIn = useSession(({ token }) => token !== null);
+  const membership = useCurrentMembership();
+  if (!isSignedIn) return 'signedOut';
+  if (!membership) return 'noClub';
+  if (membership.status !== 'active') return 'applying';
+  return membership.role === 'admin' && !isSubscribed(membership.club) ? 'unsubscribed' : 'inClub';
+}
+
+/** A navigator's `if`, for the screens of these stages. */
+export function during(...stages: Stage[]): () => boolean {
+  return function useIsDuring() {
+    return stages.includes(useStage());
+  };
+}
+
+export function useHasAdminTools(): boolean {
+  const isAdmin = useCurrentMembership()?.role === 'admin';
+  return useStage() === 'inClub' && isAdmin;
+}

@@ -1,0 +1,68 @@
+import type { Person } from '@league/contract';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text } from './Text';
+import { useTheme } from './theme';
+import { radius } from './tokens';
+
+interface Props {
+  person: Pick<Person, 'name' | 'photoUrl'>;
+  size?: number;
+}
+
+export function Avatar({ person, size = 40 }: Props): ReactNode {
+  const { sunken, card } = useTheme();
+  return (
+    <View
+      aria-hidden
+      style={[
+        styles.avatar,
+        { width: size, height: size, backgroundColor: sunken, borderColor: card },
+      ]}
+    >
+      <Text
+        variant="label"
+        colour="muted"
+        allowFontScaling={false}
+        style={{ fontSize: size * 0.36, lineHeight: size / 2 }}
+      >
+        {initialsOf(person.name)}
+      </Text>
+    </View>
+  );
+}
+
+/** One player, or a pair overlapping in the room of one. */
+export function SideAvatar({
+  people,
+  size = 40,
+}: {
+  people: readonly Person[];
+  size?: number;
+}): ReactNode {
+  return (
+    <View style={{ width: size, height: size }}>
+      {people.map((person, index) => (
+        <View key={person.id} style={index > 0 && styles.partner}>
+          <Avatar person={person} size={people.length > 1 ? size * 0.66 : size} />
+        </View>
+      ))}
+    </View>
+  );
+}
+
+function initialsOf(name: string): string {
+  const [first = '', ...others] = name.split(' ').map(([initial]) => initial);
+  return (first + (others.at(-1) ?? '')).toUpperCase();
+}
+
+const styles = StyleSheet.create({
+  avatar: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.round,
+    borderWidth: 1,
+    overflow: 'hidden',
+  },
+  partner: { position: 'absolute', right: 0, bottom: 0 },
+});

@@ -1,0 +1,76 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Badge } from './Badge';
+import { Icon, type Glyph } from './Icon';
+import { Row, Stack } from './layout';
+import { Text } from './Text';
+import { space } from './tokens';
+import { Touchable } from './Touchable';
+
+interface Props {
+  title: string;
+  detail?: string;
+  glyph?: Glyph;
+  leading?: ReactNode;
+  /** How many things here are waiting. */
+  count?: number;
+  /** Buttons of the row's own. They drop to a second line when there is no room. */
+  actions?: ReactNode;
+  danger?: boolean;
+  onPress?: () => void;
+}
+
+export function ListRow({
+  title,
+  detail,
+  glyph,
+  leading,
+  count,
+  actions,
+  danger,
+  onPress,
+}: Props): ReactNode {
+  const content = (
+    <Row>
+      {glyph ? <Icon glyph={glyph} colour={danger ? 'danger' : 'accent'} size={22} /> : leading}
+      <Stack gap="none" fill>
+        <Text variant="strong" colour={danger ? 'danger' : 'text'}>
+          {title}
+        </Text>
+        {detail ? (
+          <Text variant="small" colour="muted">
+            {detail}
+          </Text>
+        ) : null}
+      </Stack>
+      {count ? <Badge tone="warning" label={String(count)} /> : null}
+      {onPress && !actions && <Icon glyph={ChevronRight} colour="outline" />}
+    </Row>
+  );
+  const label = [title, detail, count && `${count} waiting`].filter(Boolean).join(', ');
+
+  return (
+    <Row wrap gap="sm" style={styles.row}>
+      {onPress ? (
+        <Touchable label={label} onPress={onPress} style={styles.main}>
+          {content}
+        </Touchable>
+      ) : (
+        <Stack style={styles.main}>{content}</Stack>
+      )}
+      {actions}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: 60,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+    alignContent: 'center',
+    justifyContent: 'flex-end',
+  },
+  main: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
+});

@@ -1,0 +1,71 @@
+import type { Page } from '@league/contract';
+import { FlashList } from '@shopify/flash-list';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Stack } from './layout';
+import { Empty, NotLoaded, type EmptyProps, type Read } from './states';
+import { space } from './tokens';
+import { usePullToRefresh } from './usePullToRefresh';
+
+export interface PagedRead<Item> extends Read<{ pages: Page<Item>[] }> {
+  hasNextPage: boolean;
+  isFetchingNextPage: boolean;
+  fetchNextPage: () => Promise<unknown>;
+}
+
+interface Props<Item> {
+  read: PagedRead<Item>;
+  /** Rows are recycled, so one must keep no state of its own. */
+  renderItem: (item: Item, previous: Item | undefined) => ReactElement;
+  empty: EmptyProps;
+  header?: ReactNode;
+}
+
+/** A list of any length, which fetches as it is scrolled. Put it in a `Screen` that is `fixed`. */
+export function PagedList<Item extends { id: string }>({
+  read,
+  renderItem,
+  empty,
+  header,
+}: Props<Item>): ReactNode {
+  const items = useMemo(() => itemsOf(read.data), [read.data]);
+  return (
+    <FlashList
+      {...usePullToRefresh()}
+      data={items}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item, index }) => (
+        <View style={styles.item}>{renderItem(item, items[index - 1])}</View>
+      )}
+      ListHeaderComponent={header ? <Stack style={styles.header}>{header}</Stack> : null}
+      ListEmptyComponent={read.data ? <Empty {...empty} /> : <NotLoaded read={read} />}
+      ListFooterComponent={
+        read.hasNextPage ? <NotLoaded read={{ ...read, refetch: read.fetchNextPage }} /> : null
+      }
+      onEndReached={() => {
+        if (read.hasNextPage && !read.isFetchingNextPage) void read.fetchNextPage();
+      }}
+      onEndReachedThreshold={1}
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+/** A row can be on two pages if the list changed between them. */
+export function itemsOf<Item extends { id: string }>(
+  data: { pages: Page<Item>[] } | undefined,
+): Item[] {
+  return [
+    ...new Map(
+      data?.pages.flatMap(({ items }) => items.map((item) => [item.id, item] as const)),
+    ).values(),
+  ];
+}
+
+const styles = StyleSheet.create({
+  content: { paddingBottom: space.xl },
+  header: { paddingBottom: space.md },
+  item: { paddingBottom: space.sm },
+});

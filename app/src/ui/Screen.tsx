@@ -1,0 +1,79 @@
+import { TabBarLayoutContext } from '@react-navigation/bottom-tabs';
+import { use, type ReactNode } from 'react';
+import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Header, type HeaderProps } from './Header';
+import { Stack } from './layout';
+import { OfflineBanner } from './OfflineBanner';
+import { useTheme } from './theme';
+import { column, space } from './tokens';
+import { usePullToRefresh } from './usePullToRefresh';
+
+interface Props extends Partial<HeaderProps> {
+  /** Stays in reach at the bottom, above the keyboard. */
+  footer?: ReactNode;
+  /** The content scrolls by itself, as a list does. */
+  fixed?: boolean;
+  refreshable?: boolean;
+  children: ReactNode;
+}
+
+/** Owns the safe areas, the keyboard, scrolling and the offline banner for every screen. */
+export function Screen({
+  title,
+  subtitle,
+  action,
+  footer,
+  fixed,
+  refreshable,
+  children,
+}: Props): ReactNode {
+  const insets = useSafeAreaInsets();
+  const { ground } = useTheme();
+  const refresh = usePullToRefresh();
+  const isAboveTabs = use(TabBarLayoutContext) !== undefined;
+
+  return (
+    <View
+      style={[
+        styles.screen,
+        {
+          backgroundColor: ground,
+          paddingTop: insets.top,
+          paddingBottom: isAboveTabs ? 0 : insets.bottom,
+        },
+      ]}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.column}>
+        {title !== undefined && <Header title={title} subtitle={subtitle} action={action} />}
+        <OfflineBanner />
+        {fixed ? (
+          <Stack fill style={styles.sides}>
+            {children}
+          </Stack>
+        ) : (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            refreshControl={refreshable ? <RefreshControl {...refresh} /> : undefined}
+            contentContainerStyle={[styles.sides, styles.scrolled]}
+          >
+            {children}
+          </ScrollView>
+        )}
+        {footer ? (
+          <Stack gap="sm" style={[styles.sides, styles.footer]}>
+            {footer}
+          </Stack>
+        ) : null}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  column: { ...column, flex: 1 },
+  sides: { paddingHorizontal: space.lg },
+  scrolled: { flexGrow: 1, gap: space.lg, paddingTop: space.xs, paddingBottom: space.xl },
+  footer: { paddingVertical: space.md },
+});

@@ -1,0 +1,48 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, Text as NativeText, type TextProps } from 'react-native';
+import { useTheme, type Colour } from './theme';
+import { typeScale } from './tokens';
+
+interface Props extends TextProps {
+  variant?: keyof typeof typeScale;
+  colour?: Colour;
+  centred?: boolean;
+  /** Gives every digit the same width, so that scores line up. */
+  figures?: boolean;
+  /** Takes the room that is left in a row. */
+  fill?: boolean;
+}
+
+export function Text({
+  variant = 'body',
+  colour = 'text',
+  centred,
+  figures,
+  fill,
+  style,
+  ...rest
+}: Props): ReactNode {
+  const color = useTheme()[colour];
+  return (
+    <NativeText
+      {...rest}
+      style={[
+        styles.text,
+        styles[variant],
+        centred && styles.centred,
+        figures && styles.figures,
+        fill && styles.fill,
+        { color },
+        style,
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  ...typeScale,
+  text: { flexShrink: 1 },
+  centred: { textAlign: 'center' },
+  figures: { fontVariant: ['tabular-nums'] },
+  fill: { flex: 1 },
+});

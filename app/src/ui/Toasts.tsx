@@ -1,0 +1,41 @@
+import { useEffect, type ReactNode } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { create } from 'zustand';
+import { describeFailure } from './describeFailure';
+import { Notice, type NoticeProps } from './Notice';
+import { column, space } from './tokens';
+
+const useToast = create<{ toast: NoticeProps | null }>(() => ({ toast: null }));
+
+export function showToast(title: string): void {
+  useToast.setState({ toast: { title, tone: 'good' } });
+}
+
+export function showFailure(failure: unknown): void {
+  useToast.setState({ toast: { ...describeFailure(failure), tone: 'danger' } });
+}
+
+export function Toasts(): ReactNode {
+  const { toast } = useToast();
+  const { top } = useSafeAreaInsets();
+
+  useEffect(() => {
+    if (!toast) return;
+    AccessibilityInfo.announceForAccessibility([toast.title, toast.detail].join('. '));
+    const timer = setTimeout(() => useToast.setState({ toast: null }), toast.detail ? 7000 : 2500);
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  return (
+    toast && (
+      <View style={[styles.toast, { top }]}>
+        <Notice {...toast} />
+      </View>
+    )
+  );
+}
+
+const styles = StyleSheet.create({
+  toast: { ...column, position: 'absolute', padding: space.sm, pointerEvents: 'none' },
+});

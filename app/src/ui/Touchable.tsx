@@ -1,0 +1,26 @@
+import type { ReactNode } from 'react';
+import { Pressable, StyleSheet, type PressableProps, type ViewProps } from 'react-native';
+import { TOUCH } from './tokens';
+
+interface Props extends Omit<PressableProps, 'style' | 'aria-label'> {
+  /** What a screen reader says. */
+  label: string;
+  style?: ViewProps['style'];
+}
+
+/** Whatever can be tapped: big enough for a thumb, named, and it shows the press. */
+export function Touchable({ label, role = 'button', style, ...rest }: Props): ReactNode {
+  return (
+    <Pressable
+      {...rest}
+      role={role}
+      aria-label={label}
+      style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { minHeight: TOUCH, minWidth: TOUCH, justifyContent: 'center' },
+  pressed: { opacity: 0.6 },
+});

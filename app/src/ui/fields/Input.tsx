@@ -1,0 +1,45 @@
+import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
+import { use, type ComponentProps, type ReactNode } from 'react';
+import { Platform, TextInput } from 'react-native';
+import { useTheme, type Theme } from '../theme';
+import { radius, space, typeScale } from '../tokens';
+import { InSheetContext } from './inSheet';
+
+export type InputProps = ComponentProps<typeof TextInput> & { label: string; invalid?: boolean };
+
+export function inputStyle(theme: Theme, invalid = false) {
+  return {
+    minHeight: 52,
+    padding: space.md,
+    borderRadius: radius.md,
+    borderStyle: 'solid',
+    borderWidth: invalid ? 2 : 1,
+    borderColor: invalid ? theme.danger : theme.outline,
+    backgroundColor: theme.card,
+    color: theme.text,
+    fontFamily: typeScale.body.fontFamily,
+    fontSize: typeScale.body.fontSize,
+  } as const;
+}
+
+export function Input({ label, invalid, style, ...rest }: InputProps): ReactNode {
+  const theme = useTheme();
+  // A sheet rises above a phone's keyboard only for its own kind of input.
+  const Control =
+    use(InSheetContext) && Platform.OS !== 'web'
+      ? (BottomSheetTextInput as unknown as typeof TextInput)
+      : TextInput;
+  return (
+    <Control
+      {...rest}
+      aria-label={label}
+      aria-invalid={invalid}
+      placeholderTextColor={theme.muted}
+      style={[
+        inputStyle(theme, invalid),
+        rest.multiline && { minHeight: 140, textAlignVertical: 'top' },
+        style,
+      ]}
+    />
+  );
+}
