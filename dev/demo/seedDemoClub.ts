@@ -1,0 +1,30 @@
+import { DEFAULT_TIME_ZONE } from '@league/contract';
+import { addDays, dayIn } from '@league/rules';
+import { admit, apply, foundClub, seededRandom, signUp, type Stage } from '../actors/index.ts';
+import { seedBoxLeague } from './boxLeague.ts';
+import { DEMO_ADMIN, DEMO_APPLICANT, DEMO_PLAYERS, type Demo } from './cast.ts';
+
+/** A club in mid-season, made through the API as its members would have made it. */
+export async function seedDemoClub(stage: Stage): Promise<Demo> {
+  const club = await foundClub(await signUp(stage, DEMO_ADMIN));
+  const players = await Promise.all(
+    DEMO_PLAYERS.map(async (name) => admit(club, await signUp(stage, name))),
+  );
+  await apply(club, await signUp(stage, DEMO_APPLICANT));
+
+  const demo: Demo = {
+    stage,
+    club,
+    players,
+    player(name) {
+      const found = players.find((player) => player.name === name);
+      if (!found) throw new Error(`${name} is not in the demo club`);
+      return found;
+    },
+    random: seededRandom(1),
+    day: (offset) => addDays(dayIn(DEFAULT_TIME_ZONE, stage.clock.now()), offset),
+  };
+
+  await seedBoxLeague(demo);
+  return demo;
+}
