@@ -29,7 +29,6 @@ test('an admin sets up a box league, seeds it, previews the boxes and generates 
   await phone.fill('Name', 'Spring Boxes');
   await phone.tap('Create competition');
 
-  await phone.tap('Add players');
   for (const name of names) await phone.tap(name, 'checkbox');
   await phone.tap('Add 6 players');
   await phone.tap('Move Di up');

@@ -2,7 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, type Glyph } from './Icon';
-import { Row } from './layout';
+import { Row, Stack } from './layout';
 import { Text } from './Text';
 import { useTheme } from './theme';
 import { radius, space } from './tokens';
@@ -128,23 +128,29 @@ export function Segments<Value>({
 /** A row of a list from which several can be picked. */
 export function CheckRow({
   label,
+  detail,
   leading,
   checked,
   onPress,
-}: ToggleProps & { leading?: ReactNode }): ReactNode {
+}: ToggleProps & { detail?: string; leading?: ReactNode }): ReactNode {
   const { accent, outline } = useTheme();
   return (
     <Touchable
       role="checkbox"
-      label={label}
+      label={detail ? `${label}, ${detail}` : label}
       aria-checked={checked}
       onPress={onPress}
       style={styles.checkRow}
     >
       {leading}
-      <Text variant="strong" fill>
-        {label}
-      </Text>
+      <Stack gap="none" fill>
+        <Text variant="strong">{label}</Text>
+        {detail ? (
+          <Text variant="small" colour="muted">
+            {detail}
+          </Text>
+        ) : null}
+      </Stack>
       <View
         style={[
           styles.box,

@@ -29,7 +29,9 @@ export function NewCompetitionScreen(): ReactNode {
     },
     async (body) => {
       const { id } = await send(api.createCompetition, { id: club.id, body });
+      // Choosing the players comes next, and leads back to the draft rather than to this form.
       navigation.dispatch(StackActions.replace('Competition', { id }));
+      navigation.navigate('AddPlayers', { id });
     },
   );
 

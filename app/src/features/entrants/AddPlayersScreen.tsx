@@ -1,49 +1,73 @@
-import { api } from '@league/contract';
+import { api, nameSide, type Competition } from '@league/contract';
 import type { StaticScreenProps } from '@react-navigation/native';
 import Users from 'lucide-react-native/icons/users';
 import { useDeferredValue, useState, type ReactNode } from 'react';
 import { usePagedRead, useWrite } from '../../api';
-import {
-  Avatar,
-  Button,
-  CheckRow,
-  count,
-  Input,
-  PagedList,
-  RowGroup,
-  Screen,
-  toggled,
-  useGoBack,
-} from '../../ui';
+import { Button, count, Input, itemsOf, NotLoaded, PagedList, Screen, useGoBack } from '../../ui';
 import { useClub } from '../clubs/currentClub';
+import { useCompetition } from '../competitions/useCompetition';
+import { PickRow } from './PickRow';
+import { withEveryone, withToggled, type Picks } from './picks';
+import { SelectAllButton } from './SelectAllButton';
 
-export function AddPlayersScreen({
-  route: {
-    params: { id },
-  },
-}: StaticScreenProps<{ id: string }>): ReactNode {
+const TITLE = 'Add players';
+
+export function AddPlayersScreen({ route }: StaticScreenProps<{ id: string }>): ReactNode {
+  const read = useCompetition(route.params.id);
+  if (read.data) return <AddPlayers competition={read.data} />;
+  return (
+    <Screen title={TITLE}>
+      <NotLoaded read={read} />
+    </Screen>
+  );
+}
+
+function AddPlayers({ competition: { id, format } }: { competition: Competition }): ReactNode {
   const club = useClub();
   const [search, setSearch] = useState('');
-  const [chosen, setChosen] = useState<string[]>([]);
+  const [picks, setPicks] = useState<Picks>([]);
   const members = usePagedRead(api.listMembers, {
     id: club.id,
     query: { notInCompetition: id, search: useDeferredValue(search) },
   });
   const add = useWrite(api.addEntrants, useGoBack());
 
+  const inPairs = format === 'doublesFixed';
+  const size = inPairs ? 2 : 1;
+  const unpaired = picks.find((pick) => pick.length < size);
+  const entrants = picks.map((pick) => pick.map((person) => person.id));
+  const hasUnticked =
+    members.hasNextPage || withEveryone(picks, itemsOf(members.data)).length > picks.length;
+
+  function nextStep(): string {
+    if (unpaired) return `Choose a partner for ${nameSide(unpaired)}`;
+    if (picks.length === 0) return 'Choose players';
+    return `Add ${count(picks.length, inPairs ? 'pair' : 'player')}`;
+  }
+
   return (
     <Screen
-      title="Add players"
-      subtitle="They are seeded in the order you tick them"
+      title={TITLE}
+      subtitle={inPairs ? 'Tick a player, then their partner' : 'Seeded in the order you tick them'}
       fixed
+      action={
+        hasUnticked && !inPairs ? (
+          <SelectAllButton
+            members={members}
+            onLoaded={(everyone) => setPicks((ticked) => withEveryone(ticked, everyone))}
+          />
+        ) : (
+          picks.length > 0 && (
+            <Button compact kind="plain" label="Clear" onPress={() => setPicks([])} />
+          )
+        )
+      }
       footer={
         <Button
-          label={chosen.length > 0 ? `Add ${count(chosen.length, 'player')}` : 'Choose players'}
-          disabled={chosen.length === 0}
+          label={nextStep()}
+          disabled={picks.length === 0 || unpaired !== undefined}
           busy={add.isPending}
-          onPress={() =>
-            add.mutate({ id, body: { entrants: chosen.map((memberId) => [memberId]) } })
-          }
+          onPress={() => add.mutate({ id, body: { entrants } })}
         />
       }
     >
@@ -63,15 +87,13 @@ export function AddPlayersScreen({
           title: search ? 'Nobody of that name' : 'Everyone is already in',
           detail: 'Invite more players from the Admin tab.',
         }}
-        renderItem={(member) => (
-          <RowGroup>
-            <CheckRow
-              label={member.name}
-              leading={<Avatar person={member} />}
-              checked={chosen.includes(member.id)}
-              onPress={() => setChosen(toggled(chosen, member.id))}
-            />
-          </RowGroup>
+        renderItem={(person) => (
+          <PickRow
+            person={person}
+            picks={picks}
+            inPairs={inPairs}
+            onPress={() => setPicks(withToggled(picks, person, size))}
+          />
         )}
       />
     </Screen>
