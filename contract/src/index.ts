@@ -16,6 +16,8 @@ export * from './features/invites/schemas.ts';
 export * from './features/matches/schemas.ts';
 export * from './features/members/schemas.ts';
 export * from './features/notifications/schemas.ts';
+export * from './features/photos/schemas.ts';
 export * from './features/results/schemas.ts';
+export * from './features/sponsors/schemas.ts';
 export * from './features/standings/schemas.ts';
 export * from './features/subscription/schemas.ts';

@@ -2,6 +2,10 @@ const KB = 1024;
 
 export const LIMITS = {
   jsonBytes: 256 * KB,
+  photoBytes: 5 * KB * KB,
+  photoMegapixels: 50,
+  hiddenMembers: 200,
+  sponsors: 30,
   entrants: 5_000,
   entrantsInOneDraw: 64,
   pageSize: 30,

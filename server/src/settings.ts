@@ -17,6 +17,7 @@ const serverSettings = object({
   PORT: number().integer().min(0).max(65_535).default(3000),
   TRUSTED_PROXIES: number().integer().min(0).default(0),
   WEB_DIR: string().default(fileURLToPath(new URL('../../app/dist', import.meta.url))),
+  PHOTO_DIR: string().default(fileURLToPath(new URL('../../.data/photos', import.meta.url))),
   LOG_LEVEL: string().oneOf(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
   PLAN_PRICE_PENCE: number().integer().min(0).default(1900),
   TRIAL_DAYS: number().integer().min(1).default(30),

@@ -1,4 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 import type { ClubDetails } from '@league/contract';
 import { admit, emailOf, foundClub, signUp } from '@league/dev/actors/index.ts';
 import type { Actor, Player, Stage, StagedClub } from '@league/dev/actors/index.ts';
@@ -41,12 +44,14 @@ export async function createThrowawayDatabase(): Promise<string> {
 
 export async function startWorld(options: WorldOptions = {}): Promise<World> {
   const databaseUrl = await createThrowawayDatabase();
+  const photoDir = await mkdtemp(join(tmpdir(), 'league-photos-'));
   const standIns = createStandIns();
   const settings = readSettings({
     DATABASE_URL: databaseUrl,
     PUBLIC_URL: 'http://127.0.0.1',
     HOST: '127.0.0.1',
     PORT: '0',
+    PHOTO_DIR: photoDir,
     LOG_LEVEL: 'error',
     ...options.settings,
   });
@@ -82,6 +87,7 @@ export async function startWorld(options: WorldOptions = {}): Promise<World> {
     async close() {
       await server.close();
       await dropDatabase(databaseUrl);
+      await rm(photoDir, { recursive: true });
     },
   };
 }

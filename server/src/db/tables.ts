@@ -6,6 +6,8 @@ import type { InviteTables } from '../features/invites/tables.ts';
 import type { MatchTables } from '../features/matches/tables.ts';
 import type { MemberTables } from '../features/members/tables.ts';
 import type { NotificationTables } from '../features/notifications/tables.ts';
+import type { PhotoTables } from '../features/photos/tables.ts';
+import type { SponsorTables } from '../features/sponsors/tables.ts';
 
 export interface Tables
   extends
@@ -16,4 +18,6 @@ export interface Tables
     InviteTables,
     MatchTables,
     MemberTables,
-    NotificationTables {}
+    NotificationTables,
+    PhotoTables,
+    SponsorTables {}

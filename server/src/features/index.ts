@@ -12,8 +12,11 @@ import { liveRoutes } from './live/routes.ts';
 import { matchRoutes } from './matches/routes.ts';
 import { memberRoutes } from './members/routes.ts';
 import { notificationJobs } from './notifications/jobs.ts';
+import { photoRoutes } from './photos/routes.ts';
+import { pictureJobs } from './pictures/jobs.ts';
 import { resultJobs } from './results/jobs.ts';
 import { resultRoutes } from './results/routes.ts';
+import { sponsorRoutes } from './sponsors/routes.ts';
 import { standingRoutes } from './standings/routes.ts';
 import { subscriptionRoutes } from './subscription/routes.ts';
 import { systemRoutes } from './system/routes.ts';
@@ -29,10 +32,12 @@ export const routes: Route[] = [
   ...liveRoutes,
   ...matchRoutes,
   ...memberRoutes,
+  ...photoRoutes,
   ...resultRoutes,
+  ...sponsorRoutes,
   ...standingRoutes,
   ...subscriptionRoutes,
   ...systemRoutes,
 ];
 
-export const jobs: AnyJob[] = [...accountJobs, ...notificationJobs, ...resultJobs];
+export const jobs: AnyJob[] = [...accountJobs, ...notificationJobs, ...pictureJobs, ...resultJobs];

@@ -16,9 +16,10 @@ export const getHome = endpoint({
     admin: record({
       applicants: whole(),
       disputes: whole(),
+      photos: whole(),
       hasPlayers: flag(),
       hasCompetition: flag(),
     }).nullable(),
   }),
-  follows: ['competitions', 'members'],
+  follows: ['competitions', 'members', 'photos'],
 });

@@ -38,6 +38,9 @@ function getAdminSummary({ db, club, member }: ClubContext): Promise<Home['admin
       sql<number>`(select count(*) from matches where ${inClub} and dispute_reason is not null)`.as(
         'disputes',
       ),
+      sql<number>`(select count(*) from photos where ${inClub} and queued_at is not null)`.as(
+        'photos',
+      ),
       sql<boolean>`exists (select from memberships where ${inClub} and status = 'active' and id != ${member.id})`.as(
         'hasPlayers',
       ),
