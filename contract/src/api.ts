@@ -5,6 +5,7 @@ export * from './features/entrants/endpoints.ts';
 export * from './features/fixtures/endpoints.ts';
 export * from './features/home/endpoints.ts';
 export * from './features/invites/endpoints.ts';
+export * from './features/ladders/endpoints.ts';
 export * from './features/live/endpoints.ts';
 export * from './features/matches/endpoints.ts';
 export * from './features/members/endpoints.ts';

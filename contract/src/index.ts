@@ -13,6 +13,7 @@ export * from './features/clubs/schemas.ts';
 export * from './features/competitions/schemas.ts';
 export * from './features/entrants/schemas.ts';
 export * from './features/invites/schemas.ts';
+export * from './features/ladders/schemas.ts';
 export * from './features/matches/schemas.ts';
 export * from './features/members/schemas.ts';
 export * from './features/notifications/schemas.ts';

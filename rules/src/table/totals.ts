@@ -51,6 +51,16 @@ export function addUp(ids: readonly string[], meetings: readonly Meeting[]): Tot
   return [...totals.values()];
 }
 
+/** Totals with no ranking, for a ladder, whose order doesn't come from points. */
+export function totalsOf(
+  format: ScoreFormat,
+  ids: readonly string[],
+  results: readonly Result[],
+): Totals[] {
+  const meetings = results.map((result) => toMeeting(format, result));
+  return addUp(ids, meetings);
+}
+
 function credit(totals: Map<string, Totals>, own: Share, opposing: Share): void {
   for (const id of own.ids) {
     const row = totals.get(id);

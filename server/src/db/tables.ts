@@ -3,6 +3,7 @@ import type { ClubTables } from '../features/clubs/tables.ts';
 import type { CompetitionTables } from '../features/competitions/tables.ts';
 import type { EntrantTables } from '../features/entrants/tables.ts';
 import type { InviteTables } from '../features/invites/tables.ts';
+import type { LadderTables } from '../features/ladders/tables.ts';
 import type { MatchTables } from '../features/matches/tables.ts';
 import type { MemberTables } from '../features/members/tables.ts';
 import type { NotificationTables } from '../features/notifications/tables.ts';
@@ -16,6 +17,7 @@ export interface Tables
     CompetitionTables,
     EntrantTables,
     InviteTables,
+    LadderTables,
     MatchTables,
     MemberTables,
     NotificationTables,

@@ -8,6 +8,7 @@ import { entrantRoutes } from './entrants/routes.ts';
 import { fixtureRoutes } from './fixtures/routes.ts';
 import { homeRoutes } from './home/routes.ts';
 import { inviteRoutes } from './invites/routes.ts';
+import { ladderRoutes } from './ladders/routes.ts';
 import { liveRoutes } from './live/routes.ts';
 import { matchRoutes } from './matches/routes.ts';
 import { memberRoutes } from './members/routes.ts';
@@ -29,6 +30,7 @@ export const routes: Route[] = [
   ...fixtureRoutes,
   ...homeRoutes,
   ...inviteRoutes,
+  ...ladderRoutes,
   ...liveRoutes,
   ...matchRoutes,
   ...memberRoutes,

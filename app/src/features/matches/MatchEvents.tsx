@@ -19,6 +19,7 @@ const DEEDS: Record<MatchEventKind, string> = {
   disputed: 'disputed it',
   corrected: 'corrected the result',
   voided: 'voided the result',
+  withdrawn: 'withdrew the challenge',
 };
 
 /** Who changed what, and when. */

@@ -1,5 +1,6 @@
 import { endpoint } from '../../endpoint.ts';
 import { flag, list, record, whole } from '../../fields.ts';
+import { foothold } from '../ladders/schemas.ts';
 import { match } from '../matches/schemas.ts';
 
 export const getHome = endpoint({
@@ -12,6 +13,8 @@ export const getHome = endpoint({
     fixtures: list(match),
     /** Your results that are awaiting confirmation or disputed. */
     unsettled: list(match),
+    /** The ladders on which you are free to challenge someone. */
+    ladders: list(foothold),
     /** What needs an admin. Null for other members. */
     admin: record({
       applicants: whole(),

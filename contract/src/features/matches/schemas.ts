@@ -22,6 +22,7 @@ export const MATCH_EVENT_KINDS = [
   'disputed',
   'corrected',
   'voided',
+  'withdrawn',
 ] as const;
 export type MatchEventKind = (typeof MATCH_EVENT_KINDS)[number];
 
@@ -33,6 +34,12 @@ export const match = record({
   dueOn: day().nullable(),
   scheduledAt: instant().nullable(),
   isChallenge: flag(),
+  /** Set while a challenge is still to be played. Its challenger is side A. */
+  challenge: record({
+    walkoverFrom: day(),
+    canWithdraw: flag(),
+    canClaimWalkover: flag(),
+  }).nullable(),
   sideA: list(person),
   sideB: list(person),
   status: choice(MATCH_STATUSES),

@@ -5,6 +5,7 @@ import type { ClubContext } from '../../context.ts';
 import { arrangeDraft } from '../entrants/arrange.ts';
 import { refuseTooMany } from '../entrants/limits.ts';
 import { drawFixtures } from '../fixtures/draw.ts';
+import { forgetLadder } from '../ladders/steps.ts';
 import { lockCompetition } from './lock.ts';
 import { getCompetition } from './queries.ts';
 import type { CompetitionRow } from './tables.ts';
@@ -49,6 +50,7 @@ export async function editCompetition(
 
   if (startsAgain) {
     await ctx.db.deleteFrom('matches').where('competitionId', '=', id).execute();
+    await forgetLadder(ctx, id);
     await arrangeDraft(ctx, competition);
   } else if (competition.status === 'live') {
     await drawFixtures(ctx, competition);

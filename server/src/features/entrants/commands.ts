@@ -56,7 +56,7 @@ export async function withdrawEntrant(ctx: Context, clubId: string, id: string):
   await recomputeStandings(ctx, competition, [entrant.box]);
 }
 
-async function lockEntrant(
+export async function lockEntrant(
   ctx: Context,
   clubId: string,
   id: string,

@@ -1,5 +1,6 @@
 import type { TieBreak } from '@league/rules';
 import type { Generated } from 'kysely';
+import type { Timestamp } from '../../db/columns.ts';
 
 export interface EntrantTables {
   entrants: {
@@ -10,7 +11,11 @@ export interface EntrantTables {
     seed: number;
     box: Generated<number>;
     withdrawn: Generated<boolean>;
-    // From here on, written only by `recomputeStandings`.
+    // From here on, worked out from confirmed matches.
+    /** Only on a challenge ladder that has started, where it is the rank too. */
+    rung: number | null;
+    movement: Generated<number>;
+    movedAt: Timestamp | null;
     rank: Generated<number>;
     tieBreak: TieBreak | null;
     points: Generated<number>;

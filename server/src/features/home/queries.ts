@@ -1,6 +1,7 @@
 import { LIMITS, type api, type Reply } from '@league/contract';
 import { sql } from 'kysely';
 import type { ClubContext } from '../../context.ts';
+import { listOpenFootholds } from '../ladders/footholds.ts';
 import { clubMatches, presentMatch } from '../matches/present.ts';
 
 type Home = Reply<typeof api.getHome>;
@@ -24,6 +25,7 @@ export async function getHome(ctx: ClubContext): Promise<Home> {
   return {
     fixtures: matches.filter(({ result }) => !result),
     unsettled: matches.filter(({ result }) => result),
+    ladders: await listOpenFootholds(ctx),
     admin: ctx.member.role === 'admin' ? await getAdminSummary(ctx) : null,
   };
 }

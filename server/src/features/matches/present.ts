@@ -2,8 +2,10 @@ import type { CompetitionBrief, Match, Page } from '@league/contract';
 import { sql } from 'kysely';
 import type { ClubContext } from '../../context.ts';
 import { pageThrough, type PageQuery } from '../../db/page.ts';
+import { presentChallenge } from '../ladders/abilities.ts';
 import { peopleIn } from '../members/people.ts';
 import { abilities, sideOf } from '../results/abilities.ts';
+import type { MatchRow } from './tables.ts';
 
 /** Of the competition aliased `c`. */
 export const COMPETITION_BRIEF = sql<CompetitionBrief>`json_build_object(
@@ -17,15 +19,17 @@ export function clubMatches({ db, club }: ClubContext) {
     .selectFrom('matches as m')
     .innerJoin('competitions as c', 'c.id', 'm.competitionId')
     .select(['m.id', 'm.box', 'm.round', 'm.dueOn', 'm.scheduledAt', 'm.isChallenge', 'm.status'])
-    .select(['m.result', 'm.counterResult', 'm.disputeReason', 'm.autoConfirmAt'])
+    .select(['m.result', 'm.counterResult', 'm.disputeReason', 'm.autoConfirmAt', 'm.walkoverFrom'])
     .select([peopleIn('m.sideA').as('sideA'), peopleIn('m.sideB').as('sideB'), COMPETITION_BRIEF])
     .where('m.clubId', '=', club.id);
 }
 
 type MatchQuery = ReturnType<typeof clubMatches>;
+type StoredMatch = Omit<Match, 'mySide' | 'can' | 'challenge'> & Pick<MatchRow, 'walkoverFrom'>;
 
 /** Adds what depends on who is looking, so that the app repeats none of that logic. */
-export function presentMatch({ member }: ClubContext, row: Omit<Match, 'mySide' | 'can'>): Match {
+export function presentMatch(ctx: ClubContext, { walkoverFrom, ...row }: StoredMatch): Match {
+  const { member } = ctx;
   const state = {
     ...row,
     sideA: row.sideA.map(({ id }) => id),
@@ -38,6 +42,7 @@ export function presentMatch({ member }: ClubContext, row: Omit<Match, 'mySide' 
     disputeReason: isInvolved ? row.disputeReason : null,
     mySide,
     can: abilities(state, member),
+    challenge: presentChallenge(ctx, { ...state, walkoverFrom }),
   };
 }
 

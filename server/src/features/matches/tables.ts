@@ -15,6 +15,8 @@ export interface MatchTables {
     dueOn: Day | null;
     scheduledAt: Timestamp | null;
     isChallenge: Generated<boolean>;
+    /** The first day on which a challenger may claim a walkover. */
+    walkoverFrom: Day | null;
     /** Member ids. */
     sideA: string[];
     sideB: string[];

@@ -1,6 +1,7 @@
 import { Refusal, type MatchEventKind, type MatchResult, type ResultEntry } from '@league/contract';
 import { isSameScore } from '@league/rules';
 import type { ClubContext } from '../../context.ts';
+import { refuseEarlyClaim } from '../ladders/abilities.ts';
 import { abilities, partOf } from './abilities.ts';
 import { checkEntry } from './checkEntry.ts';
 import { askForConfirmation, reportDispute } from './notifications.ts';
@@ -28,6 +29,8 @@ export async function enterResult(
       ? moveMatch(ctx, match, { status: 'confirmed', result }, { ...deed, kind: 'confirmed' })
       : recordDeed(ctx, match, { ...deed, kind: 'agreed' });
   }
+  if (match.isChallenge && match.status === 'void')
+    throw new Refusal('conflict', 'This challenge is closed. Send a new one to play again');
   if (!abilities(match, ctx.member).enter) throw tooLate(match.status);
   if (result && part === 'opponent') {
     const reason = 'The two sides entered different scores';
@@ -61,6 +64,7 @@ async function putResult(
   result: MatchResult,
   kind: MatchEventKind,
 ): Promise<void> {
+  refuseEarlyClaim(ctx, match, result);
   const isFinal = partOf(match, ctx.member) === 'referee';
   const status = isFinal ? 'confirmed' : 'awaitingConfirmation';
   await moveMatch(ctx, match, { status, result }, { kind, actorId: ctx.member.id, entry: result });

@@ -9,6 +9,7 @@ import { sql } from 'kysely';
 import type { Context } from '../../context.ts';
 import { lockCompetition } from '../competitions/lock.ts';
 import type { CompetitionRow } from '../competitions/tables.ts';
+import { closeChallenge } from '../ladders/closeChallenge.ts';
 import type { MatchRow } from '../matches/tables.ts';
 import { recomputeStandings } from '../standings/recompute.ts';
 
@@ -70,8 +71,9 @@ export async function moveMatch(
     .execute();
   await recordDeed(ctx, match, deed);
 
+  const isApplied = match.isChallenge && (await closeChallenge(ctx, match, next));
   if (status === 'confirmed' || match.status === 'confirmed') {
-    await recomputeStandings(ctx, match.competition, [match.box]);
+    if (!isApplied) await recomputeStandings(ctx, match.competition, [match.box]);
   }
 }
 

@@ -1,0 +1,51 @@
+import { endpoint } from '../../endpoint.ts';
+import { id, list, nothing, paging, record, words } from '../../fields.ts';
+import { competition } from '../competitions/schemas.ts';
+import { match } from '../matches/schemas.ts';
+import { foothold, rung, rungChoice } from './schemas.ts';
+
+export const listRungs = endpoint({
+  method: 'GET',
+  path: '/competitions/:id/rungs',
+  access: 'member',
+  summary: "A ladder's rungs from the top. The first page also has yours, and those in your reach",
+  query: record(paging),
+  reply: record({ items: list(rung), next: words().nullable(), foothold: foothold.nullable() }),
+  follows: ['competitions', 'members'],
+});
+
+export const getRung = endpoint({
+  method: 'GET',
+  path: '/entrants/:id/rung',
+  access: 'member',
+  summary: "An entrant's rung, and their matches on that ladder, latest first",
+  query: record(paging),
+  reply: record({ rung, competition, items: list(match), next: words().nullable() }),
+  follows: ['competitions', 'members'],
+});
+
+export const moveToRung = endpoint({
+  method: 'PUT',
+  path: '/entrants/:id/rung',
+  access: 'admin',
+  summary: 'Puts an entrant on another rung. Everyone between moves by one',
+  body: rungChoice,
+  reply: nothing,
+});
+
+export const sendChallenge = endpoint({
+  method: 'POST',
+  path: '/competitions/:id/challenges',
+  access: 'member',
+  summary: 'Challenges an entrant up to 3 rungs above. The challenger is side A of the match',
+  body: record({ opponentId: id() }),
+  reply: match,
+});
+
+export const withdrawChallenge = endpoint({
+  method: 'POST',
+  path: '/matches/:id/withdraw',
+  access: 'member',
+  summary: 'Withdraws a challenge that has no result, as its challenger or an admin',
+  reply: match,
+});

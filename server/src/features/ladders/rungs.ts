@@ -1,0 +1,25 @@
+import { MOVEMENT_DAYS } from '@league/contract';
+import { DAY_MS, later } from '@league/rules';
+import { sql, type NotNull } from 'kysely';
+import type { ClubContext } from '../../context.ts';
+import { peopleIn } from '../members/people.ts';
+
+/** The rungs of the club's ladders, as `e`, for a caller to narrow and order. A draft has none. */
+export function clubRungs({ db, club, now }: ClubContext) {
+  const recently = later(now, -MOVEMENT_DAYS * DAY_MS);
+  return db
+    .selectFrom('entrants as e')
+    .select(['e.id', 'e.rung', 'e.points', 'e.played', 'e.won'])
+    .select((row) => [
+      peopleIn('e.memberIds').as('members'),
+      sql<number>`case when e.moved_at > ${recently} then e.movement else 0 end`.as('movement'),
+      row
+        .selectFrom('openChallenges')
+        .select('matchId')
+        .whereRef('entrantId', '=', 'e.id')
+        .as('challengeId'),
+    ])
+    .where('e.clubId', '=', club.id)
+    .where('e.rung', 'is not', null)
+    .$narrowType<{ rung: NotNull }>();
+}

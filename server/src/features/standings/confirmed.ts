@@ -1,0 +1,36 @@
+import type { MatchResult } from '@league/contract';
+import type { Result } from '@league/rules';
+import type { Context } from '../../context.ts';
+import type { Placed } from '../entrants/queries.ts';
+
+export interface ConfirmedMatch {
+  box: number;
+  sideA: string[];
+  sideB: string[];
+  result: MatchResult;
+}
+
+/** A competition's confirmed matches, for a caller to narrow. */
+export function confirmedMatches({ db }: Context, competitionId: string) {
+  return db
+    .selectFrom('matches')
+    .select(['box', 'sideA', 'sideB', 'result'])
+    .where('competitionId', '=', competitionId)
+    .where('confirmedAt', 'is not', null)
+    .$narrowType<{ result: MatchResult }>();
+}
+
+/** The matches' results, with entrants on each side in place of members. */
+export function resultsOf(
+  entrants: readonly Pick<Placed, 'id' | 'memberIds'>[],
+  matches: readonly ConfirmedMatch[],
+): Result[] {
+  // One member stands for a fixed pair, so that the pair is counted once.
+  const entrantOf = new Map(entrants.map(({ id, memberIds }) => [memberIds[0], id]));
+  const entrantsOn = (side: string[]): string[] => side.flatMap((id) => entrantOf.get(id) ?? []);
+  return matches.map(({ sideA, sideB, result }) => ({
+    ...result,
+    sideA: entrantsOn(sideA),
+    sideB: entrantsOn(sideB),
+  }));
+}
