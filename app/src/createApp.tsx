@@ -6,6 +6,10 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { createAppClient } from './api/createAppClient';
 import { createSessionStore } from './features/accounts/sessionStore';
 import { useSession } from './features/accounts/useSession';
+import { holdInviteLinks } from './features/invites/heldInvite';
+import { LockGate } from './features/lock/LockGate';
+import { createLockStore } from './features/lock/lockStore';
+import { useIsLocked, useLock } from './features/lock/useLock';
 import { Navigation } from './navigation/Navigation';
 import { AccountStorage } from './offline/AccountStorage';
 import type { Ports } from './ports';
@@ -15,7 +19,9 @@ import { FONTS } from './ui/fonts';
 
 export function createApp(apiUrl: string, ports: Ports): ComponentType {
   const session = createSessionStore(ports.secureStorage);
-  const services = { apiUrl, ports, session, call: createAppClient(apiUrl, session) };
+  const lock = createLockStore(ports.secureStorage, session);
+  const services = { apiUrl, lock, ports, session, call: createAppClient(apiUrl, session) };
+  void holdInviteLinks();
 
   return function App(): ReactNode {
     return (
@@ -33,17 +39,21 @@ function Shell(): ReactNode {
   const [hasFonts, fontError] = useFonts(FONTS);
   const isRestored = useSession((session) => session.isRestored);
   const userId = useSession((session) => session.userId);
+  const isLockKnown = useLock((lock) => lock.isRestored);
+  const isLocked = useIsLocked();
 
   return (
     <GestureHandlerRootView style={{ flex: 1, backgroundColor: ground }}>
       <StatusBar style="auto" />
-      {isRestored && (hasFonts || fontError) && (
+      {isRestored && isLockKnown && (hasFonts || fontError) && (
         // The key starts everything afresh, so that nothing of one account is shown to the next.
         <AccountStorage key={userId} userId={userId}>
-          <Navigation />
+          <LockGate>
+            <Navigation />
+          </LockGate>
         </AccountStorage>
       )}
-      <Toasts />
+      {!isLocked && <Toasts />}
     </GestureHandlerRootView>
   );
 }

@@ -1,12 +1,14 @@
 import type { Client } from '@league/contract';
 import { createContext, use } from 'react';
 import type { SessionStore } from './features/accounts/sessionStore';
+import type { LockStore } from './features/lock/lockStore';
 import type { Ports } from './ports';
 
 /** What lasts for as long as the app runs, whoever is signed in. */
 export interface Services {
   apiUrl: string;
   call: Client;
+  lock: LockStore;
   ports: Ports;
   session: SessionStore;
 }

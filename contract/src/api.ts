@@ -1,4 +1,5 @@
 export * from './features/accounts/endpoints.ts';
+export * from './features/appLinks/endpoints.ts';
 export * from './features/clubs/endpoints.ts';
 export * from './features/competitions/endpoints.ts';
 export * from './features/entrants/endpoints.ts';
@@ -7,6 +8,7 @@ export * from './features/home/endpoints.ts';
 export * from './features/invites/endpoints.ts';
 export * from './features/ladders/endpoints.ts';
 export * from './features/live/endpoints.ts';
+export * from './features/lock/endpoints.ts';
 export * from './features/matches/endpoints.ts';
 export * from './features/members/endpoints.ts';
 export * from './features/photos/endpoints.ts';

@@ -2,5 +2,12 @@ import { API_URL } from '@league/app/adapters/apiUrl.ts';
 import { devicePorts } from '@league/app/adapters/index.ts';
 import { createApp } from '@league/app/createApp.tsx';
 import { registerRootComponent } from 'expo';
+import { Platform } from 'react-native';
+import { standInBiometrics } from './standInBiometrics';
+import { standInCamera } from './standInCamera';
 
-registerRootComponent(createApp(API_URL, devicePorts));
+// A phone uses its own.
+const standIns =
+  Platform.OS === 'web' ? { biometrics: standInBiometrics, camera: standInCamera } : {};
+
+registerRootComponent(createApp(API_URL, { ...devicePorts, ...standIns }));

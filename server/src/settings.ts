@@ -1,6 +1,7 @@
 import { fileURLToPath } from 'node:url';
 import { Refusal, validate } from '@league/contract';
 import { number, object, string, type InferType, type Schema } from 'yup';
+import { appLinkSettings } from './features/appLinks/settings.ts';
 import { StartupFault } from './startupFault.ts';
 
 const address = (schemes: string, example: string) =>
@@ -21,6 +22,7 @@ const serverSettings = object({
   LOG_LEVEL: string().oneOf(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
   PLAN_PRICE_PENCE: number().integer().min(0).default(1900),
   TRIAL_DAYS: number().integer().min(1).default(30),
+  ...appLinkSettings,
 });
 export type Settings = InferType<typeof serverSettings>;
 

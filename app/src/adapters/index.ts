@@ -1,8 +1,12 @@
 import type { Ports } from '../ports';
+import { biometrics } from './biometrics';
+import { camera } from './camera';
 import { secureStorage } from './secureStorage';
 import { createServerBilling } from './serverBilling';
 
 export const devicePorts: Ports = {
+  biometrics,
+  camera,
   createBilling: createServerBilling,
   secureStorage,
 };

@@ -5,6 +5,7 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { useAccount } from '../features/accounts/useAccount';
 import { useSession } from '../features/accounts/useSession';
 import { CurrentMembershipContext } from '../features/clubs/currentClub';
+import { codeIn } from '../features/invites/codeIn';
 import { column, NotLoaded, space, useIsDark, useTheme } from '../ui';
 import { RootStack } from './RootStack';
 
@@ -38,6 +39,8 @@ export function Navigation(): ReactNode {
         linking={{
           enabled: 'auto',
           prefixes: ['racketleague://'],
+          // An invite has to outlast signing up, so `holdInviteLinks` takes those.
+          filter: (url) => !codeIn(url),
           config: { initialRouteName: 'Tabs' },
         }}
         documentTitle={{ formatter: () => current?.club.name ?? 'Racket League' }}

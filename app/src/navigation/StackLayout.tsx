@@ -2,6 +2,7 @@ import { PortalProvider } from '@gorhom/portal';
 import { CommonActions, type NavigationAction } from '@react-navigation/native';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { useCurrentMembership } from '../features/clubs/currentClub';
+import { useOpenHeldInvite } from '../features/invites/heldInvite';
 import { useStage } from './useStage';
 
 interface Props {
@@ -21,6 +22,7 @@ export function StackLayout({ state, navigation, children }: Props): ReactNode {
     lastPlace.current = place;
     navigation.dispatch(CommonActions.reset({ routes: [{ name: firstScreen }] }));
   }, [place, firstScreen, navigation]);
+  useOpenHeldInvite(navigation.dispatch);
 
   return <PortalProvider>{children}</PortalProvider>;
 }

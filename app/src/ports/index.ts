@@ -1,9 +1,13 @@
 import type { Client } from '@league/contract';
 import type { Billing } from './billing';
+import type { Biometrics } from './biometrics';
+import type { Camera } from './camera';
 import type { SecureStorage } from './secureStorage';
 
 /** All that is outside us. An entry point hands these in. */
 export interface Ports {
+  biometrics: Biometrics;
+  camera: Camera;
   createBilling: (call: Client) => Billing;
   secureStorage: SecureStorage;
 }

@@ -2,7 +2,7 @@ import { useEffect, type ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
-import { describeFailure } from './describeFailure';
+import { describeFailure, type Message } from './describeFailure';
 import { Notice, type NoticeProps } from './Notice';
 import { column, space } from './tokens';
 
@@ -10,6 +10,10 @@ const useToast = create<{ toast: NoticeProps | null }>(() => ({ toast: null }));
 
 export function showToast(title: string): void {
   useToast.setState({ toast: { title, tone: 'good' } });
+}
+
+export function showWarning(message: Message): void {
+  useToast.setState({ toast: { ...message, tone: 'warning' } });
 }
 
 export function showFailure(failure: unknown): void {

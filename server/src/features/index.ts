@@ -2,6 +2,7 @@ import type { AnyJob } from '../db/jobQueue.ts';
 import type { Route } from '../http/route.ts';
 import { accountJobs } from './accounts/jobs.ts';
 import { accountRoutes } from './accounts/routes.ts';
+import { appLinkRoutes } from './appLinks/routes.ts';
 import { clubRoutes } from './clubs/routes.ts';
 import { competitionRoutes } from './competitions/routes.ts';
 import { entrantRoutes } from './entrants/routes.ts';
@@ -10,6 +11,7 @@ import { homeRoutes } from './home/routes.ts';
 import { inviteRoutes } from './invites/routes.ts';
 import { ladderRoutes } from './ladders/routes.ts';
 import { liveRoutes } from './live/routes.ts';
+import { lockRoutes } from './lock/routes.ts';
 import { matchRoutes } from './matches/routes.ts';
 import { memberRoutes } from './members/routes.ts';
 import { notificationJobs } from './notifications/jobs.ts';
@@ -24,6 +26,7 @@ import { systemRoutes } from './system/routes.ts';
 
 export const routes: Route[] = [
   ...accountRoutes,
+  ...appLinkRoutes,
   ...clubRoutes,
   ...competitionRoutes,
   ...entrantRoutes,
@@ -32,6 +35,7 @@ export const routes: Route[] = [
   ...inviteRoutes,
   ...ladderRoutes,
   ...liveRoutes,
+  ...lockRoutes,
   ...matchRoutes,
   ...memberRoutes,
   ...photoRoutes,

@@ -2,6 +2,7 @@ import { SPORTS } from '@league/rules';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { Button, Row, Screen, SportMark, Stack, Text } from '../../ui';
+import { HeldInviteNotice } from '../invites/HeldInviteNotice';
 import { CourtPicture } from './CourtPicture';
 
 export function WelcomeScreen(): ReactNode {
@@ -10,6 +11,7 @@ export function WelcomeScreen(): ReactNode {
     <Screen
       footer={
         <>
+          <HeldInviteNotice />
           <Button label="Create account" onPress={() => navigation.navigate('SignUp')} />
           <Button label="Sign in" kind="secondary" onPress={() => navigation.navigate('SignIn')} />
         </>

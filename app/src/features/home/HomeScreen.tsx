@@ -5,6 +5,7 @@ import { useRead } from '../../api';
 import { Card, Icon, Loaded, Row, Screen, Text } from '../../ui';
 import { ClubSwitcher } from '../clubs/ClubSwitcher';
 import { useClub } from '../clubs/currentClub';
+import { ScanInviteButton } from '../invites/ScanInviteButton';
 import { QueuedResults } from '../results/QueuedResults';
 import { InactiveNotice } from '../subscription/InactiveNotice';
 import { AdminPrompts } from './AdminPrompts';
@@ -16,7 +17,16 @@ export function HomeScreen(): ReactNode {
   const home = useRead(api.getHome, { id: club.id });
 
   return (
-    <Screen title={club.name} action={<ClubSwitcher />} refreshable>
+    <Screen
+      title={club.name}
+      action={
+        <>
+          <ScanInviteButton />
+          <ClubSwitcher />
+        </>
+      }
+      refreshable
+    >
       <InactiveNotice />
       <QueuedResults />
       <Loaded read={home}>

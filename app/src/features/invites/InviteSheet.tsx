@@ -1,9 +1,11 @@
 import { api, type Invite } from '@league/contract';
+import Printer from 'lucide-react-native/icons/printer';
 import Share from 'lucide-react-native/icons/share-2';
 import { useState, type ReactNode } from 'react';
 import { useWrite } from '../../api';
-import { Button, ConfirmSheet, QrCode, shareText, Sheet, Text } from '../../ui';
+import { Button, ConfirmSheet, printPage, QrCode, shareText, Sheet, Text } from '../../ui';
 import { useClub } from '../clubs/currentClub';
+import { posterFor } from './poster';
 
 export function InviteSheet({
   invite,
@@ -48,6 +50,12 @@ export function InviteSheet({
         onPress={() =>
           shareText(`Join ${club.name} on Racket League with code ${invite.code}: ${invite.link}`)
         }
+      />
+      <Button
+        kind="secondary"
+        label="Print poster"
+        glyph={Printer}
+        onPress={() => printPage(posterFor(club.name, invite))}
       />
       <Button kind="danger" label="Revoke" onPress={() => setRevoking(true)} />
     </Sheet>

@@ -1,30 +1,44 @@
 import { api, INVITE_CODE_LENGTH } from '@league/contract';
 import type { StaticScreenProps } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import ScanQrCode from 'lucide-react-native/icons/scan-qr-code';
+import { useState, type ReactNode } from 'react';
 import { useCheckedForm, useSend } from '../../api';
-import { Screen, SubmitButton, TextField, useGoBack } from '../../ui';
+import { Button, Notice, Screen, SubmitButton, TextField, useGoBack } from '../../ui';
 import { useSession } from '../accounts/useSession';
 import { useCurrentMembership } from '../clubs/currentClub';
+import { InviteScanner } from './InviteScanner';
+import { useScanning } from './useScanning';
 
-export function JoinClubScreen({
-  route,
-}: StaticScreenProps<{ code?: string } | undefined>): ReactNode {
+type Props = StaticScreenProps<{ code?: string; scanning?: boolean } | undefined>;
+
+export function JoinClubScreen({ route }: Props): ReactNode {
+  // A link can bring another code while this screen is open.
+  return <JoinClubForm key={route.params?.code} route={route} />;
+}
+
+function JoinClubForm({ route }: Props): ReactNode {
+  const { code = '', scanning = false } = route.params ?? {};
+  const [isScanning, setScanning] = useState(scanning);
+  const { isDenied, askToScan } = useScanning();
   const send = useSend();
   const goBack = useGoBack();
   const current = useCurrentMembership();
   const chooseClub = useSession((session) => session.chooseClub);
-  const form = useCheckedForm(
-    api.joinClub.body,
-    { code: route.params?.code ?? '' },
-    async (body) => {
-      const { club } = await send(api.joinClub, { body });
-      if (club.id === current?.club.id) goBack();
-      else chooseClub(club.id);
-    },
-  );
+  const form = useCheckedForm(api.joinClub.body, { code }, async (body) => {
+    const { club } = await send(api.joinClub, { body });
+    if (club.id === current?.club.id) goBack();
+    else chooseClub(club.id);
+  });
+
+  function joinWith(scanned: string): void {
+    setScanning(false);
+    form.setValue('code', scanned);
+    form.submit();
+  }
 
   return (
     <Screen title="Join with code" footer={<SubmitButton form={form} label="Join club" />}>
+      {isScanning && <InviteScanner onCode={joinWith} />}
       <TextField
         control={form.control}
         name="code"
@@ -35,6 +49,20 @@ export function JoinClubScreen({
         autoComplete="off"
         onSubmitEditing={form.submit}
       />
+      {isDenied && (
+        <Notice
+          title="The camera isn't available"
+          detail="Type the code instead, or allow the camera in your settings."
+        />
+      )}
+      {!isDenied && !isScanning && (
+        <Button
+          kind="secondary"
+          label="Scan QR code"
+          glyph={ScanQrCode}
+          onPress={() => askToScan(setScanning)}
+        />
+      )}
     </Screen>
   );
 }

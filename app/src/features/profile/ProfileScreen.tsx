@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { Avatar, Card, Row, Screen, Text } from '../../ui';
 import { AccountRows } from '../accounts/AccountRows';
 import { useAccount } from '../accounts/useAccount';
+import { LockToggle } from '../lock/LockToggle';
 
 export function ProfileScreen(): ReactNode {
   const name = useAccount().data?.user.displayName ?? '';
@@ -13,6 +14,7 @@ export function ProfileScreen(): ReactNode {
           <Text variant="heading">{name}</Text>
         </Row>
       </Card>
+      <LockToggle />
       <AccountRows />
     </Screen>
   );

@@ -1,0 +1,18 @@
+import { useNavigation } from '@react-navigation/native';
+import ScanQrCode from 'lucide-react-native/icons/scan-qr-code';
+import type { ReactNode } from 'react';
+import { IconButton } from '../../ui';
+import { useScanning } from './useScanning';
+
+export function ScanInviteButton(): ReactNode {
+  const navigation = useNavigation();
+  const { isDenied, askToScan } = useScanning();
+  if (isDenied) return null;
+  return (
+    <IconButton
+      label="Scan an invite"
+      glyph={ScanQrCode}
+      onPress={() => askToScan((scanning) => navigation.navigate('JoinClub', { scanning }))}
+    />
+  );
+}
