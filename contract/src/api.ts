@@ -1,4 +1,5 @@
 export * from './features/accounts/endpoints.ts';
+export * from './features/announcements/endpoints.ts';
 export * from './features/appLinks/endpoints.ts';
 export * from './features/clubs/endpoints.ts';
 export * from './features/competitions/endpoints.ts';
@@ -11,6 +12,7 @@ export * from './features/live/endpoints.ts';
 export * from './features/lock/endpoints.ts';
 export * from './features/matches/endpoints.ts';
 export * from './features/members/endpoints.ts';
+export * from './features/notifications/endpoints.ts';
 export * from './features/photos/endpoints.ts';
 export * from './features/results/endpoints.ts';
 export * from './features/sponsors/endpoints.ts';

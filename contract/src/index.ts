@@ -9,6 +9,7 @@ export * from './refusal.ts';
 export * from './validate.ts';
 
 export * from './features/accounts/schemas.ts';
+export * from './features/announcements/schemas.ts';
 export * from './features/clubs/schemas.ts';
 export * from './features/competitions/schemas.ts';
 export * from './features/entrants/schemas.ts';

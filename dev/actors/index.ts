@@ -1,3 +1,4 @@
+export * from './announcements.ts';
 export * from './clubs.ts';
 export * from './competitions.ts';
 export * from './games.ts';

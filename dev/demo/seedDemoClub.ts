@@ -1,6 +1,7 @@
 import { DEFAULT_TIME_ZONE } from '@league/contract';
 import { addDays, dayIn } from '@league/rules';
 import { admit, apply, foundClub, seededRandom, signUp, type Stage } from '../actors/index.ts';
+import { seedAnnouncements } from './announcements.ts';
 import { seedBoxLeague } from './boxLeague.ts';
 import { DEMO_ADMIN, DEMO_APPLICANT, DEMO_PLAYERS, type Demo } from './cast.ts';
 
@@ -26,5 +27,6 @@ export async function seedDemoClub(stage: Stage): Promise<Demo> {
   };
 
   await seedBoxLeague(demo);
+  await seedAnnouncements(demo);
   return demo;
 }

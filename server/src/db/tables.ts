@@ -1,4 +1,5 @@
 import type { AccountTables } from '../features/accounts/tables.ts';
+import type { AnnouncementTables } from '../features/announcements/tables.ts';
 import type { ClubTables } from '../features/clubs/tables.ts';
 import type { CompetitionTables } from '../features/competitions/tables.ts';
 import type { EntrantTables } from '../features/entrants/tables.ts';
@@ -13,6 +14,7 @@ import type { SponsorTables } from '../features/sponsors/tables.ts';
 export interface Tables
   extends
     AccountTables,
+    AnnouncementTables,
     ClubTables,
     CompetitionTables,
     EntrantTables,

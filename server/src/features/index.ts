@@ -2,6 +2,7 @@ import type { AnyJob } from '../db/jobQueue.ts';
 import type { Route } from '../http/route.ts';
 import { accountJobs } from './accounts/jobs.ts';
 import { accountRoutes } from './accounts/routes.ts';
+import { announcementRoutes } from './announcements/routes.ts';
 import { appLinkRoutes } from './appLinks/routes.ts';
 import { clubRoutes } from './clubs/routes.ts';
 import { competitionRoutes } from './competitions/routes.ts';
@@ -15,6 +16,7 @@ import { lockRoutes } from './lock/routes.ts';
 import { matchRoutes } from './matches/routes.ts';
 import { memberRoutes } from './members/routes.ts';
 import { notificationJobs } from './notifications/jobs.ts';
+import { notificationRoutes } from './notifications/routes.ts';
 import { photoRoutes } from './photos/routes.ts';
 import { pictureJobs } from './pictures/jobs.ts';
 import { resultJobs } from './results/jobs.ts';
@@ -26,6 +28,7 @@ import { systemRoutes } from './system/routes.ts';
 
 export const routes: Route[] = [
   ...accountRoutes,
+  ...announcementRoutes,
   ...appLinkRoutes,
   ...clubRoutes,
   ...competitionRoutes,
@@ -38,6 +41,7 @@ export const routes: Route[] = [
   ...lockRoutes,
   ...matchRoutes,
   ...memberRoutes,
+  ...notificationRoutes,
   ...photoRoutes,
   ...resultRoutes,
   ...sponsorRoutes,

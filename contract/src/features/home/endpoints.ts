@@ -1,5 +1,6 @@
 import { endpoint } from '../../endpoint.ts';
 import { flag, list, record, whole } from '../../fields.ts';
+import { latestAnnouncements } from '../announcements/schemas.ts';
 import { foothold } from '../ladders/schemas.ts';
 import { match } from '../matches/schemas.ts';
 
@@ -9,6 +10,8 @@ export const getHome = endpoint({
   access: 'member',
   summary: 'All that Home shows',
   reply: record({
+    /** The newest two that are for you. */
+    announcements: latestAnnouncements,
     /** Your next matches to play, soonest first. */
     fixtures: list(match),
     /** Your results that are awaiting confirmation or disputed. */
@@ -24,5 +27,5 @@ export const getHome = endpoint({
       hasCompetition: flag(),
     }).nullable(),
   }),
-  follows: ['competitions', 'members', 'photos'],
+  follows: ['announcements', 'competitions', 'members', 'photos'],
 });

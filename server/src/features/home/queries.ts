@@ -1,6 +1,7 @@
 import { LIMITS, type api, type Reply } from '@league/contract';
 import { sql } from 'kysely';
 import type { ClubContext } from '../../context.ts';
+import { getLatestAnnouncements } from '../announcements/queries.ts';
 import { listOpenFootholds } from '../ladders/footholds.ts';
 import { clubMatches, presentMatch } from '../matches/present.ts';
 
@@ -23,6 +24,7 @@ export async function getHome(ctx: ClubContext): Promise<Home> {
   const matches = rows.map((row) => presentMatch(ctx, row));
 
   return {
+    announcements: await getLatestAnnouncements(ctx),
     fixtures: matches.filter(({ result }) => !result),
     unsettled: matches.filter(({ result }) => result),
     ladders: await listOpenFootholds(ctx),

@@ -35,6 +35,16 @@ export async function decideApplicants(
         data: { type: 'approval', id: club.id, clubId: club.id },
       },
     );
+  } else {
+    await notifyMembers(
+      ctx,
+      { declinedIds: decided.map(({ id }) => id) },
+      {
+        title: club.name,
+        body: 'Your request to join was declined.',
+        data: { type: 'decline', id: club.id, clubId: club.id },
+      },
+    );
   }
   await publishChange(ctx, club.id, { topic: 'members' });
 }

@@ -1,6 +1,8 @@
+import { randomUUID } from 'node:crypto';
 import type { Notification } from '@league/contract';
 import type { Context } from '../../context.ts';
-import { sendNotification, type Audience } from './jobs.ts';
+import type { Audience } from './audience.ts';
+import { sendNotification } from './jobs.ts';
 
 /** Queues a notification to members of its club, to go out if the transaction commits. */
 export function notifyMembers(
@@ -8,5 +10,9 @@ export function notifyMembers(
   audience: Audience,
   notification: Notification,
 ): Promise<void> {
-  return ctx.jobs.enqueue(ctx.db, sendNotification, { audience, notification });
+  return ctx.jobs.enqueue(ctx.db, sendNotification, {
+    notificationId: randomUUID(),
+    audience,
+    notification,
+  });
 }

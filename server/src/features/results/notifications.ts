@@ -22,15 +22,25 @@ export function askForConfirmation(
   );
 }
 
+/** Tells the side that entered the result, and the admins who aren't already aware. */
 export async function reportDispute(ctx: ClubContext, match: LockedMatch): Promise<void> {
+  const { member } = ctx;
+  const reporters = opponentsOf(ctx, match);
+  const title = 'Result disputed';
+  const data = { type: 'dispute', id: match.id, clubId: match.clubId } as const;
   await notifyMembers(
     ctx,
-    { role: 'admin' },
+    { memberIds: reporters },
     {
-      title: 'Result disputed',
-      body: `${ctx.member.name} disputes a result in ${match.competition.name}.`,
-      data: { type: 'dispute', id: match.id, clubId: match.clubId },
+      title,
+      body: `${member.name} disputes your result in ${match.competition.name}. An admin will settle it.`,
+      data,
     },
+  );
+  await notifyMembers(
+    ctx,
+    { role: 'admin', exceptIds: [member.id, ...reporters] },
+    { title, body: `${member.name} disputes a result in ${match.competition.name}.`, data },
   );
 }
 
