@@ -1,4 +1,4 @@
-import { SCORINGS, scoringsOf, SPORTS } from '@league/rules';
+import { PLAYERS_IN_DOUBLES, SCORINGS, scoringsOf, SPORTS } from '@league/rules';
 import type { InferType, TestContext } from 'yup';
 import { choice, day, flag, id, line, record, whole, words } from '../../fields.ts';
 
@@ -12,6 +12,8 @@ export const COMPETITION_STATUSES = ['draft', 'live', 'finished'] as const;
 export type CompetitionStatus = (typeof COMPETITION_STATUSES)[number];
 
 export const BOX_SIZE = { min: 4, usual: 5, max: 8 } as const;
+
+export const MOST_CYCLES = 20;
 
 /** The first result fixes these. */
 export const LOCKED_SETTINGS = ['sport', 'type', 'format', 'scoring'] as const;
@@ -64,6 +66,8 @@ export const competition = record({
   startDate: day(),
   boxSize: whole().nullable(),
   returnLeg: flag(),
+  /** How many cycles of rotating pairs have been drawn. */
+  cycleCount: whole(),
   entrantCount: whole(),
   boxCount: whole(),
   hasResults: flag(),
@@ -76,4 +80,18 @@ export type Competition = InferType<typeof competition>;
 /** Whether matches are shown round by round, with byes. */
 export function isPlayedInRounds({ type, format }: Pick<Competition, 'type' | 'format'>): boolean {
   return type === 'fixtures' || format === 'doublesRotating';
+}
+
+/** The fewest who can make a match, in a competition or in one of its boxes. */
+export function fewestEntrants({ format }: Pick<Competition, 'format'>): number {
+  return format === 'doublesRotating' ? PLAYERS_IN_DOUBLES : 2;
+}
+
+export function entrantNoun({ format }: Pick<Competition, 'format'>): 'pair' | 'player' {
+  return format === 'doublesFixed' ? 'pair' : 'player';
+}
+
+/** Rotating pairs go round again by drawing a further cycle instead. */
+export function mayHaveReturnLeg({ type, format }: Pick<Competition, 'type' | 'format'>): boolean {
+  return type === 'fixtures' && format !== 'doublesRotating';
 }

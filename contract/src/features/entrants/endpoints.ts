@@ -36,7 +36,11 @@ export const moveEntrant = endpoint({
   path: '/entrants/:id/box',
   access: 'admin',
   summary: 'Moves an entrant to another box, keeping their played matches',
-  body: record({ box: whole().min(1).max(LIMITS.entrants) }),
+  body: record({
+    box: whole().min(1).max(LIMITS.entrants),
+    /** As the admin saw it. Boxes are renumbered when one empties, so a stale move is refused. */
+    boxCount: whole().optional(),
+  }),
   reply: nothing,
 });
 

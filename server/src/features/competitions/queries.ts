@@ -25,6 +25,7 @@ function competitions(ctx: ClubContext) {
       'c.endDate',
       'c.boxSize',
       'c.returnLeg',
+      'c.cycleCount',
       'c.entrantCount',
       'c.boxCount',
     ])

@@ -1,11 +1,7 @@
 import { api } from '@league/contract';
 import { atomicRoute, route } from '../../http/route.ts';
-import {
-  createCompetition,
-  deleteCompetition,
-  editCompetition,
-  setCompetitionStatus,
-} from './commands.ts';
+import { createCompetition, deleteCompetition, setCompetitionStatus } from './commands.ts';
+import { editCompetition } from './editCompetition.ts';
 import { getCompetition, listCompetitions } from './queries.ts';
 
 export const competitionRoutes = [

@@ -16,6 +16,7 @@ export interface CompetitionTables {
     endDate: Day | null;
     boxSize: number | null;
     returnLeg: Generated<boolean>;
+    cycleCount: Generated<number>;
     status: Generated<CompetitionStatus>;
     /** Kept by `countEntrants`, so that a list of competitions counts nothing. */
     entrantCount: Generated<number>;

@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { BOX_SIZE, Refusal } from '@league/contract';
-import { fillBoxes } from '@league/rules';
+import { Refusal } from '@league/contract';
 import { sql } from 'kysely';
 import type { ClubContext, Context } from '../../context.ts';
 import { anyOf, recordSet } from '../../db/expressions.ts';
@@ -10,9 +9,8 @@ import { drawFixtures } from '../fixtures/draw.ts';
 import { recomputeStandings } from '../standings/recompute.ts';
 import { arrangeDraft, countEntrants } from './arrange.ts';
 import { refuseTooMany } from './limits.ts';
+import { placeAtBottom, type Newcomer } from './placeAtBottom.ts';
 import { isCurrent, loadEntrants, type Placed } from './queries.ts';
-
-type Newcomer = Pick<Placed, 'id' | 'memberIds' | 'seed'>;
 
 export async function addEntrants(
   ctx: ClubContext,
@@ -71,7 +69,10 @@ function admit(
     const taken = memberIds.find((id) => entrantOf.has(id));
     const earlier = taken === undefined ? undefined : entrantOf.get(taken);
     if (taken && !memberIds.every((id) => earlier?.memberIds.includes(id))) {
-      refuse(`${names.get(taken) ?? 'A player'} can't be in two pairs`);
+      const reason = earlier?.withdrawn
+        ? 'has results here with another partner, and can only come back in that pair'
+        : "can't be in two pairs";
+      refuse(`${names.get(taken) ?? 'A player'} ${reason}`);
     }
     if (earlier && isCurrent(earlier)) continue;
 
@@ -84,29 +85,6 @@ function admit(
     for (const id of memberIds) entrantOf.set(id, { ...newcomer, box: 1, withdrawn: false });
   }
   return newcomers;
-}
-
-/** A few join the bottom box. Enough for a box of their own, or too many to fit, start new ones. */
-function placeAtBottom(
-  { boxSize, boxCount }: CompetitionRow,
-  existing: Placed[],
-  newcomers: Newcomer[],
-): Omit<Placed, 'withdrawn'>[] {
-  const oldBoxes = new Map(existing.map(({ id, box }) => [id, box]));
-  const fresh = newcomers.filter(({ id }) => !oldBoxes.has(id));
-  const inBottomBox = existing.filter(
-    (entrant) => isCurrent(entrant) && entrant.box === boxCount,
-  ).length;
-  const needOwnBoxes = fresh.length >= BOX_SIZE.min || inBottomBox + fresh.length > BOX_SIZE.max;
-  const ownBoxes = boxSize && needOwnBoxes ? fillBoxes(fresh, boxSize) : [];
-  const newBoxes = new Map(
-    ownBoxes.flatMap((box, index) => box.map(({ id }) => [id, boxCount + index + 1] as const)),
-  );
-
-  return newcomers.map((newcomer) => ({
-    ...newcomer,
-    box: oldBoxes.get(newcomer.id) ?? newBoxes.get(newcomer.id) ?? Math.max(boxCount, 1),
-  }));
 }
 
 async function insertEntrants(

@@ -1,4 +1,4 @@
-import { BOX_SIZE, Refusal } from '@league/contract';
+import { Refusal } from '@league/contract';
 import { sql } from 'kysely';
 import type { ClubContext, Context } from '../../context.ts';
 import { lockCompetition, refuseIfFinished } from '../competitions/lock.ts';
@@ -6,7 +6,8 @@ import type { CompetitionRow } from '../competitions/tables.ts';
 import { drawFixtures } from '../fixtures/draw.ts';
 import { recomputeStandings } from '../standings/recompute.ts';
 import { arrangeDraft, countEntrants } from './arrange.ts';
-import { isCurrent, loadEntrants, type Placed } from './queries.ts';
+import { closeBoxIfEmpty } from './closeBox.ts';
+import type { Placed } from './queries.ts';
 
 export async function seedEntrant(ctx: ClubContext, id: string, seed: number): Promise<void> {
   const { competition, entrant } = await lockEntrant(ctx, ctx.club.id, id);
@@ -15,23 +16,6 @@ export async function seedEntrant(ctx: ClubContext, id: string, seed: number): P
   await arrangeDraft(ctx, competition, (seeded) =>
     seeded.filter((other) => other.id !== id).toSpliced(seed - 1, 0, entrant),
   );
-}
-
-/** Matches played in the old box stay there, and still count for the opponents. */
-export async function moveEntrant(ctx: ClubContext, id: string, box: number): Promise<void> {
-  const { competition, entrant } = await lockEntrant(ctx, ctx.club.id, id);
-  if (box === entrant.box) return;
-  if (competition.type !== 'box' || box > competition.boxCount + 1)
-    throw Refusal.ofField('box', 'There is no such box');
-  if ((await loadEntrants(ctx, competition.id, [box])).filter(isCurrent).length >= BOX_SIZE.max) {
-    throw Refusal.ofField('box', `A box holds ${BOX_SIZE.max} at most`);
-  }
-
-  await ctx.db.updateTable('entrants').set({ box }).where('id', '=', id).execute();
-  await countEntrants(ctx, competition.id);
-  if (competition.status === 'draft') return;
-  await drawFixtures(ctx, competition, [entrant.box, box]);
-  await recomputeStandings(ctx, competition, [entrant.box, box]);
 }
 
 /** Someone who has played stays in the table, marked as withdrawn. Anyone else just goes. */
@@ -52,8 +36,10 @@ export async function withdrawEntrant(ctx: Context, clubId: string, id: string):
   else await db.deleteFrom('entrants').where('id', '=', id).execute();
 
   if (competition.status === 'draft') return arrangeDraft(ctx, competition);
-  await countEntrants(ctx, competition.id);
+  await drawFixtures(ctx, competition, [entrant.box]);
   await recomputeStandings(ctx, competition, [entrant.box]);
+  await closeBoxIfEmpty(ctx, competition.id, entrant.box);
+  await countEntrants(ctx, competition.id);
 }
 
 export async function lockEntrant(
