@@ -5,9 +5,12 @@ import { registerRootComponent } from 'expo';
 import { Platform } from 'react-native';
 import { standInBiometrics } from './standInBiometrics';
 import { standInCamera } from './standInCamera';
+import { standInPush } from './standInPush';
 
 // A phone uses its own.
 const standIns =
-  Platform.OS === 'web' ? { biometrics: standInBiometrics, camera: standInCamera } : {};
+  Platform.OS === 'web'
+    ? { biometrics: standInBiometrics, camera: standInCamera, push: standInPush }
+    : {};
 
 registerRootComponent(createApp(API_URL, { ...devicePorts, ...standIns }));

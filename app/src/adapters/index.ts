@@ -1,6 +1,7 @@
 import type { Ports } from '../ports';
 import { biometrics } from './biometrics';
 import { camera } from './camera';
+import { push } from './push';
 import { secureStorage } from './secureStorage';
 import { createServerBilling } from './serverBilling';
 
@@ -8,5 +9,6 @@ export const devicePorts: Ports = {
   biometrics,
   camera,
   createBilling: createServerBilling,
+  push,
   secureStorage,
 };

@@ -1,4 +1,5 @@
 export * from './findCached';
+export * from './newId';
 export * from './reads';
 export * from './useCheckedForm';
 export * from './writes';

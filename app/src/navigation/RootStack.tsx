@@ -6,6 +6,11 @@ import { ResetPasswordScreen } from '../features/accounts/ResetPasswordScreen';
 import { SignInScreen } from '../features/accounts/SignInScreen';
 import { SignUpScreen } from '../features/accounts/SignUpScreen';
 import { WelcomeScreen } from '../features/accounts/WelcomeScreen';
+import { AnnouncementScreen } from '../features/announcements/AnnouncementScreen';
+import { AnnouncementsScreen } from '../features/announcements/AnnouncementsScreen';
+import { EditAnnouncementScreen } from '../features/announcements/EditAnnouncementScreen';
+import { ManageAnnouncementsScreen } from '../features/announcements/ManageAnnouncementsScreen';
+import { NewAnnouncementScreen } from '../features/announcements/NewAnnouncementScreen';
 import { ClubChoiceScreen } from '../features/clubs/ClubChoiceScreen';
 import { CreateClubScreen } from '../features/clubs/CreateClubScreen';
 import { EditClubScreen } from '../features/clubs/EditClubScreen';
@@ -48,6 +53,8 @@ export const RootStack = createNativeStackNavigator({
       if: during('inClub'),
       screens: {
         Tabs,
+        Announcement: AnnouncementScreen,
+        Announcements: AnnouncementsScreen,
         Competition: CompetitionScreen,
         Match: MatchScreen,
         ScoreEntry: ScoreEntryScreen,
@@ -59,9 +66,12 @@ export const RootStack = createNativeStackNavigator({
         AddPlayers: AddPlayersScreen,
         Approvals: ApprovalsScreen,
         Disputes: DisputesScreen,
+        EditAnnouncement: EditAnnouncementScreen,
         EditClub: EditClubScreen,
         EditCompetition: EditCompetitionScreen,
         Invites: InvitesScreen,
+        ManageAnnouncements: ManageAnnouncementsScreen,
+        NewAnnouncement: NewAnnouncementScreen,
         NewCompetition: NewCompetitionScreen,
         Subscription: SubscribeScreen,
       },

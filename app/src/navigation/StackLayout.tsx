@@ -3,6 +3,8 @@ import { CommonActions, type NavigationAction } from '@react-navigation/native';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { useCurrentMembership } from '../features/clubs/currentClub';
 import { useOpenHeldInvite } from '../features/invites/heldInvite';
+import { useDeviceRegistration } from '../features/notifications/useDeviceRegistration';
+import { useNotificationTaps } from '../features/notifications/useNotificationTaps';
 import { useStage } from './useStage';
 
 interface Props {
@@ -22,6 +24,10 @@ export function StackLayout({ state, navigation, children }: Props): ReactNode {
     lastPlace.current = place;
     navigation.dispatch(CommonActions.reset({ routes: [{ name: firstScreen }] }));
   }, [place, firstScreen, navigation]);
+
+  // After the reset above, which would otherwise close what a tap has just opened.
+  useNotificationTaps(state.routeNames, navigation);
+  useDeviceRegistration();
   useOpenHeldInvite(navigation.dispatch);
 
   return <PortalProvider>{children}</PortalProvider>;

@@ -2,6 +2,7 @@ import type { Client } from '@league/contract';
 import type { Billing } from './billing';
 import type { Biometrics } from './biometrics';
 import type { Camera } from './camera';
+import type { Push } from './push';
 import type { SecureStorage } from './secureStorage';
 
 /** All that is outside us. An entry point hands these in. */
@@ -9,5 +10,6 @@ export interface Ports {
   biometrics: Biometrics;
   camera: Camera;
   createBilling: (call: Client) => Billing;
+  push: Push;
   secureStorage: SecureStorage;
 }

@@ -3,6 +3,7 @@ export * from './Badge';
 export * from './Button';
 export * from './Card';
 export * from './choices';
+export * from './DiscardGuard';
 export * from './fields/ChoiceField';
 export * from './fields/DateField';
 export * from './fields/DayPicker';

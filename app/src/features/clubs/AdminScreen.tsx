@@ -1,6 +1,7 @@
 import { api } from '@league/contract';
 import { useNavigation } from '@react-navigation/native';
 import CreditCard from 'lucide-react-native/icons/credit-card';
+import Megaphone from 'lucide-react-native/icons/megaphone';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import Scale from 'lucide-react-native/icons/scale';
 import Settings from 'lucide-react-native/icons/settings';
@@ -40,6 +41,11 @@ export function AdminScreen(): ReactNode {
       </Section>
       <Section title="Club">
         <RowGroup>
+          <ListRow
+            glyph={Megaphone}
+            title="Announcements"
+            onPress={() => navigation.navigate('ManageAnnouncements')}
+          />
           <ListRow
             glyph={Settings}
             title="Club details"

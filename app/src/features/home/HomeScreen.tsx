@@ -1,10 +1,11 @@
 import { api } from '@league/contract';
-import Megaphone from 'lucide-react-native/icons/megaphone';
 import type { ReactNode } from 'react';
 import { useRead } from '../../api';
-import { Card, Icon, Loaded, Row, Screen, Text } from '../../ui';
+import { Loaded, Screen } from '../../ui';
+import { HomeAnnouncements } from '../announcements/HomeAnnouncements';
 import { ClubSwitcher } from '../clubs/ClubSwitcher';
 import { useClub } from '../clubs/currentClub';
+import { NotificationsOffer } from '../notifications/NotificationsOffer';
 import { ScanInviteButton } from '../invites/ScanInviteButton';
 import { QueuedResults } from '../results/QueuedResults';
 import { InactiveNotice } from '../subscription/InactiveNotice';
@@ -30,17 +31,15 @@ export function HomeScreen(): ReactNode {
       <InactiveNotice />
       <QueuedResults />
       <Loaded read={home}>
-        {({ admin, fixtures, unsettled }) => (
+        {({ admin, announcements, fixtures, unsettled }) => (
           <>
             {admin && <AdminPrompts summary={admin} />}
-            <Card>
-              <Row>
-                <Icon glyph={Megaphone} colour="muted" />
-                <Text colour="muted">No announcements yet</Text>
-              </Row>
-            </Card>
+            <HomeAnnouncements {...announcements} />
             <UpcomingFixtures fixtures={fixtures} />
             <UnsettledResults matches={unsettled} />
+            {fixtures.length + unsettled.length > 0 && (
+              <NotificationsOffer reason="Hear when you have a result to confirm, a challenge or club news." />
+            )}
           </>
         )}
       </Loaded>

@@ -7,6 +7,7 @@ import { Card, Empty, Screen } from '../../ui';
 import { AccountRows } from '../accounts/AccountRows';
 import { ClubSwitcher } from '../clubs/ClubSwitcher';
 import { useMembership } from '../clubs/currentClub';
+import { NotificationsOffer } from '../notifications/NotificationsOffer';
 
 // An applicant may not follow the club's event stream yet.
 const POLL_MS = 3000;
@@ -40,6 +41,9 @@ export function JoinPendingScreen(): ReactNode {
           />
         )}
       </Card>
+      {status === 'pending' && (
+        <NotificationsOffer reason="No need to wait here. We can tell you when an admin has answered." />
+      )}
       <AccountRows />
     </Screen>
   );

@@ -3,6 +3,7 @@ import { Avatar, Card, Row, Screen, Text } from '../../ui';
 import { AccountRows } from '../accounts/AccountRows';
 import { useAccount } from '../accounts/useAccount';
 import { LockToggle } from '../lock/LockToggle';
+import { NotificationsSetting } from '../notifications/NotificationsSetting';
 
 export function ProfileScreen(): ReactNode {
   const name = useAccount().data?.user.displayName ?? '';
@@ -15,6 +16,7 @@ export function ProfileScreen(): ReactNode {
         </Row>
       </Card>
       <LockToggle />
+      <NotificationsSetting />
       <AccountRows />
     </Screen>
   );

@@ -1,8 +1,6 @@
 import { api, type Match } from '@league/contract';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
-import { getRandomValues } from 'expo-crypto';
-import { v4 as uuid } from 'uuid';
-import { useSend } from '../../api';
+import { newId, useSend } from '../../api';
 import { useResultQueue } from '../../offline/useResultQueue';
 import { useGoBack } from '../../ui';
 import { useClub } from '../clubs/currentClub';
@@ -20,8 +18,7 @@ export function useSubmitScore(
 
   return useMutation({
     async mutationFn(score: FinishedScore) {
-      // Hermes has no `crypto` of its own for uuid to use.
-      const entry = { ...score, entryId: uuid({ random: getRandomValues(new Uint8Array(16)) }) };
+      const entry = { ...score, entryId: newId() };
       if (isCorrection) await send(api.correctResult, { id, body: entry });
       else
         await save({

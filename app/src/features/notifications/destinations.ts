@@ -1,0 +1,29 @@
+import { fields, type Notification, type NotificationType } from '@league/contract';
+import { object } from 'yup';
+import type { Screens } from '../../navigation/RootStack';
+
+type Destination = {
+  [Name in keyof Screens]: { screen: Name; params?: Screens[Name] };
+}[keyof Screens];
+
+/** What a tap opens, once in the notification's club. `null` is that club's first screen. */
+export const DESTINATIONS: Record<NotificationType, (id: string) => Destination | null> = {
+  announcement: (id) => ({ screen: 'Announcement', params: { id } }),
+  approval: () => null,
+  challenge: (id) => ({ screen: 'Match', params: { id } }),
+  confirmationRequest: (id) => ({ screen: 'Match', params: { id } }),
+  decline: () => null,
+  dispute: (id) => ({ screen: 'Match', params: { id } }),
+  joinRequest: () => ({ screen: 'Approvals' }),
+};
+
+const knownSubject = object({
+  type: fields.choice(Object.keys(DESTINATIONS)),
+  id: fields.id(),
+  clubId: fields.id(),
+}).required();
+
+/** A newer server may send a type that this version of the app has never heard of. */
+export function isKnownSubject(data: unknown): data is Notification['data'] {
+  return knownSubject.isValidSync(data, { strict: true });
+}
