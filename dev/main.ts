@@ -11,6 +11,7 @@ import { seedDemoClub } from './demo/seedDemoClub.ts';
 import { runExpo } from './expo.ts';
 import { createStandIns } from './standIns/index.ts';
 import { createMailbox } from './standIns/mailbox.ts';
+import { startStripe } from './standIns/stripe/startStripe.ts';
 
 const { PORT = '3000', APP_PORT = '8081' } = process.env;
 const { lan } = parseArgs({ options: { lan: { type: 'boolean' } } }).values;
@@ -35,7 +36,9 @@ await runEntryPoint(async () => {
     HOST: lan ? '0.0.0.0' : '127.0.0.1',
     PUBLIC_URL: appUrl,
   });
-  const server = await createServer(settings, standIns);
+  const stripe = await startStripe(standIns.clock, new URL(apiUrl).hostname);
+  stripe.serverUrl = apiUrl;
+  const server = await createServer(settings, { ...standIns, payments: stripe.payments });
 
   const anyone = await server
     .context()
@@ -60,6 +63,7 @@ await runEntryPoint(async () => {
   for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => bundler.kill());
   await once(bundler, 'exit');
   await server.close();
+  await stripe.close();
   process.exitCode = bundler.exitCode ?? 0;
 });
 

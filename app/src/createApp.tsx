@@ -6,6 +6,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { createAppClient } from './api/createAppClient';
 import { createSessionStore } from './features/accounts/sessionStore';
 import { useSession } from './features/accounts/useSession';
+import { AppBoundary } from './features/crashes/AppBoundary';
 import { holdInviteLinks } from './features/invites/heldInvite';
 import { LockGate } from './features/lock/LockGate';
 import { createLockStore } from './features/lock/lockStore';
@@ -22,12 +23,15 @@ export function createApp(apiUrl: string, ports: Ports): ComponentType {
   const lock = createLockStore(ports.secureStorage, session);
   const services = { apiUrl, lock, ports, session, call: createAppClient(apiUrl, session) };
   void holdInviteLinks();
+  session.subscribe(({ userId }) => ports.crashReporter?.setUser(userId));
 
   return function App(): ReactNode {
     return (
       <ServicesContext value={services}>
         <SafeAreaProvider>
-          <Shell />
+          <AppBoundary>
+            <Shell />
+          </AppBoundary>
         </SafeAreaProvider>
       </ServicesContext>
     );

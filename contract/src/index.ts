@@ -1,6 +1,7 @@
 export * as api from './api.ts';
 export * from './changes.ts';
 export * from './client.ts';
+export * from './crashReports.ts';
 export * from './endpoint.ts';
 export * as fields from './fields.ts';
 export { ID_PATTERN, type Page } from './fields.ts';

@@ -3,6 +3,8 @@ import { devicePorts } from '@league/app/adapters/index.ts';
 import { createApp } from '@league/app/createApp.tsx';
 import { registerRootComponent } from 'expo';
 import { Platform } from 'react-native';
+import { crashReporter } from './crashReporter';
+import { createFakeBilling } from './fakeBilling';
 import { standInBiometrics } from './standInBiometrics';
 import { standInCamera } from './standInCamera';
 import { standInPush } from './standInPush';
@@ -13,4 +15,11 @@ const standIns =
     ? { biometrics: standInBiometrics, camera: standInCamera, push: standInPush }
     : {};
 
-registerRootComponent(createApp(API_URL, { ...devicePorts, ...standIns }));
+registerRootComponent(
+  createApp(API_URL, {
+    ...devicePorts,
+    ...standIns,
+    crashReporter,
+    createBilling: (call) => createFakeBilling(devicePorts.createBilling(call)),
+  }),
+);

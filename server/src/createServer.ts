@@ -1,16 +1,11 @@
 import { once } from 'node:events';
 import { createServer as createHttpServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
-import { pino } from 'pino';
-import { newContext, type Context, type Services } from './context.ts';
-import { connect } from './db/connect.ts';
-import { openJobQueue } from './db/jobQueue.ts';
-import { migrate } from './db/migrate.ts';
-import { createThrottles } from './db/throttles.ts';
+import { newContext, type Context } from './context.ts';
 import { jobs, routes } from './features/index.ts';
-import { openStreams } from './features/live/streams.ts';
 import { createHttpApp } from './http/createHttpApp.ts';
 import type { Ports } from './ports/index.ts';
+import { closeServices, openServices } from './services.ts';
 import type { Settings } from './settings.ts';
 
 export interface Server {
@@ -23,19 +18,7 @@ export interface Server {
 
 /** Migrates the database, starts the job workers and listens. */
 export async function createServer(settings: Settings, ports: Ports): Promise<Server> {
-  const log = pino({ level: settings.LOG_LEVEL });
-  const { db, pool } = await connect(settings.DATABASE_URL, log);
-  await migrate(db);
-
-  const services: Services = {
-    db,
-    jobs: await openJobQueue(settings.DATABASE_URL, log),
-    streams: await openStreams(settings.DATABASE_URL, log),
-    throttles: createThrottles(pool),
-    ports,
-    settings,
-    log,
-  };
+  const services = await openServices(settings, ports);
   const context = (): Context => newContext(services);
   await services.jobs.work(jobs, context);
 
@@ -46,10 +29,6 @@ export async function createServer(settings: Settings, ports: Ports): Promise<Se
   return {
     port: (http.address() as AddressInfo).port,
     context,
-    async close() {
-      await Promise.all([once(http.close(), 'close'), services.streams.close()]);
-      await services.jobs.close();
-      await db.destroy();
-    },
+    close: () => closeServices(services, once(http.close(), 'close')),
   };
 }

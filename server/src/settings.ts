@@ -20,6 +20,7 @@ const serverSettings = object({
   WEB_DIR: string().default(fileURLToPath(new URL('../../app/dist', import.meta.url))),
   PHOTO_DIR: string().default(fileURLToPath(new URL('../../.data/photos', import.meta.url))),
   LOG_LEVEL: string().oneOf(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+  SUPPORT_EMAIL: string().email('must look like help@example.com'),
   PLAN_PRICE_PENCE: number().integer().min(0).default(1900),
   TRIAL_DAYS: number().integer().min(1).default(30),
   ...appLinkSettings,
@@ -31,6 +32,15 @@ const productionSettings = serverSettings.shape({
   SMTP_URL: address('smtp|smtps', 'smtps://user:password@smtp.example.com'),
   MAIL_FROM: string().required('is missing. It looks like League <league@example.com>'),
   EXPO_ACCESS_TOKEN: string(),
+  STRIPE_SECRET_KEY: string().matches(/^[sr]k_/, 'must start with sk_ or rk_'),
+  STRIPE_WEBHOOK_SECRET: string().when('STRIPE_SECRET_KEY', {
+    is: Boolean,
+    then: (secret) => secret.required('is needed with STRIPE_SECRET_KEY. It starts with whsec_'),
+  }),
+  SENTRY_DSN: string().matches(
+    /^https?:\/\/.+@.+\/\d+$/,
+    'must look like https://key@sentry.example.com/1',
+  ),
 });
 export type ProductionSettings = InferType<typeof productionSettings>;
 

@@ -18,8 +18,9 @@ export async function startSmtpServer(): Promise<LoopbackSmtp> {
     authOptional: true,
     disabledCommands: ['STARTTLS'],
     disableReverseLookup: true,
-    onRcptTo(_address, _session, done) {
-      done(smtp.isFailing ? Object.assign(new Error('Try later'), { responseCode: 451 }) : null);
+    onRcptTo({ address }, _session, done) {
+      const refusal = Object.assign(new Error(`<${address}>: Try later`), { responseCode: 451 });
+      done(smtp.isFailing ? refusal : null);
     },
     onData(stream, { envelope }, done) {
       simpleParser(stream)

@@ -7,6 +7,7 @@ import { admit, emailOf, foundClub, signUp } from '@league/dev/actors/index.ts';
 import type { Actor, Player, Stage, StagedClub } from '@league/dev/actors/index.ts';
 import { createDatabaseIfMissing, dropDatabase, siblingDatabase } from '@league/dev/databases.ts';
 import { createStandIns } from '@league/dev/standIns/index.ts';
+import { startStripe, type StripeStandIn } from '@league/dev/standIns/stripe/startStripe.ts';
 import { createServer, type Server } from '@league/server/createServer.ts';
 import { jobs } from '@league/server/features/index.ts';
 import type { Ports } from '@league/server/ports/index.ts';
@@ -15,6 +16,7 @@ import { readSettings } from '@league/server/settings.ts';
 /** A real server on a throwaway database. */
 export interface World extends Stage {
   server: Server;
+  stripe: StripeStandIn;
   databaseUrl: string;
   /** Signs someone up, with an email address that nobody else here has. */
   person: (name: string) => Promise<Actor>;
@@ -55,10 +57,16 @@ export async function startWorld(options: WorldOptions = {}): Promise<World> {
     LOG_LEVEL: 'error',
     ...options.settings,
   });
-  const server = await createServer(settings, { ...standIns, ...options.ports });
+  const stripe = await startStripe(standIns.clock);
+  const server = await createServer(settings, {
+    ...standIns,
+    payments: stripe.payments,
+    ...options.ports,
+  });
   const url = `http://127.0.0.1:${server.port}`;
   // Links need the port, which the system has only now chosen.
   settings.PUBLIC_URL = options.settings?.PUBLIC_URL ?? url;
+  stripe.serverUrl = url;
   const { db, jobs: queue } = server.context();
 
   let people = 0;
@@ -69,6 +77,7 @@ export async function startWorld(options: WorldOptions = {}): Promise<World> {
     ...standIns,
     url,
     server,
+    stripe,
     databaseUrl,
     person,
     async club(names = [], details) {
@@ -86,6 +95,7 @@ export async function startWorld(options: WorldOptions = {}): Promise<World> {
     },
     async close() {
       await server.close();
+      await stripe.close();
       await dropDatabase(databaseUrl);
       await rm(photoDir, { recursive: true });
     },

@@ -2,12 +2,14 @@ import type { Ports } from '../ports';
 import { biometrics } from './biometrics';
 import { camera } from './camera';
 import { push } from './push';
+import { createCrashReporter } from './crashReports';
 import { secureStorage } from './secureStorage';
 import { createServerBilling } from './serverBilling';
 
 export const devicePorts: Ports = {
   biometrics,
   camera,
+  crashReporter: createCrashReporter(process.env.EXPO_PUBLIC_SENTRY_DSN),
   createBilling: createServerBilling,
   push,
   secureStorage,

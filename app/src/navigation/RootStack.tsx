@@ -17,6 +17,7 @@ import { EditClubScreen } from '../features/clubs/EditClubScreen';
 import { CompetitionScreen } from '../features/competitions/CompetitionScreen';
 import { EditCompetitionScreen } from '../features/competitions/EditCompetitionScreen';
 import { NewCompetitionScreen } from '../features/competitions/NewCompetitionScreen';
+import { ScreenBoundary } from '../features/crashes/ScreenBoundary';
 import { AddPlayersScreen } from '../features/entrants/AddPlayersScreen';
 import { InvitesScreen } from '../features/invites/InvitesScreen';
 import { JoinClubScreen } from '../features/invites/JoinClubScreen';
@@ -33,6 +34,7 @@ import { during, useHasAdminTools } from './useStage';
 /** Every screen. The first one that a stage allows is where that stage starts. */
 export const RootStack = createNativeStackNavigator({
   layout: (props) => <StackLayout {...props} />,
+  screenLayout: ({ children }) => <ScreenBoundary>{children}</ScreenBoundary>,
   screenOptions: { headerShown: false },
   groups: {
     SignedOut: {

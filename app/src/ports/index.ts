@@ -3,12 +3,14 @@ import type { Billing } from './billing';
 import type { Biometrics } from './biometrics';
 import type { Camera } from './camera';
 import type { Push } from './push';
+import type { CrashReporter } from './crashReporter';
 import type { SecureStorage } from './secureStorage';
 
 /** All that is outside us. An entry point hands these in. */
 export interface Ports {
   biometrics: Biometrics;
   camera: Camera;
+  crashReporter?: CrashReporter;
   createBilling: (call: Client) => Billing;
   push: Push;
   secureStorage: SecureStorage;

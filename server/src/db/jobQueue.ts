@@ -70,6 +70,7 @@ async function runJob(ctx: Context, job: AnyJob, payload: never): Promise<void> 
     await job.run(ctx, payload);
   } catch (error) {
     ctx.log.error({ err: error, job: job.name }, 'job failed');
+    ctx.ports.crashReporter?.report(error, { during: job.name });
     throw error;
   }
 }

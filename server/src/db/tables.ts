@@ -10,6 +10,7 @@ import type { MemberTables } from '../features/members/tables.ts';
 import type { NotificationTables } from '../features/notifications/tables.ts';
 import type { PhotoTables } from '../features/photos/tables.ts';
 import type { SponsorTables } from '../features/sponsors/tables.ts';
+import type { SubscriptionTables } from '../features/subscription/tables.ts';
 
 export interface Tables
   extends
@@ -24,4 +25,5 @@ export interface Tables
     MemberTables,
     NotificationTables,
     PhotoTables,
-    SponsorTables {}
+    SponsorTables,
+    SubscriptionTables {}

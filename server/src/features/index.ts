@@ -23,6 +23,7 @@ import { resultJobs } from './results/jobs.ts';
 import { resultRoutes } from './results/routes.ts';
 import { sponsorRoutes } from './sponsors/routes.ts';
 import { standingRoutes } from './standings/routes.ts';
+import { subscriptionJobs } from './subscription/jobs.ts';
 import { subscriptionRoutes } from './subscription/routes.ts';
 import { systemRoutes } from './system/routes.ts';
 
@@ -50,4 +51,10 @@ export const routes: Route[] = [
   ...systemRoutes,
 ];
 
-export const jobs: AnyJob[] = [...accountJobs, ...notificationJobs, ...pictureJobs, ...resultJobs];
+export const jobs: AnyJob[] = [
+  ...accountJobs,
+  ...notificationJobs,
+  ...pictureJobs,
+  ...resultJobs,
+  ...subscriptionJobs,
+];

@@ -3,6 +3,7 @@ import { Router, type RouterMiddleware } from '@koa/router';
 import { Refusal } from '@league/contract';
 import Koa from 'koa';
 import { newContext, type Services } from '../context.ts';
+import type { CrashScene } from '../ports/crashReporter.ts';
 import { answerFailures } from './answerFailures.ts';
 import { authorise } from './authorise.ts';
 import { readBody, readParams, readQuery } from './readInput.ts';
@@ -31,8 +32,10 @@ export function createHttpApp(services: Services, routes: readonly Route[]): Koa
 }
 
 /** Every request takes this way: authorise, validate, handle, reply. */
-function serve(services: Services, { endpoint, handle }: Route): RouterMiddleware {
+function serve(services: Services, { endpoint, handle }: Route): RouterMiddleware<CrashScene> {
+  const during = `${endpoint.method} ${endpoint.path}`;
   return async (http) => {
+    http.state.during = during;
     const params = readParams(http.params);
     const ctx = await authorise(
       newContext(services),
@@ -40,6 +43,7 @@ function serve(services: Services, { endpoint, handle }: Route): RouterMiddlewar
       http.get('Authorization'),
       params.id,
     );
+    if ('userId' in ctx) http.state.userId = ctx.userId;
     const request = {
       ...params,
       query: readQuery(endpoint, http),

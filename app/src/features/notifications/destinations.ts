@@ -15,6 +15,7 @@ export const DESTINATIONS: Record<NotificationType, (id: string) => Destination 
   decline: () => null,
   dispute: (id) => ({ screen: 'Match', params: { id } }),
   joinRequest: () => ({ screen: 'Approvals' }),
+  subscription: () => ({ screen: 'Subscription' }),
 };
 
 const knownSubject = object({

@@ -1,4 +1,4 @@
-import type { Plan } from '@league/contract';
+import { namePrice, type Plan } from '@league/contract';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { Card, Icon, Row, Text } from '../../ui';
@@ -10,23 +10,21 @@ const INCLUDED = [
   'Singles and doubles',
 ];
 
-export function PlanCard({ plan }: { plan: Plan }): ReactNode {
-  const price = (plan.pricePence / 100).toLocaleString('en-GB', {
-    style: 'currency',
-    currency: plan.currency,
-  });
+export function PlanCard({ plan, showsPrice }: { plan: Plan; showsPrice: boolean }): ReactNode {
   return (
     <Card>
       <Text variant="label" colour="accent">
         {plan.name}
       </Text>
-      <Text variant="display" figures>
-        {price}
-        <Text colour="muted" style={{ letterSpacing: 0 }}>
-          {' '}
-          a {plan.interval}
+      {showsPrice && (
+        <Text variant="display" figures>
+          {namePrice(plan.pricePence)}
+          <Text colour="muted" style={{ letterSpacing: 0 }}>
+            {' '}
+            a {plan.interval}
+          </Text>
         </Text>
-      </Text>
+      )}
       {INCLUDED.map((benefit) => (
         <Row key={benefit}>
           <Icon glyph={Check} colour="accent" />

@@ -1,16 +1,19 @@
-import { isSubscribed, type Club } from '@league/contract';
-import { dayIn } from '@league/rules';
+import { isSubscribed } from '@league/contract';
 import type { ReactNode } from 'react';
-import { Button, Loaded, nameFullDay, Notice, Screen, Stack, type NoticeProps } from '../../ui';
+import { Button, FailureNotice, NotLoaded, Notice, Screen, Stack } from '../../ui';
 import { AccountRows } from '../accounts/AccountRows';
 import { ClubSwitcher } from '../clubs/ClubSwitcher';
 import { useClub } from '../clubs/currentClub';
+import { BillingWait } from './BillingWait';
+import { describeStatus } from './describeStatus';
+import { NextStep } from './NextStep';
 import { PlanCard } from './PlanCard';
-import { useBilling } from './useBilling';
+import { useBilling, type ClubBilling } from './useBilling';
 
 export function SubscribeScreen(): ReactNode {
   const club = useClub();
-  const { plan, purchase, restore } = useBilling(club.id);
+  const billing = useBilling(club.id);
+  const plan = billing.plan.data;
   const isGate = !isSubscribed(club);
 
   return (
@@ -20,44 +23,22 @@ export function SubscribeScreen(): ReactNode {
       action={isGate && <ClubSwitcher />}
       refreshable
     >
-      <Notice {...describeStatus(club)} />
-      <Loaded read={plan}>
-        {(offer) => (
-          <Stack>
-            <PlanCard plan={offer} />
-            {offer.canStartTrial && (
-              <Button
-                label={`Start ${offer.trialDays}-day free trial`}
-                onPress={purchase.mutate}
-                busy={purchase.isPending}
-              />
-            )}
-            <Button
-              kind="plain"
-              label="Restore purchase"
-              onPress={restore.mutate}
-              busy={restore.isPending}
-            />
-          </Stack>
-        )}
-      </Loaded>
+      <Notice {...describeStatus(club, plan?.payment)} />
+      {plan && <PlanCard plan={plan} showsPrice={billing.maySell} />}
+      <Actions billing={billing} />
       {isGate && <AccountRows />}
     </Screen>
   );
 }
 
-function describeStatus({ subscriptionStatus, subscriptionUntil, timeZone }: Club): NoticeProps {
-  if (!subscriptionUntil) return { title: 'No subscription yet' };
-  const until = nameFullDay(dayIn(timeZone, new Date(subscriptionUntil)));
-  if (subscriptionStatus === 'expired') {
-    return {
-      tone: 'warning',
-      title: `Subscription ended on ${until}`,
-      detail: 'Everything is kept, and members can still read it.',
-    };
-  }
-  return {
-    tone: 'good',
-    title: `${subscriptionStatus === 'trialing' ? 'Free trial' : 'Active'} until ${until}`,
-  };
+function Actions({ billing }: { billing: ClubBilling }): ReactNode {
+  if (billing.isWaiting) return <BillingWait onRetry={billing.retry} />;
+  if (!billing.plan.data) return <NotLoaded read={billing.plan} />;
+  return (
+    <Stack>
+      <FailureNotice failure={billing.failure} />
+      <NextStep plan={billing.plan.data} billing={billing} />
+      <Button kind="plain" label="Restore purchase" onPress={billing.restore} />
+    </Stack>
+  );
 }

@@ -1,36 +1,70 @@
-import { isSubscribed, type Plan, type Subscription } from '@league/contract';
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
-import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
+import { isSubscribed, type Plan } from '@league/contract';
+import { useMutation, useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { useEffect, useMemo, useRef } from 'react';
 import { useServices } from '../../services';
-import { showFailure, showToast } from '../../ui';
+import { showToast } from '../../ui';
 
-interface ClubBilling {
+export interface ClubBilling {
+  maySell: boolean;
   plan: UseQueryResult<Plan>;
-  purchase: UseMutationResult<Subscription, Error, void>;
-  restore: UseMutationResult<Subscription, Error, void>;
+  purchase: (plan: Plan) => void;
+  restore: () => void;
+  manage: () => void;
+  isWaiting: boolean;
+  /** Gives up on what is being waited for, and asks again. */
+  retry: () => void;
+  failure: Error | null;
 }
+
+type Step = (signal: AbortSignal) => Promise<unknown>;
 
 export function useBilling(clubId: string): ClubBilling {
   const { call, ports } = useServices();
   const queryClient = useQueryClient();
-  const billing = ports.createBilling(call);
-  const outcome = {
+  const billing = useMemo(() => ports.createBilling(call), [ports, call]);
+  const queryKey = ['plan', clubId];
+  const plan = useQuery({
+    queryKey,
+    queryFn: () => billing.getPlan(clubId),
+    meta: { follows: ['club'] },
+  });
+
+  // A step that was given up on must not open its payment page later.
+  const attempt = useRef<AbortController>(undefined);
+  useEffect(() => () => attempt.current?.abort(), [clubId]);
+  const step = useMutation({
+    mutationFn(run: Step) {
+      attempt.current?.abort();
+      attempt.current = new AbortController();
+      return run(attempt.current.signal);
+    },
     onSettled: () => queryClient.invalidateQueries(),
-    onError: (error: Error) => showFailure(error),
-  };
+  });
+
+  // A browser comes back here from paying, often ahead of the webhook.
+  const { mutate: catchUp } = useMutation({
+    mutationFn: (id: string) => billing.restore(id),
+    onSettled: () => queryClient.invalidateQueries(),
+  });
+  useEffect(() => catchUp(clubId), [catchUp, clubId]);
 
   return {
-    plan: useQuery({
-      queryKey: ['plan', clubId],
-      queryFn: () => billing.getPlan(clubId),
-      meta: { follows: ['club'] },
-    }),
-    purchase: useMutation({ ...outcome, mutationFn: () => billing.purchase(clubId) }),
-    restore: useMutation({
-      ...outcome,
-      mutationFn: () => billing.restore(clubId),
-      onSuccess: (found) =>
-        showToast(isSubscribed(found) ? 'Subscription restored' : 'No subscription to restore'),
-    }),
+    maySell: billing.maySell,
+    plan,
+    purchase: (shown) => step.mutate((signal) => billing.purchase(clubId, shown, signal)),
+    manage: () => step.mutate((signal) => billing.manage(clubId, signal)),
+    restore: () =>
+      step.mutate(async () => {
+        const found = await billing.restore(clubId);
+        showToast(
+          isSubscribed(found) ? 'Subscription is up to date' : 'No subscription to restore',
+        );
+      }),
+    isWaiting: plan.isPending || step.isPending,
+    retry() {
+      if (step.isPending) step.mutate(step.variables);
+      else void queryClient.resetQueries({ queryKey });
+    },
+    failure: step.error,
   };
 }

@@ -6,6 +6,7 @@ export type NotificationType =
   | 'dispute'
   | 'joinRequest'
   | 'approval'
+  | 'subscription'
   | 'decline';
 
 export interface Notification {

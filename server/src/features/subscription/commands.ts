@@ -5,16 +5,27 @@ import { presentClub } from '../clubs/present.ts';
 import { lockClub } from '../clubs/queries.ts';
 import { publishChange } from '../live/signals.ts';
 import { resumeConfirmationClocks } from '../results/autoConfirm.ts';
+import { workOutSubscription } from './cover.ts';
+import type { Cover } from './queries.ts';
 
 export async function startTrial(ctx: ClubContext): Promise<Club> {
   const club = await lockClub(ctx, ctx.club.id);
   if (club.subscriptionStatus === 'trialing') return club;
   if (club.subscriptionStatus !== 'none')
     throw new Refusal('conflict', 'This club has had its free trial');
-  return setSubscription(ctx, club, {
-    subscriptionStatus: 'trialing',
-    subscriptionUntil: later(ctx.now, ctx.settings.TRIAL_DAYS * DAY_MS),
+  return grantTime(ctx, club, {
+    status: 'trialing',
+    endsAt: later(ctx.now, ctx.settings.TRIAL_DAYS * DAY_MS),
   });
+}
+
+export async function grantTime(ctx: Context, locked: Club, grant: Cover): Promise<Club> {
+  await ctx.db
+    .insertInto('subscriptionGrants')
+    .values({ clubId: locked.id, ...grant })
+    .onConflict((conflict) => conflict.column('clubId').doUpdateSet({ ...grant, reminded: false }))
+    .execute();
+  return setSubscription(ctx, locked, await workOutSubscription(ctx, locked));
 }
 
 /** The one way in which a subscription changes. `locked` comes from `lockClub`. */
