@@ -4,5 +4,6 @@ export * from './competitions.ts';
 export * from './games.ts';
 export * from './ladders.ts';
 export * from './people.ts';
+export * from './photos.ts';
 export * from './playMatch.ts';
 export * from './seededRandom.ts';

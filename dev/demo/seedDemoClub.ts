@@ -4,6 +4,8 @@ import { admit, apply, foundClub, seededRandom, signUp, type Stage } from '../ac
 import { seedAnnouncements } from './announcements.ts';
 import { seedBoxLeague } from './boxLeague.ts';
 import { DEMO_ADMIN, DEMO_APPLICANT, DEMO_PLAYERS, type Demo } from './cast.ts';
+import { seedPhotos } from './photos.ts';
+import { seedSponsors } from './sponsors.ts';
 
 /** A club in mid-season, made through the API as its members would have made it. */
 export async function seedDemoClub(stage: Stage): Promise<Demo> {
@@ -28,5 +30,7 @@ export async function seedDemoClub(stage: Stage): Promise<Demo> {
 
   await seedBoxLeague(demo);
   await seedAnnouncements(demo);
+  await seedPhotos(demo);
+  await seedSponsors(demo);
   return demo;
 }
