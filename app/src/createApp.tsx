@@ -13,6 +13,7 @@ import { createLockStore } from './features/lock/lockStore';
 import { useIsLocked, useLock } from './features/lock/useLock';
 import { Navigation } from './navigation/Navigation';
 import { AccountStorage } from './offline/AccountStorage';
+import { keepAppFiles } from './offline/keepAppFiles';
 import type { Ports } from './ports';
 import { ServicesContext } from './services';
 import { Toasts, useTheme } from './ui';
@@ -24,6 +25,7 @@ export function createApp(apiUrl: string, ports: Ports): ComponentType {
   const services = { apiUrl, lock, ports, session, call: createAppClient(apiUrl, session) };
   void holdInviteLinks();
   session.subscribe(({ userId }) => ports.crashReporter?.setUser(userId));
+  keepAppFiles(apiUrl);
 
   return function App(): ReactNode {
     return (

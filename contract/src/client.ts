@@ -1,4 +1,5 @@
 import { PATH_PARAM, type Endpoint, type Input, type Reply } from './endpoint.ts';
+import { SERVER_MARK } from './offline.ts';
 import { Refusal, refusalReply, Unreachable } from './refusal.ts';
 
 export interface ClientOptions {
@@ -30,6 +31,8 @@ export function createClient({ baseUrl, getToken }: ClientOptions): Client {
     const response = await fetch(baseUrl + pathTo(endpoint, input), {
       method: endpoint.method,
       signal: options?.signal,
+      // A captive portal may send the request on to us as a GET, whose 404 would read as a refusal.
+      redirect: 'error',
       headers: {
         ...(token && { Authorization: `Bearer ${token}` }),
         ...(endpoint.body && { 'Content-Type': 'application/json' }),
@@ -38,6 +41,7 @@ export function createClient({ baseUrl, getToken }: ClientOptions): Client {
       body: endpoint.upload ? (body as Blob) : JSON.stringify(body),
     }).catch(throwUnreachable);
 
+    if (response.ok && !response.headers.has(SERVER_MARK)) throw new Unreachable(response.status);
     if (response.ok && endpoint.produces) return response as Reply<E>;
     // A captive portal or a proxy answers in HTML, which is no word from our server.
     const reply: unknown = await response.json().catch(throwUnreachable);

@@ -6,6 +6,7 @@ export * from './endpoint.ts';
 export * as fields from './fields.ts';
 export { ID_PATTERN, type Page } from './fields.ts';
 export * from './limits.ts';
+export * from './offline.ts';
 export * from './refusal.ts';
 export * from './validate.ts';
 

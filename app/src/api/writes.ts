@@ -2,6 +2,7 @@ import type { Endpoint, Input, Reply } from '@league/contract';
 import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
 import { useServices } from '../services';
 import { showFailure } from '../ui';
+import { refreshReads } from './refreshReads';
 
 /** Calls an endpoint, then refreshes what is on screen. For forms, which show their own errors. */
 export function useSend(): <E extends Endpoint>(endpoint: E, input: Input<E>) => Promise<Reply<E>> {
@@ -9,7 +10,7 @@ export function useSend(): <E extends Endpoint>(endpoint: E, input: Input<E>) =>
   const queryClient = useQueryClient();
   return async (endpoint, input) => {
     const reply = await call(endpoint, input);
-    await queryClient.invalidateQueries();
+    await refreshReads(queryClient);
     return reply;
   };
 }

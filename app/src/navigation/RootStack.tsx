@@ -19,6 +19,7 @@ import { EditCompetitionScreen } from '../features/competitions/EditCompetitionS
 import { NewCompetitionScreen } from '../features/competitions/NewCompetitionScreen';
 import { ScreenBoundary } from '../features/crashes/ScreenBoundary';
 import { AddPlayersScreen } from '../features/entrants/AddPlayersScreen';
+import { MyFixturesScreen } from '../features/fixtures/MyFixturesScreen';
 import { InvitesScreen } from '../features/invites/InvitesScreen';
 import { JoinClubScreen } from '../features/invites/JoinClubScreen';
 import { DisputesScreen } from '../features/matches/DisputesScreen';
@@ -59,6 +60,7 @@ export const RootStack = createNativeStackNavigator({
         Announcements: AnnouncementsScreen,
         Competition: CompetitionScreen,
         Match: MatchScreen,
+        MyFixtures: MyFixturesScreen,
         ScoreEntry: ScoreEntryScreen,
       },
     },

@@ -5,7 +5,11 @@ import { useCurrentMembership } from '../features/clubs/currentClub';
 import { useOpenHeldInvite } from '../features/invites/heldInvite';
 import { useDeviceRegistration } from '../features/notifications/useDeviceRegistration';
 import { useNotificationTaps } from '../features/notifications/useNotificationTaps';
+import { QueueBanner } from '../features/results/QueueBanner';
+import { BannerContext } from '../ui';
 import { useStage } from './useStage';
+
+const BANNER = <QueueBanner />;
 
 interface Props {
   state: { routeNames: string[] };
@@ -30,5 +34,9 @@ export function StackLayout({ state, navigation, children }: Props): ReactNode {
   useDeviceRegistration();
   useOpenHeldInvite(navigation.dispatch);
 
-  return <PortalProvider>{children}</PortalProvider>;
+  return (
+    <PortalProvider>
+      <BannerContext value={BANNER}>{children}</BannerContext>
+    </PortalProvider>
+  );
 }

@@ -1,5 +1,6 @@
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { useEffect, useState, type ReactNode } from 'react';
+import { refreshReads } from '../api';
 import { useServices } from '../services';
 import { createQueryClient, storedCacheOf } from './cache';
 import { createResultQueue } from './resultQueue';
@@ -14,14 +15,14 @@ interface Props {
 
 /** What the phone keeps for one account: its cached reads and its unsent results. */
 export function AccountStorage({ userId, children }: Props): ReactNode {
-  const { call } = useServices();
+  const { call, session } = useServices();
   const [queryClient] = useState(createQueryClient);
-  const [storedCache] = useState(() => storedCacheOf(userId));
+  const [storedCache] = useState(() => storedCacheOf(userId, session));
   const [queue] = useState(() => createResultQueue(userId));
 
   useEffect(watchDevice, []);
   useEffect(
-    () => startSending(queue, call, () => queryClient.invalidateQueries()),
+    () => startSending(queue, call, () => refreshReads(queryClient)),
     [queue, call, queryClient],
   );
 

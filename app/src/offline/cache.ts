@@ -1,15 +1,16 @@
 import { Unreachable } from '@league/contract';
-import { DAY_MS, MINUTE_MS } from '@league/rules';
+import { MINUTE_MS } from '@league/rules';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { QueryClient } from '@tanstack/react-query';
 import type { PersistQueryClientOptions } from '@tanstack/react-query-persist-client';
+import type { SessionStore } from '../features/accounts/sessionStore';
+import { useConnection } from './connection';
+import { fitCache, KEPT_FOR_MS } from './fitCache';
 
 /** Raise this when a reply changes shape. The stored copies are then dropped and fetched again. */
 const CACHE_VERSION = '1';
-
-// A timer holds 24 days at most.
-const KEPT_FOR_MS = 21 * DAY_MS;
+const KEY = 'cache';
 
 export function createQueryClient(): QueryClient {
   return new QueryClient({
@@ -19,8 +20,7 @@ export function createQueryClient(): QueryClient {
         refetchOnReconnect: 'always',
         staleTime: MINUTE_MS / 2,
         gcTime: KEPT_FOR_MS,
-        // Covers a lost event stream.
-        refetchInterval: MINUTE_MS,
+        refetchInterval: () => (useConnection.getState().isStreaming ? MINUTE_MS : MINUTE_MS / 4),
         retry: (failures, error) => error instanceof Unreachable && failures < 1,
       },
       mutations: { networkMode: 'always' },
@@ -28,12 +28,25 @@ export function createQueryClient(): QueryClient {
   });
 }
 
+export function dropStoredCache(): Promise<void> {
+  return AsyncStorage.removeItem(KEY);
+}
+
 /** One cache is stored, marked with its account. Opening it as anyone else deletes it. */
 export function storedCacheOf(
   userId: string | null,
+  session: SessionStore,
 ): Omit<PersistQueryClientOptions, 'queryClient'> {
+  const storage = {
+    getItem: () => AsyncStorage.getItem(KEY),
+    removeItem: dropStoredCache,
+    async setItem(key: string, json: string): Promise<void> {
+      // Writes are throttled, so the last one can come after its account has signed out.
+      if (userId && userId === session.getState().userId) await AsyncStorage.setItem(key, json);
+    },
+  };
   return {
-    persister: createAsyncStoragePersister({ storage: AsyncStorage, key: 'cache' }),
+    persister: createAsyncStoragePersister({ storage, key: KEY, serialize: fitCache }),
     buster: `${CACHE_VERSION}:${userId ?? 'signed out'}`,
     maxAge: KEPT_FOR_MS,
     // By default a read whose last refresh failed is left out, just when it is needed most.

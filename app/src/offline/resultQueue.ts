@@ -1,60 +1,80 @@
-import type { Match, ResultEntry } from '@league/contract';
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { replaceEqualDeep } from '@tanstack/react-query';
 import { createStore, type StoreApi } from 'zustand';
-
-/** Stored on the phone, so every later release must be able to read it. */
-export interface QueuedResult {
-  version: 1;
-  clubId: string;
-  queuedAt: number;
-  /** Enough to show the result even if the match is gone by the time that it is sent. */
-  match: Pick<Match, 'id' | 'competition' | 'sideA' | 'sideB' | 'mySide'>;
-  entry: ResultEntry;
-  /** Why the server said no. The result then stays until the player dismisses it. */
-  refusal: string | null;
-}
+import { dropStoredCache } from './cache';
+import { parseQueuedResult, type QueuedResult } from './queuedResult';
 
 export interface ResultQueue {
   /** Oldest first. */
   results: QueuedResult[];
+  /** How many stored entries this release can't read. They are left as they are. */
+  unreadable: number;
   /** Adds or replaces a result. It is on disk before it is on screen or sent. */
   save: (result: QueuedResult) => Promise<void>;
   remove: (result: QueuedResult) => Promise<void>;
+  /** Reads the disk again, which another browser tab may have changed. */
+  reload: () => Promise<void>;
 }
 
 export type ResultQueueStore = StoreApi<ResultQueue>;
 
+const PREFIX = 'queued-result:';
+
+async function readStored(prefix: string): Promise<(QueuedResult | null)[]> {
+  const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix));
+  return Promise.all(
+    keys.map((key) => AsyncStorage.getItem(key).then(parseQueuedResult, () => null)),
+  );
+}
+
+/** Of every account that has used this phone. */
+export async function countUnsentResults(): Promise<number> {
+  return (await readStored(PREFIX)).filter((result) => result && !result.refusal).length;
+}
+
+function isCorrectedBy(later: QueuedResult, { match, queuedAt, refusal }: QueuedResult): boolean {
+  return !refusal && match.id === later.match.id && queuedAt < later.queuedAt;
+}
+
 export function createResultQueue(userId: string | null): ResultQueueStore {
   // A key for each result, so that two browser tabs never overwrite each other's.
-  const prefix = `queued-result:${userId ?? ''}:`;
+  const prefix = `${PREFIX}${userId ?? ''}:`;
   const keyOf = ({ entry }: QueuedResult): string => prefix + entry.entryId;
+  let lastRead = Promise.resolve();
 
-  function show(added: QueuedResult[], removed = added): void {
-    const keys = new Set(removed.map(keyOf));
+  async function read(): Promise<void> {
+    const stored = await readStored(prefix);
+    const readable = stored
+      .filter((result) => result !== null)
+      .sort((one, other) => one.queuedAt - other.queuedAt);
     store.setState(({ results }) => ({
-      results: [...results.filter((result) => !keys.has(keyOf(result))), ...added].sort(
-        (one, other) => one.queuedAt - other.queuedAt,
-      ),
+      results: replaceEqualDeep(results, readable),
+      unreadable: stored.length - readable.length,
     }));
   }
 
-  async function restore(): Promise<void> {
-    const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix));
-    const stored = await AsyncStorage.multiGet(keys);
-    show(stored.flatMap(([, json]) => (json ? [JSON.parse(json) as QueuedResult] : [])));
-  }
+  // In turn, so that an earlier read never lands on top of a later one.
+  const reload = (): Promise<void> => (lastRead = lastRead.then(read, read));
 
-  const store = createStore<ResultQueue>(() => ({
+  const store: ResultQueueStore = createStore<ResultQueue>(() => ({
     results: [],
+    unreadable: 0,
+    reload,
     async save(result) {
-      await AsyncStorage.setItem(keyOf(result), JSON.stringify(result));
-      show([result]);
+      const write = (): Promise<void> =>
+        AsyncStorage.setItem(keyOf(result), JSON.stringify(result));
+      // When storage is full the cache gives way, because it can be fetched again.
+      await write().catch(() => dropStoredCache().then(write));
+      // A mistyped score that was sent ahead of its correction could start a dispute.
+      for (const earlier of store.getState().results) {
+        if (isCorrectedBy(result, earlier)) await AsyncStorage.removeItem(keyOf(earlier));
+      }
+      await reload();
     },
     async remove(result) {
       await AsyncStorage.removeItem(keyOf(result));
-      show([], [result]);
+      await reload();
     },
   }));
-  void restore();
   return store;
 }

@@ -1,6 +1,7 @@
 import { createContext, use } from 'react';
 import { useStore } from 'zustand';
-import type { QueuedResult, ResultQueue, ResultQueueStore } from './resultQueue';
+import type { QueuedResult } from './queuedResult';
+import type { ResultQueue, ResultQueueStore } from './resultQueue';
 
 export const ResultQueueContext = createContext<ResultQueueStore | null>(null);
 

@@ -1,15 +1,30 @@
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useStore } from 'zustand';
 import { useConnection } from '../offline/connection';
+import { Banner } from './Banner';
+import { oldestOf, type FetchTimes } from './fetchTimes';
 import { Notice } from './Notice';
-import { space } from './tokens';
+import { useClock } from './useClock';
+import { nameAge } from './wording';
 
-export function OfflineBanner(): ReactNode {
-  if (useConnection(({ isReachable }) => isReachable)) return null;
+interface Props {
+  fetchTimes: FetchTimes;
+  note: string | undefined;
+}
+
+export function OfflineBanner(props: Props): ReactNode {
+  return !useConnection(({ isReachable }) => isReachable) && <Offline {...props} />;
+}
+
+function Offline({ fetchTimes, note }: Props): ReactNode {
+  const fetchedAt = useStore(fetchTimes, oldestOf);
+  const age = useClock((now) =>
+    fetchedAt ? `Last updated ${nameAge(now.getTime() - fetchedAt)}` : undefined,
+  );
   return (
-    <View style={{ paddingHorizontal: space.lg, paddingBottom: space.sm }}>
-      <Notice glyph={WifiOff} title="Offline" />
-    </View>
+    <Banner>
+      <Notice glyph={WifiOff} title="Offline" detail={note ?? age} />
+    </Banner>
   );
 }

@@ -2,6 +2,7 @@ import type { Page } from '@league/contract';
 import { FlashList } from '@shopify/flash-list';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useReportFetchTime } from './fetchTimes';
 import { Stack } from './layout';
 import { Empty, NotLoaded, type EmptyProps, type Read } from './states';
 import { space } from './tokens';
@@ -29,6 +30,7 @@ export function PagedList<Item extends { id: string }>({
   header,
 }: Props<Item>): ReactNode {
   const items = useMemo(() => itemsOf(read.data), [read.data]);
+  useReportFetchTime(read.dataUpdatedAt);
   return (
     <FlashList
       {...usePullToRefresh()}

@@ -1,7 +1,9 @@
 import { TabBarLayoutContext } from '@react-navigation/bottom-tabs';
-import { use, type ReactNode } from 'react';
+import { use, useState, type ReactNode } from 'react';
 import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { BannerContext } from './Banner';
+import { createFetchTimes, FetchTimesContext } from './fetchTimes';
 import { Header, type HeaderProps } from './Header';
 import { Stack } from './layout';
 import { OfflineBanner } from './OfflineBanner';
@@ -15,6 +17,8 @@ interface Props extends Partial<HeaderProps> {
   /** The content scrolls by itself, as a list does. */
   fixed?: boolean;
   refreshable?: boolean;
+  /** What the offline banner says, in place of how old the content is. */
+  offlineNote?: string;
   children: ReactNode;
 }
 
@@ -26,12 +30,14 @@ export function Screen({
   footer,
   fixed,
   refreshable,
+  offlineNote,
   children,
 }: Props): ReactNode {
   const insets = useSafeAreaInsets();
   const { ground } = useTheme();
   const refresh = usePullToRefresh();
   const isAboveTabs = use(TabBarLayoutContext) !== undefined;
+  const [fetchTimes] = useState(createFetchTimes);
 
   return (
     <View
@@ -46,20 +52,23 @@ export function Screen({
     >
       <KeyboardAvoidingView behavior="padding" style={styles.column}>
         {title !== undefined && <Header title={title} subtitle={subtitle} action={action} />}
-        <OfflineBanner />
-        {fixed ? (
-          <Stack fill style={styles.sides}>
-            {children}
-          </Stack>
-        ) : (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            refreshControl={refreshable ? <RefreshControl {...refresh} /> : undefined}
-            contentContainerStyle={[styles.sides, styles.scrolled]}
-          >
-            {children}
-          </ScrollView>
-        )}
+        <OfflineBanner fetchTimes={fetchTimes} note={offlineNote} />
+        {use(BannerContext)}
+        <FetchTimesContext value={fetchTimes}>
+          {fixed ? (
+            <Stack fill style={styles.sides}>
+              {children}
+            </Stack>
+          ) : (
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              refreshControl={refreshable ? <RefreshControl {...refresh} /> : undefined}
+              contentContainerStyle={[styles.sides, styles.scrolled]}
+            >
+              {children}
+            </ScrollView>
+          )}
+        </FetchTimesContext>
         {footer ? (
           <Stack gap="sm" style={[styles.sides, styles.footer]}>
             {footer}

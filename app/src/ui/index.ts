@@ -1,5 +1,6 @@
 export * from './Avatar';
 export * from './Badge';
+export * from './Banner';
 export * from './Button';
 export * from './Card';
 export * from './choices';
@@ -30,5 +31,6 @@ export * from './theme';
 export * from './Toasts';
 export * from './tokens';
 export * from './Touchable';
+export * from './useClock';
 export * from './usePullToRefresh';
 export * from './wording';

@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button, type ButtonProps } from './Button';
 import type { Message } from './describeFailure';
+import { useReportFetchTime } from './fetchTimes';
 import { Icon, type Glyph } from './Icon';
 import { Stack } from './layout';
 import { Text } from './Text';
@@ -49,6 +50,7 @@ export function Skeleton(): ReactNode {
 
 export interface Read<Data> {
   data: Data | undefined;
+  dataUpdatedAt?: number;
   error: Error | null;
   refetch: () => Promise<unknown>;
 }
@@ -77,6 +79,7 @@ export function Loaded<Data>({
   read: Read<Data>;
   children: (data: Data) => ReactNode;
 }): ReactNode {
+  useReportFetchTime(read.dataUpdatedAt);
   const isGone = read.error instanceof Refusal && read.error.code === 'notFound';
   return read.data === undefined || isGone ? <NotLoaded read={read} /> : children(read.data);
 }

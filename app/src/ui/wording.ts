@@ -1,4 +1,4 @@
-import { dayIn, daysBetween, HOUR_MS, type Day } from '@league/rules';
+import { DAY_MS, dayIn, daysBetween, HOUR_MS, MINUTE_MS, type Day } from '@league/rules';
 
 const NEARBY_DAYS: Record<number, string | undefined> = {
   [-1]: 'Yesterday',
@@ -74,4 +74,12 @@ export function nameDeadline(lastDay: Day, today: Day): string {
 export function nameWait(iso: string, now: Date): string {
   const hours = Math.round((Date.parse(iso) - now.getTime()) / HOUR_MS);
   return hours < 1 ? 'within the hour' : `in ${count(hours, 'hour')}`;
+}
+
+/** "just now" or "3 hours ago". */
+export function nameAge(ms: number): string {
+  if (ms < MINUTE_MS) return 'just now';
+  if (ms < HOUR_MS) return `${count(Math.floor(ms / MINUTE_MS), 'minute')} ago`;
+  if (ms < DAY_MS) return `${count(Math.floor(ms / HOUR_MS), 'hour')} ago`;
+  return `${count(Math.floor(ms / DAY_MS), 'day')} ago`;
 }

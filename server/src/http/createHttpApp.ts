@@ -1,6 +1,6 @@
 import cors from '@koa/cors';
 import { Router, type RouterMiddleware } from '@koa/router';
-import { Refusal } from '@league/contract';
+import { Refusal, SERVER_MARK } from '@league/contract';
 import Koa from 'koa';
 import { newContext, type Services } from '../context.ts';
 import type { CrashScene } from '../ports/crashReporter.ts';
@@ -8,6 +8,7 @@ import { answerFailures } from './answerFailures.ts';
 import { authorise } from './authorise.ts';
 import { readBody, readParams, readQuery } from './readInput.ts';
 import type { Route } from './route.ts';
+import { serveServiceWorker } from './serveServiceWorker.ts';
 import { serveWebApp } from './serveWebApp.ts';
 
 export function createHttpApp(services: Services, routes: readonly Route[]): Koa {
@@ -22,9 +23,10 @@ export function createHttpApp(services: Services, routes: readonly Route[]): Koa
     services.log.debug({ reason: String(error) }, 'reply cut short'),
   );
   return app
-    .use(cors({ origin: new URL(PUBLIC_URL).origin, maxAge: 7200 }))
+    .use(cors({ origin: new URL(PUBLIC_URL).origin, exposeHeaders: [SERVER_MARK], maxAge: 7200 }))
     .use(answerFailures(services))
     .use(router.routes())
+    .use(serveServiceWorker(WEB_DIR, routes))
     .use(serveWebApp(WEB_DIR))
     .use(() => {
       throw new Refusal('notFound', 'There is no such endpoint');
@@ -50,7 +52,7 @@ function serve(services: Services, { endpoint, handle }: Route): RouterMiddlewar
       body: await readBody(endpoint, http),
       http,
     };
-    http.set('Cache-Control', 'no-store');
+    http.set({ 'Cache-Control': 'no-store', [SERVER_MARK]: '1' });
     // `route` has tied the handler's types to its endpoint, which the lines above enforce.
     http.body = (await handle(ctx as never, request as never)) ?? {};
   };

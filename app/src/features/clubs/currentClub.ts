@@ -1,6 +1,7 @@
 import type { Club, Membership } from '@league/contract';
 import { dayIn, type Day } from '@league/rules';
 import { createContext, use } from 'react';
+import { useClock } from '../../ui';
 
 export const CurrentMembershipContext = createContext<Membership | undefined>(undefined);
 
@@ -20,5 +21,6 @@ export function useClub(): Club {
 }
 
 export function useToday(): Day {
-  return dayIn(useClub().timeZone, new Date());
+  const { timeZone } = useClub();
+  return useClock((now) => dayIn(timeZone, now));
 }

@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useResultQueue } from '../../offline/useResultQueue';
 import { Button, Card, RowGroup, Section, Text } from '../../ui';
 import { FixtureRow } from '../fixtures/FixtureRow';
+import { AllFixturesButton } from './AllFixturesButton';
 
 const SHOWN_AT_FIRST = 3;
 
@@ -35,6 +36,7 @@ export function UpcomingFixtures({ fixtures }: { fixtures: Match[] }): ReactNode
           )}
         </RowGroup>
       )}
+      {shown.length === unplayed.length && <AllFixturesButton />}
     </Section>
   );
 }

@@ -1,24 +1,17 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, type ReactNode } from 'react';
-import { isAffectedBy } from '../../api';
+import { useSavedClubs } from '../../offline/useSavedClubs';
 import { useServices } from '../../services';
 import { useClub } from '../clubs/currentClub';
-import { followClub } from './followClub';
+import { keepReadsLive } from './keepReadsLive';
 
-/** Keeps what is on screen up to date with the club's event stream. */
+/** Keeps up to date what is on screen, and what is saved for when there is no signal. */
 export function LiveChanges({ children }: { children: ReactNode }): ReactNode {
   const { call } = useServices();
   const queryClient = useQueryClient();
   const clubId = useClub().id;
 
-  useEffect(
-    () =>
-      followClub(call, clubId, {
-        onChange: (change) =>
-          void queryClient.invalidateQueries({ predicate: (query) => isAffectedBy(change, query) }),
-        onGap: () => void queryClient.invalidateQueries(),
-      }),
-    [call, clubId, queryClient],
-  );
+  useEffect(() => keepReadsLive(queryClient, call, clubId), [call, clubId, queryClient]);
+  useSavedClubs();
   return children;
 }

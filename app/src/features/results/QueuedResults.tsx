@@ -1,36 +1,36 @@
 import type { ReactNode } from 'react';
 import { useResultQueue } from '../../offline/useResultQueue';
-import { Button, Notice, showFailure } from '../../ui';
+import { count, Notice } from '../../ui';
 import { useClub } from '../clubs/currentClub';
 import { ResultCard } from '../matches/ResultCard';
 import { STATUS_BADGES } from '../matches/statusBadges';
+import { RefusedResults } from './RefusedResults';
 
-/** Results that are still on this phone: waiting to be sent, or refused. */
+/** Results that are still on this phone: refused, or waiting to be sent. */
 export function QueuedResults(): ReactNode {
   const club = useClub();
-  const { results, remove } = useResultQueue((queue) => queue);
+  const { results, unreadable } = useResultQueue((queue) => queue);
 
-  return results
-    .filter(({ clubId }) => clubId === club.id)
-    .map((queued) => (
-      <ResultCard
-        key={queued.entry.entryId}
-        match={queued.match}
-        result={queued.entry}
-        badge={queued.refusal ? undefined : STATUS_BADGES.pendingUpload}
-        withCompetition
-      >
-        {queued.refusal ? (
-          <>
-            <Notice tone="danger" title="Not allowed" detail={queued.refusal} />
-            <Button
-              compact
-              kind="secondary"
-              label="Dismiss"
-              onPress={() => void remove(queued).catch(showFailure)}
-            />
-          </>
-        ) : null}
-      </ResultCard>
-    ));
+  return (
+    <>
+      <RefusedResults />
+      {results
+        .filter(({ clubId, refusal }) => clubId === club.id && !refusal)
+        .map(({ match, entry }) => (
+          <ResultCard
+            key={entry.entryId}
+            match={match}
+            result={entry}
+            badge={STATUS_BADGES.pendingUpload}
+            withCompetition
+          />
+        ))}
+      {unreadable > 0 && (
+        <Notice
+          title={`This version can't read ${count(unreadable, 'saved result')}`}
+          detail="Update the app, or enter the score again."
+        />
+      )}
+    </>
+  );
 }

@@ -15,6 +15,7 @@ import type {
   ScoreFormat,
   Side,
 } from '@league/rules';
+import { useEffect, useRef } from 'react';
 import { useForm, useWatch, type Control } from 'react-hook-form';
 
 export interface ScoreValues {
@@ -68,6 +69,14 @@ export function useScoreForm(
     typed.length === index + 1 && (typed[index]?.a == null || typed[index].b == null);
   const isExcused = isHalfTyped || (outcome === 'retired' && stoppedMidGame);
   const lateRetirement = winner && concededBy && !check.ok ? check : null;
+
+  // A blank form that was left open overnight is for today's match.
+  const isBlank = !earlier && outcome === 'played' && typed.length === 0;
+  const lastDay = useRef(today);
+  useEffect(() => {
+    if (isBlank && today !== lastDay.current) setValue('playedOn', today);
+    lastDay.current = today;
+  }, [isBlank, today, setValue]);
 
   function setGame(at: number, game: GameEntry): void {
     setValue(

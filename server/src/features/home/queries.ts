@@ -3,24 +3,13 @@ import { sql } from 'kysely';
 import type { ClubContext } from '../../context.ts';
 import { getLatestAnnouncements } from '../announcements/queries.ts';
 import { listOpenFootholds } from '../ladders/footholds.ts';
-import { clubMatches, presentMatch } from '../matches/present.ts';
+import { myOpenMatches } from '../fixtures/myFixtures.ts';
+import { presentMatch } from '../matches/present.ts';
 
 type Home = Reply<typeof api.getHome>;
 
 export async function getHome(ctx: ClubContext): Promise<Home> {
-  const rows = await clubMatches(ctx)
-    .where(sql<boolean>`m.players @> array[${ctx.member.id}::uuid]`)
-    .where('m.confirmedAt', 'is', null)
-    .where(
-      sql<boolean>`(m.result is not null or (c.status = 'live' and not (m.is_challenge and m.status = 'void')))`,
-    )
-    .orderBy(sql`m.result is null`)
-    .orderBy('m.scheduledAt')
-    .orderBy('m.dueOn')
-    .orderBy('m.round')
-    .orderBy('m.id')
-    .limit(sql.lit(LIMITS.pageSize))
-    .execute();
+  const rows = await myOpenMatches(ctx).limit(sql.lit(LIMITS.pageSize)).execute();
   const matches = rows.map((row) => presentMatch(ctx, row));
 
   return {
