@@ -22,9 +22,11 @@ interface Fixtures {
    * journey that means to cause one says so, by its status code or network error.
    */
   allowFailedRequests: (...causes: (number | string)[]) => void;
+  /** For a journey that means to crash the app. */
+  allowCrash: (message: RegExp) => void;
 }
 
-export const test = base.extend<Fixtures & { allowedCauses: string[] }>({
+export const test = base.extend<Fixtures & { allowedErrors: RegExp[] }>({
   // eslint-disable-next-line no-empty-pattern -- Playwright reads what a fixture needs from here
   async world({}, provide) {
     const world = await startWorld({ settings: { WEB_DIR } });
@@ -33,12 +35,16 @@ export const test = base.extend<Fixtures & { allowedCauses: string[] }>({
   },
 
   // eslint-disable-next-line no-empty-pattern
-  allowedCauses: ({}, provide) => provide([]),
+  allowedErrors: ({}, provide) => provide([]),
 
-  allowFailedRequests: ({ allowedCauses }, provide) =>
-    provide((...causes) => allowedCauses.push(...causes.map(String))),
+  allowFailedRequests: ({ allowedErrors }, provide) =>
+    provide((...causes) =>
+      allowedErrors.push(new RegExp(`^Failed to load resource.*(${causes.join('|')})`)),
+    ),
 
-  async phoneOf({ browser, world, allowedCauses }, provide) {
+  allowCrash: ({ allowedErrors }, provide) => provide((message) => allowedErrors.push(message)),
+
+  async phoneOf({ browser, world, allowedErrors }, provide) {
     const contexts: BrowserContext[] = [];
     const errors: string[] = [];
 
@@ -57,8 +63,7 @@ export const test = base.extend<Fixtures & { allowedCauses: string[] }>({
     });
 
     const isAllowed = (error: string): boolean =>
-      error.startsWith('Failed to load resource') &&
-      allowedCauses.some((cause) => error.includes(cause));
+      allowedErrors.some((allowed) => allowed.test(error));
     const unexpected = errors.filter((error) => !isAllowed(error));
     await Promise.all(contexts.map((context) => context.close()));
     expect(unexpected, 'console errors').toEqual([]);
