@@ -19,6 +19,7 @@ import { EditCompetitionScreen } from '../features/competitions/EditCompetitionS
 import { NewCompetitionScreen } from '../features/competitions/NewCompetitionScreen';
 import { ScreenBoundary } from '../features/crashes/ScreenBoundary';
 import { AddPlayersScreen } from '../features/entrants/AddPlayersScreen';
+import { EntrantsScreen } from '../features/entrants/EntrantsScreen';
 import { MyFixturesScreen } from '../features/fixtures/MyFixturesScreen';
 import { InvitesScreen } from '../features/invites/InvitesScreen';
 import { JoinClubScreen } from '../features/invites/JoinClubScreen';
@@ -73,6 +74,7 @@ export const RootStack = createNativeStackNavigator({
         EditAnnouncement: EditAnnouncementScreen,
         EditClub: EditClubScreen,
         EditCompetition: EditCompetitionScreen,
+        Entrants: EntrantsScreen,
         Invites: InvitesScreen,
         ManageAnnouncements: ManageAnnouncementsScreen,
         NewAnnouncement: NewAnnouncementScreen,

@@ -1,8 +1,10 @@
 import type { Competition } from '@league/contract';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import type { ReactNode } from 'react';
-import { dotted, IconButton, Row, Text } from '../../ui';
+import { useState, type ReactNode } from 'react';
+import { dotted, Icon, IconButton, Row, Sheet, Text, Touchable } from '../../ui';
+import { BoxChoice } from './BoxChoice';
 
 interface Props {
   competition: Competition;
@@ -11,23 +13,45 @@ interface Props {
 }
 
 export function BoxPicker({ competition: { boxCount, myPlace }, box, onChange }: Props): ReactNode {
+  const [isChoosing, setChoosing] = useState(false);
+  const name = dotted(`Box ${box} of ${boxCount}`, box === myPlace?.box && 'Your box');
+
+  function jumpTo(chosen: number): void {
+    setChoosing(false);
+    onChange(chosen);
+  }
+
   return (
-    <Row>
+    <Row gap="xs">
       <IconButton
         label="Box above"
         glyph={ChevronLeft}
         disabled={box <= 1}
         onPress={() => onChange(box - 1)}
       />
-      <Text variant="strong" centred fill aria-live="polite">
-        {dotted(`Box ${box} of ${boxCount}`, box === myPlace?.box && 'Your box')}
-      </Text>
+      <Touchable
+        label={`${name}. Go to a box`}
+        onPress={() => setChoosing(true)}
+        style={{ flex: 1 }}
+      >
+        <Row gap="xs" style={{ justifyContent: 'center' }}>
+          <Text variant="strong" centred aria-live="polite">
+            {name}
+          </Text>
+          <Icon glyph={ChevronDown} colour="accent" />
+        </Row>
+      </Touchable>
       <IconButton
         label="Box below"
         glyph={ChevronRight}
         disabled={box >= boxCount}
         onPress={() => onChange(box + 1)}
       />
+      {isChoosing && (
+        <Sheet title="Go to a box" onClose={() => setChoosing(false)}>
+          <BoxChoice boxCount={boxCount} box={box} onChoose={jumpTo} />
+        </Sheet>
+      )}
     </Row>
   );
 }

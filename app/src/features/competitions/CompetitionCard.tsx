@@ -1,4 +1,4 @@
-import type { Competition } from '@league/contract';
+import { entrantNoun, type Competition } from '@league/contract';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import {
@@ -20,7 +20,7 @@ import { describeKind } from './labels';
 export function CompetitionCard({ competition }: { competition: Competition }): ReactNode {
   const navigation = useNavigation();
   const today = useToday();
-  const { id, name, sport, status, format, endDate, entrantCount } = competition;
+  const { id, name, sport, status, endDate, entrantCount } = competition;
   const place = describePlace(competition);
   const timeLeft =
     status === 'live' && endDate && (endDate < today ? 'Ended' : nameDeadline(endDate, today));
@@ -45,7 +45,7 @@ export function CompetitionCard({ competition }: { competition: Competition }): 
           {status === 'finished' && <Badge label="Finished" />}
           {place && <Badge tone="good" label={place} />}
           <Text variant="small" colour="muted">
-            {dotted(count(entrantCount, format === 'doublesFixed' ? 'pair' : 'player'), timeLeft)}
+            {dotted(count(entrantCount, entrantNoun(competition)), timeLeft)}
           </Text>
         </Row>
       </Card>

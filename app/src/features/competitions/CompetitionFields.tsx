@@ -1,4 +1,5 @@
-import { BOX_SIZE, type CompetitionSettings, type CompetitionType } from '@league/contract';
+import { BOX_SIZE, mayHaveReturnLeg } from '@league/contract';
+import type { CompetitionSettings, CompetitionType, Format } from '@league/contract';
 import { scoringsOf, usualScoring } from '@league/rules';
 import type { ReactNode } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
@@ -11,6 +12,12 @@ const TYPE_HINTS: Record<CompetitionType, string> = {
   box: 'Small groups by standard. Everyone plays everyone in their box.',
   ladder: 'Players challenge those just above them to climb.',
   fixtures: 'One table. Everyone plays everyone, round by round.',
+};
+
+const FORMAT_HINTS: Partial<Record<Format, string>> = {
+  doublesFixed: 'Doubles with the same partner throughout. The pair earns the points.',
+  doublesRotating:
+    'Doubles with a new partner each round, and no challenges. Each player earns their own points.',
 };
 
 const BOX_SIZES = Array.from({ length: BOX_SIZE.max - BOX_SIZE.min + 1 }, (_, index) => ({
@@ -30,7 +37,7 @@ interface Props {
 
 export function CompetitionFields({ form: { control, setValue }, hasResults }: Props): ReactNode {
   const { sports } = useClub();
-  const [type, sport] = useWatch({ control, name: ['type', 'sport'] });
+  const [type, sport, format] = useWatch({ control, name: ['type', 'sport', 'format'] });
   const scorings = scoringsOf(sport).map((value) => ({ value, label: SCORING_LABELS[value] }));
   const lockable = { control, disabled: hasResults };
 
@@ -58,6 +65,7 @@ export function CompetitionFields({ form: { control, setValue }, hasResults }: P
         {...lockable}
         name="format"
         label="Format"
+        hint={FORMAT_HINTS[format]}
         options={optionsFrom(FORMAT_LABELS)}
       />
       {scorings.length > 1 && (
@@ -72,7 +80,7 @@ export function CompetitionFields({ form: { control, setValue }, hasResults }: P
           options={BOX_SIZES}
         />
       )}
-      {type === 'fixtures' && (
+      {mayHaveReturnLeg({ type, format }) && (
         <ChoiceField control={control} name="returnLeg" label="Everyone meets" options={MEETINGS} />
       )}
       <DateField control={control} name="startDate" label="Start date" />

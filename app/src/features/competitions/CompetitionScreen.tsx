@@ -10,6 +10,7 @@ import { StandingsTab } from '../standings/StandingsTab';
 import { BoxPicker } from './BoxPicker';
 import { CompetitionTools } from './CompetitionTools';
 import { describeKind } from './labels';
+import { ManageButton } from './ManageButton';
 import { useCompetition } from './useCompetition';
 
 const TABS = { standings: 'Standings', fixtures: 'Fixtures', history: 'History' };
@@ -22,6 +23,7 @@ export function CompetitionScreen({ route }: StaticScreenProps<{ id: string }>):
     <Screen
       title={data?.name ?? 'Competition'}
       subtitle={data && describeKind(data)}
+      action={data?.canManage && <ManageButton competition={data} />}
       fixed
       footer={
         data?.status === 'draft' &&
@@ -47,7 +49,7 @@ export function CompetitionScreen({ route }: StaticScreenProps<{ id: string }>):
 function Tabs({ competition }: { competition: Competition }): ReactNode {
   const [tab, setTab] = useState<keyof typeof TABS>('standings');
   const [chosenBox, setBox] = useState<number>();
-  const box = chosenBox ?? competition.myPlace?.box ?? 1;
+  const box = Math.min(chosenBox ?? competition.myPlace?.box ?? 1, competition.boxCount || 1);
 
   return (
     <>

@@ -1,7 +1,7 @@
-import { addDays, type Outcome } from '@league/rules';
+import { addDays, type Day, type Outcome } from '@league/rules';
 import { useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
-import { Chips, ChoiceField, DayPicker, Field, optionsFrom } from '../../ui';
+import { Chips, ChoiceField, DayPicker, Field, nameFullDay, optionsFrom } from '../../ui';
 import { useToday } from '../clubs/currentClub';
 import { addressSide, sidesInOrder, type Meeting } from '../matches/sides';
 import type { ScoreForm } from './useScoreForm';
@@ -43,12 +43,15 @@ export function OutcomeFields({
           }))}
         />
       )}
-      <DayPlayed control={control} />
+      <DayPlayed control={control} endDate={meeting.competition.endDate} />
     </>
   );
 }
 
-function DayPlayed({ control }: Pick<ScoreForm, 'control'>): ReactNode {
+function DayPlayed({
+  control,
+  endDate,
+}: Pick<ScoreForm, 'control'> & { endDate: Day | null }): ReactNode {
   const today = useToday();
   const yesterday = addDays(today, -1);
   const { value, onChange } = useController({ control, name: 'playedOn' }).field;
@@ -59,8 +62,14 @@ function DayPlayed({ control }: Pick<ScoreForm, 'control'>): ReactNode {
     { value: null, label: 'Earlier' },
   ];
 
+  // It warns and doesn't block, since an admin may have moved the end since the phone last heard.
+  const tooLate =
+    endDate && value && value > endDate
+      ? `The competition ended on ${nameFullDay(endDate)}. A later match won't count`
+      : undefined;
+
   return (
-    <Field label="Day played">
+    <Field label="Day played" error={tooLate}>
       <Chips
         label="Day played"
         options={days}

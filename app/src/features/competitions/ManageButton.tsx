@@ -1,0 +1,77 @@
+import { api, type Competition } from '@league/contract';
+import { useNavigation } from '@react-navigation/native';
+import Flag from 'lucide-react-native/icons/flag';
+import Repeat from 'lucide-react-native/icons/repeat';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import Trash from 'lucide-react-native/icons/trash';
+import Users from 'lucide-react-native/icons/users';
+import { useState, type ReactNode } from 'react';
+import { useWrite } from '../../api';
+import { Button, ListRow, RowGroup, Sheet, showToast } from '../../ui';
+import { DrawCycleSheet } from '../fixtures/DrawCycleSheet';
+import { DeleteCompetitionSheet, FinishCompetitionSheet } from './endingSheets';
+
+/** What an admin does to a competition now and then, kept out of the table's way. */
+export function ManageButton({ competition }: { competition: Competition }): ReactNode {
+  const navigation = useNavigation();
+  const [sheet, setSheet] = useState<'menu' | 'cycle' | 'finish' | 'delete' | null>(null);
+  const close = (): void => setSheet(null);
+  const reopen = useWrite(api.setCompetitionStatus, () => {
+    close();
+    showToast('Competition reopened');
+  });
+  const { id, type, format, status, hasResults } = competition;
+  const isLive = status === 'live';
+
+  function openEntrants(): void {
+    close();
+    navigation.navigate('Entrants', { id });
+  }
+
+  return (
+    <>
+      <Button compact kind="plain" label="Manage" onPress={() => setSheet('menu')} />
+      {sheet === 'menu' && (
+        <Sheet title="Manage competition" onClose={close}>
+          <RowGroup>
+            {isLive && (
+              <ListRow
+                glyph={Users}
+                title={type === 'box' ? 'Move or withdraw players' : 'Withdraw players'}
+                onPress={openEntrants}
+              />
+            )}
+            {isLive && format === 'doublesRotating' && (
+              <ListRow
+                glyph={Repeat}
+                title="Draw a further cycle"
+                onPress={() => setSheet('cycle')}
+              />
+            )}
+            {isLive && (
+              <ListRow glyph={Flag} title="Finish competition" onPress={() => setSheet('finish')} />
+            )}
+            {status === 'finished' && (
+              <ListRow
+                glyph={RotateCcw}
+                title="Reopen competition"
+                onPress={() => reopen.mutate({ id, body: { status: 'live' } })}
+              />
+            )}
+            {!hasResults && (
+              <ListRow
+                danger
+                glyph={Trash}
+                title="Delete competition"
+                onPress={() => setSheet('delete')}
+              />
+            )}
+          </RowGroup>
+        </Sheet>
+      )}
+      {sheet === 'cycle' && <DrawCycleSheet competition={competition} onClose={close} />}
+      {sheet === 'finish' && <FinishCompetitionSheet competition={competition} onClose={close} />}
+      {sheet === 'delete' && <DeleteCompetitionSheet competition={competition} onClose={close} />}
+    </>
+  );
+}
