@@ -20,8 +20,8 @@ export interface LoopbackExpo {
   receiptErrors: Map<string, string>;
   /** The token behind each receipt that was asked for. */
   askedAbout: string[];
-  stop: () => Promise<void>;
-  restart: () => Promise<void>;
+  stop: () => Promise<unknown>;
+  restart: () => Promise<unknown>;
 }
 
 export async function startExpoPushServer(accessToken: string): Promise<LoopbackExpo> {
@@ -75,8 +75,7 @@ export async function startExpoPushServer(accessToken: string): Promise<Loopback
   const server = createServer(
     (request, response) => void answer(request, response.setHeader('Connection', 'close')),
   );
-  const listen = async (port: number): Promise<void> =>
-    void (await once(server.listen(port, '127.0.0.1'), 'listening'));
+  const listen = (port: number): Promise<unknown> => once(server.listen(port, '127.0.0.1'), 'listening');
   await listen(0);
   const { port } = server.address() as AddressInfo;
 
@@ -87,7 +86,7 @@ export async function startExpoPushServer(accessToken: string): Promise<Loopback
     ticketErrors: new Map(),
     receiptErrors: new Map(),
     askedAbout: [],
-    stop: async () => void (await once(server.close(), 'close')),
+    stop: () => once(server.close(), 'close'),
     restart: () => listen(port),
   };
   return expo;

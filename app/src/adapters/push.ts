@@ -6,7 +6,7 @@ import { Platform } from 'react-native';
 import type { Push, PushPermission } from '../ports/push';
 
 const extra: { eas?: { projectId?: string } } | undefined = Constants.expoConfig?.extra;
-const projectId = extra?.eas?.projectId ?? Constants.easConfig?.projectId;
+const projectId = extra?.eas?.projectId;
 
 // Without a handler, one that arrives while the app is open is not shown.
 Notifications.setNotificationHandler({
