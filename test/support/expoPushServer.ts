@@ -75,7 +75,8 @@ export async function startExpoPushServer(accessToken: string): Promise<Loopback
   const server = createServer(
     (request, response) => void answer(request, response.setHeader('Connection', 'close')),
   );
-  const listen = (port: number): Promise<unknown> => once(server.listen(port, '127.0.0.1'), 'listening');
+  const listen = (port: number): Promise<unknown> =>
+    once(server.listen(port, '127.0.0.1'), 'listening');
   await listen(0);
   const { port } = server.address() as AddressInfo;
 
