@@ -11,12 +11,12 @@ type Identified = Pick<Match, 'id'>;
 
 /** A singles squash box league, unless `settings` says otherwise. A pair is given as an array. */
 export async function draftCompetition(
-  { id, admin }: StagedClub,
+  club: StagedClub,
   entries: Entry[],
   settings?: Partial<CompetitionSettings>,
 ): Promise<Competition> {
-  const draft = await admin.call(api.createCompetition, {
-    id,
+  const draft = await club.admin.call(api.createCompetition, {
+    id: club.id,
     body: {
       name: 'Winter Boxes',
       type: 'box',
@@ -27,9 +27,17 @@ export async function draftCompetition(
       ...settings,
     },
   });
-  const entrants = entries.map((entry) => [entry].flat().map((player) => player.id));
-  if (entrants.length > 0) await admin.call(api.addEntrants, { id: draft.id, body: { entrants } });
+  if (entries.length > 0) await addEntries(club, draft, entries);
   return draft;
+}
+
+export async function addEntries(
+  { admin }: StagedClub,
+  { id }: Identified,
+  entries: Entry[],
+): Promise<void> {
+  const entrants = entries.map((entry) => [entry].flat().map((player) => player.id));
+  await admin.call(api.addEntrants, { id, body: { entrants } });
 }
 
 export async function startCompetition(

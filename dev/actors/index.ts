@@ -1,6 +1,7 @@
 export * from './announcements.ts';
 export * from './clubs.ts';
 export * from './competitions.ts';
+export * from './entrants.ts';
 export * from './games.ts';
 export * from './ladders.ts';
 export * from './people.ts';

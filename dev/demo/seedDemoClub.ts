@@ -4,6 +4,7 @@ import { admit, apply, foundClub, seededRandom, signUp, type Stage } from '../ac
 import { seedAnnouncements } from './announcements.ts';
 import { seedBoxLeague } from './boxLeague.ts';
 import { DEMO_ADMIN, DEMO_APPLICANT, DEMO_PLAYERS, type Demo } from './cast.ts';
+import { seedFormats } from './formats.ts';
 import { seedPhotos } from './photos.ts';
 import { seedSponsors } from './sponsors.ts';
 
@@ -29,6 +30,7 @@ export async function seedDemoClub(stage: Stage): Promise<Demo> {
   };
 
   await seedBoxLeague(demo);
+  await seedFormats(demo);
   await seedAnnouncements(demo);
   await seedPhotos(demo);
   await seedSponsors(demo);

@@ -1,6 +1,13 @@
 import { randomUUID } from 'node:crypto';
-import { api, competitionSettings } from '@league/contract';
-import { draftCompetition, fixturesOf, play, startCompetition } from '@league/dev/actors/index.ts';
+import { api } from '@league/contract';
+import {
+  changeSettings,
+  draftCompetition,
+  entrantsOf,
+  fixturesOf,
+  play,
+  startCompetition,
+} from '@league/dev/actors/index.ts';
 import { worldForFile } from '@league/test/support/worldForFile.ts';
 import { expect, test } from 'vitest';
 
@@ -9,21 +16,18 @@ const club = await world.club(['Al', 'Bo', 'Cy', 'Di', 'Ed', 'Fi', 'Gus']);
 const { admin, players } = club;
 const [al, bo] = players;
 
-const entrantsOf = async ({ id }) => (await admin.call(api.listEntrants, { id })).items;
 const boxes = async (league) =>
-  (await entrantsOf(league)).map(({ box, members }) => `${box}${members[0].name}`).join(' ');
-const edit = (league, changes) =>
-  admin.call(api.editCompetition, {
-    id: league.id,
-    body: { ...competitionSettings.cast(league, { stripUnknown: true }), ...changes },
-  });
+  (await entrantsOf(club, league)).map(({ box, members }) => `${box}${members[0].name}`).join(' ');
 
 test('boxes follow the seeding, and change with it and with the box size', async () => {
   const draft = await draftCompetition(club, players, { boxSize: 4 });
   expect(await boxes(draft)).toBe('1Al 1Bo 1Cy 1Di 2Ed 2Fi 2Gus');
-  await admin.call(api.seedEntrant, { id: (await entrantsOf(draft)).at(-1).id, body: { seed: 1 } });
+  await admin.call(api.seedEntrant, {
+    id: (await entrantsOf(club, draft)).at(-1).id,
+    body: { seed: 1 },
+  });
   expect(await boxes(draft)).toBe('1Gus 1Al 1Bo 1Cy 2Di 2Ed 2Fi');
-  await edit(draft, { boxSize: 7 });
+  await changeSettings(club, draft, { boxSize: 7 });
   expect(await boxes(draft)).toBe('1Gus 1Al 1Bo 1Cy 1Di 1Ed 1Fi');
 });
 
@@ -55,13 +59,17 @@ test('generating fixtures again keeps every match, played or not', async () => {
 });
 
 test('the first result locks the scoring, and stops the competition being deleted', async () => {
-  const league = await edit(await startCompetition(club, [al, bo]), { scoring: 'par15' });
+  const league = await changeSettings(club, await startCompetition(club, [al, bo]), {
+    scoring: 'par15',
+  });
   await play(league, al, bo, '15-1 15-1 15-1');
-  await expect(edit(league, { scoring: 'par11' })).rejects.toHaveProperty('fields.scoring');
+  await expect(changeSettings(club, league, { scoring: 'par11' })).rejects.toHaveProperty(
+    'fields.scoring',
+  );
   await expect(admin.call(api.deleteCompetition, { id: league.id })).rejects.toMatchObject({
     code: 'conflict',
   });
-  expect((await edit(league, { name: 'Renamed' })).name).toBe('Renamed');
+  expect((await changeSettings(club, league, { name: 'Renamed' })).name).toBe('Renamed');
 });
 
 test.each([
@@ -80,5 +88,5 @@ test("another club's member is refused just as an unknown id is", async () => {
       .call(api.addEntrants, { id: draft.id, body: { entrants: [[al.id], [id]] } })
       .catch((error) => error);
   expect(await add(outsider.id)).toEqual(await add(randomUUID()));
-  expect(await entrantsOf(draft)).toEqual([]);
+  expect(await entrantsOf(club, draft)).toEqual([]);
 });
