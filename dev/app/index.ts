@@ -4,6 +4,7 @@ import { createApp } from '@league/app/createApp.tsx';
 import { registerRootComponent } from 'expo';
 import { Platform } from 'react-native';
 import { crashReporter } from './crashReporter';
+import { deniablePhotoPicker } from './deniablePhotoPicker';
 import { createFakeBilling } from './fakeBilling';
 import { standInBiometrics } from './standInBiometrics';
 import { standInCamera } from './standInCamera';
@@ -12,7 +13,12 @@ import { standInPush } from './standInPush';
 // A phone uses its own.
 const standIns =
   Platform.OS === 'web'
-    ? { biometrics: standInBiometrics, camera: standInCamera, push: standInPush }
+    ? {
+        biometrics: standInBiometrics,
+        camera: standInCamera,
+        photoPicker: deniablePhotoPicker,
+        push: standInPush,
+      }
     : {};
 
 registerRootComponent(

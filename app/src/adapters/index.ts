@@ -1,6 +1,7 @@
 import type { Ports } from '../ports';
 import { biometrics } from './biometrics';
 import { camera } from './camera';
+import { photoPicker } from './photoPicker';
 import { push } from './push';
 import { createCrashReporter } from './crashReports';
 import { secureStorage } from './secureStorage';
@@ -11,6 +12,7 @@ export const devicePorts: Ports = {
   camera,
   crashReporter: createCrashReporter(process.env.EXPO_PUBLIC_SENTRY_DSN),
   createBilling: createServerBilling,
+  photoPicker,
   push,
   secureStorage,
 };

@@ -1,15 +1,15 @@
-import type { Endpoint, Input, Reply } from '@league/contract';
+import type { Client, Endpoint, Input, Reply } from '@league/contract';
 import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
 import { useServices } from '../services';
 import { showFailure } from '../ui';
 import { refreshReads } from './refreshReads';
 
 /** Calls an endpoint, then refreshes what is on screen. For forms, which show their own errors. */
-export function useSend(): <E extends Endpoint>(endpoint: E, input: Input<E>) => Promise<Reply<E>> {
+export function useSend(): Client {
   const { call } = useServices();
   const queryClient = useQueryClient();
-  return async (endpoint, input) => {
-    const reply = await call(endpoint, input);
+  return async (endpoint, input, options) => {
+    const reply = await call(endpoint, input, options);
     await refreshReads(queryClient);
     return reply;
   };

@@ -6,6 +6,8 @@ import { useAccount } from '../features/accounts/useAccount';
 import { useSession } from '../features/accounts/useSession';
 import { CurrentMembershipContext } from '../features/clubs/currentClub';
 import { codeIn } from '../features/invites/codeIn';
+import { PictureAccessProvider } from '../features/photos/PictureAccessProvider';
+import { PhotoQueueProvider } from '../features/photos/queue/PhotoQueueProvider';
 import { column, NotLoaded, space, useIsDark, useTheme } from '../ui';
 import { RootStack } from './RootStack';
 
@@ -34,17 +36,25 @@ export function Navigation(): ReactNode {
     memberships[0];
   return (
     <CurrentMembershipContext value={current}>
-      <Navigator
-        theme={{ ...DefaultTheme, dark, colors: { ...DefaultTheme.colors, background: ground } }}
-        linking={{
-          enabled: 'auto',
-          prefixes: ['racketleague://'],
-          // An invite has to outlast signing up, so `holdInviteLinks` takes those.
-          filter: (url) => !codeIn(url),
-          config: { initialRouteName: 'Tabs' },
-        }}
-        documentTitle={{ formatter: () => current?.club.name ?? 'Racket League' }}
-      />
+      <PictureAccessProvider>
+        <PhotoQueueProvider>
+          <Navigator
+            theme={{
+              ...DefaultTheme,
+              dark,
+              colors: { ...DefaultTheme.colors, background: ground },
+            }}
+            linking={{
+              enabled: 'auto',
+              prefixes: ['racketleague://'],
+              // An invite has to outlast signing up, so `holdInviteLinks` takes those.
+              filter: (url) => !codeIn(url),
+              config: { initialRouteName: 'Tabs' },
+            }}
+            documentTitle={{ formatter: () => current?.club.name ?? 'Racket League' }}
+          />
+        </PhotoQueueProvider>
+      </PictureAccessProvider>
     </CurrentMembershipContext>
   );
 }

@@ -27,7 +27,12 @@ import { DisputesScreen } from '../features/matches/DisputesScreen';
 import { MatchScreen } from '../features/matches/MatchScreen';
 import { ApprovalsScreen } from '../features/members/ApprovalsScreen';
 import { JoinPendingScreen } from '../features/members/JoinPendingScreen';
+import { ClubPhotosScreen } from '../features/photos/ClubPhotosScreen';
+import { ModerationScreen } from '../features/photos/ModerationScreen';
 import { ScoreEntryScreen } from '../features/results/ScoreEntryScreen';
+import { EditSponsorScreen } from '../features/sponsors/EditSponsorScreen';
+import { NewSponsorScreen } from '../features/sponsors/NewSponsorScreen';
+import { SponsorsScreen } from '../features/sponsors/SponsorsScreen';
 import { SubscribeScreen } from '../features/subscription/SubscribeScreen';
 import { StackLayout } from './StackLayout';
 import { Tabs } from './Tabs';
@@ -59,6 +64,7 @@ export const RootStack = createNativeStackNavigator({
         Tabs,
         Announcement: AnnouncementScreen,
         Announcements: AnnouncementsScreen,
+        ClubPhotos: ClubPhotosScreen,
         Competition: CompetitionScreen,
         Match: MatchScreen,
         MyFixtures: MyFixturesScreen,
@@ -75,10 +81,14 @@ export const RootStack = createNativeStackNavigator({
         EditClub: EditClubScreen,
         EditCompetition: EditCompetitionScreen,
         Entrants: EntrantsScreen,
+        EditSponsor: EditSponsorScreen,
         Invites: InvitesScreen,
         ManageAnnouncements: ManageAnnouncementsScreen,
         NewAnnouncement: NewAnnouncementScreen,
         NewCompetition: NewCompetitionScreen,
+        NewSponsor: NewSponsorScreen,
+        PhotoModeration: ModerationScreen,
+        Sponsors: SponsorsScreen,
         Subscription: SubscribeScreen,
       },
     },

@@ -1,17 +1,19 @@
 import type { Person } from '@league/contract';
-import type { ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Picture, PictureAccessContext } from './Picture';
 import { Text } from './Text';
 import { useTheme } from './theme';
 import { radius } from './tokens';
 
 interface Props {
-  person: Pick<Person, 'name' | 'photoUrl'>;
+  person: Pick<Person, 'name' | 'photoUrl'> & { id?: string };
   size?: number;
 }
 
 export function Avatar({ person, size = 40 }: Props): ReactNode {
   const { sunken, card } = useTheme();
+  const isHidden = use(PictureAccessContext).hiddenMemberIds.some((id) => id === person.id);
   return (
     <View
       aria-hidden
@@ -28,6 +30,9 @@ export function Avatar({ person, size = 40 }: Props): ReactNode {
       >
         {initialsOf(person.name)}
       </Text>
+      {person.photoUrl && !isHidden ? (
+        <Picture url={person.photoUrl} style={StyleSheet.absoluteFill} />
+      ) : null}
     </View>
   );
 }

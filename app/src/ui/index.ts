@@ -18,6 +18,7 @@ export * from './layout';
 export * from './ListRow';
 export * from './Notice';
 export * from './PagedList';
+export * from './Picture';
 export * from './printPage';
 export * from './QrCode';
 export * from './Screen';

@@ -1,6 +1,8 @@
 import { api } from '@league/contract';
 import { useNavigation } from '@react-navigation/native';
 import CreditCard from 'lucide-react-native/icons/credit-card';
+import Handshake from 'lucide-react-native/icons/handshake';
+import Images from 'lucide-react-native/icons/images';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import Scale from 'lucide-react-native/icons/scale';
@@ -32,6 +34,12 @@ export function AdminScreen(): ReactNode {
             count={waiting?.disputes}
             onPress={() => navigation.navigate('Disputes')}
           />
+          <ListRow
+            glyph={Images}
+            title="Photo moderation"
+            count={waiting?.photos}
+            onPress={() => navigation.navigate('PhotoModeration')}
+          />
         </RowGroup>
       </Section>
       <Section title="People">
@@ -45,6 +53,11 @@ export function AdminScreen(): ReactNode {
             glyph={Megaphone}
             title="Announcements"
             onPress={() => navigation.navigate('ManageAnnouncements')}
+          />
+          <ListRow
+            glyph={Handshake}
+            title="Sponsors"
+            onPress={() => navigation.navigate('Sponsors')}
           />
           <ListRow
             glyph={Settings}

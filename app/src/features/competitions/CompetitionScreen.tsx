@@ -6,6 +6,7 @@ import { DraftEntrants } from '../entrants/DraftEntrants';
 import { FixturesTab } from '../fixtures/FixturesTab';
 import { GenerateFixturesButton } from '../fixtures/GenerateFixturesButton';
 import { HistoryTab } from '../matches/HistoryTab';
+import { SponsorStrip } from '../sponsors/SponsorStrip';
 import { StandingsTab } from '../standings/StandingsTab';
 import { BoxPicker } from './BoxPicker';
 import { CompetitionTools } from './CompetitionTools';
@@ -42,6 +43,7 @@ export function CompetitionScreen({ route }: StaticScreenProps<{ id: string }>):
           </>
         )}
       </Loaded>
+      <SponsorStrip />
     </Screen>
   );
 }

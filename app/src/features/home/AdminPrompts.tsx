@@ -1,5 +1,6 @@
 import type { api, Reply } from '@league/contract';
 import { useNavigation } from '@react-navigation/native';
+import Images from 'lucide-react-native/icons/images';
 import Scale from 'lucide-react-native/icons/scale';
 import UserCheck from 'lucide-react-native/icons/user-check';
 import type { ReactNode } from 'react';
@@ -24,7 +25,7 @@ const FIRST_STEPS = {
 
 /** A new club's next step, and whatever is waiting for an admin. */
 export function AdminPrompts({
-  summary: { applicants, disputes, hasPlayers, hasCompetition },
+  summary: { applicants, disputes, photos, hasPlayers, hasCompetition },
 }: {
   summary: Summary;
 }): ReactNode {
@@ -33,7 +34,7 @@ export function AdminPrompts({
 
   return (
     <>
-      {applicants + disputes > 0 && (
+      {applicants + disputes + photos > 0 && (
         <RowGroup>
           {applicants > 0 && (
             <ListRow
@@ -47,6 +48,13 @@ export function AdminPrompts({
               glyph={Scale}
               title={`${count(disputes, 'dispute')} to settle`}
               onPress={() => navigation.navigate('Disputes')}
+            />
+          )}
+          {photos > 0 && (
+            <ListRow
+              glyph={Images}
+              title={`${count(photos, 'photo')} to review`}
+              onPress={() => navigation.navigate('PhotoModeration')}
             />
           )}
         </RowGroup>

@@ -7,7 +7,9 @@ import { ClubSwitcher } from '../clubs/ClubSwitcher';
 import { useClub } from '../clubs/currentClub';
 import { NotificationsOffer } from '../notifications/NotificationsOffer';
 import { ScanInviteButton } from '../invites/ScanInviteButton';
+import { QueuedPhotos } from '../photos/QueuedPhotos';
 import { QueuedResults } from '../results/QueuedResults';
+import { SponsorStrip } from '../sponsors/SponsorStrip';
 import { InactiveNotice } from '../subscription/InactiveNotice';
 import { AdminPrompts } from './AdminPrompts';
 import { UnsettledResults } from './UnsettledResults';
@@ -30,6 +32,7 @@ export function HomeScreen(): ReactNode {
     >
       <InactiveNotice />
       <QueuedResults />
+      <QueuedPhotos />
       <Loaded read={home}>
         {({ admin, announcements, fixtures, unsettled }) => (
           <>
@@ -43,6 +46,7 @@ export function HomeScreen(): ReactNode {
           </>
         )}
       </Loaded>
+      <SponsorStrip />
     </Screen>
   );
 }

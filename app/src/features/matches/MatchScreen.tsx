@@ -1,6 +1,7 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { Loaded, Screen } from '../../ui';
+import { MatchPhotos } from '../photos/MatchPhotos';
 import { ResultActions } from '../results/ResultActions';
 import { MatchEvents } from './MatchEvents';
 import { MatchSummary } from './MatchSummary';
@@ -15,6 +16,7 @@ export function MatchScreen({ route }: StaticScreenProps<{ id: string }>): React
           <>
             <MatchSummary match={match} />
             <ResultActions match={match} />
+            <MatchPhotos matchId={match.id} />
             <MatchEvents match={match} events={events} />
           </>
         )}

@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
-import { Avatar, Card, Row, Screen, Text } from '../../ui';
+import { Card, Row, Screen, Text } from '../../ui';
 import { AccountRows } from '../accounts/AccountRows';
 import { useAccount } from '../accounts/useAccount';
 import { LockToggle } from '../lock/LockToggle';
 import { NotificationsSetting } from '../notifications/NotificationsSetting';
+import { PhotoRows } from '../photos/PhotoRows';
+import { ProfilePhoto } from '../photos/ProfilePhoto';
 
 export function ProfileScreen(): ReactNode {
   const name = useAccount().data?.user.displayName ?? '';
@@ -11,10 +13,11 @@ export function ProfileScreen(): ReactNode {
     <Screen title="Profile">
       <Card>
         <Row>
-          <Avatar person={{ name, photoUrl: null }} size={64} />
+          <ProfilePhoto name={name} />
           <Text variant="heading">{name}</Text>
         </Row>
       </Card>
+      <PhotoRows />
       <LockToggle />
       <NotificationsSetting />
       <AccountRows />

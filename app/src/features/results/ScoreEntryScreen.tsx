@@ -2,12 +2,14 @@ import { isSubscribed, type Match } from '@league/contract';
 import { describeFault } from '@league/rules';
 import type { StaticScreenProps } from '@react-navigation/native';
 import Undo from 'lucide-react-native/icons/undo-2';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { usePendingResult } from '../../offline/useResultQueue';
+import type { PickedPicture } from '../../ports/photoPicker';
 import { Button, FailureNotice, Notice, NotLoaded, Screen } from '../../ui';
 import { useClub, useToday } from '../clubs/currentClub';
 import { describeVerdict } from '../matches/sides';
 import { useMatch } from '../matches/useMatch';
+import { ResultPhotoField } from '../photos/ResultPhotoField';
 import { InactiveNotice } from '../subscription/InactiveNotice';
 import { OutcomeFields } from './OutcomeFields';
 import { ScoreCells } from './ScoreCells';
@@ -30,7 +32,8 @@ export function ScoreEntryScreen({
 function ScoreEntry({ match, isCorrection }: { match: Match; isCorrection: boolean }): ReactNode {
   const earlier = usePendingResult(match.id)?.entry ?? match.result;
   const form = useScoreForm(match.competition, useToday(), earlier);
-  const submit = useSubmitScore(match, isCorrection);
+  const [picture, setPicture] = useState<PickedPicture | null>(null);
+  const submit = useSubmitScore(match, isCorrection, picture);
   const { finished, fault, next, rows } = form;
   const hasGames = form.outcome !== 'walkover';
 
@@ -62,6 +65,7 @@ function ScoreEntry({ match, isCorrection }: { match: Match; isCorrection: boole
         <ScorePad meeting={match} {...next} onPick={(game) => form.setGame(next.index, game)} />
       )}
       <OutcomeFields meeting={match} form={form} />
+      <ResultPhotoField picture={picture} onChange={setPicture} />
     </Screen>
   );
 }

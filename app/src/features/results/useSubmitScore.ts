@@ -2,17 +2,21 @@ import { api, type Match } from '@league/contract';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { newId, useSend } from '../../api';
 import { useResultQueue } from '../../offline/useResultQueue';
-import { useGoBack } from '../../ui';
+import type { PickedPicture } from '../../ports/photoPicker';
+import { showFailure, useGoBack } from '../../ui';
 import { useClub } from '../clubs/currentClub';
+import { useAddPhoto } from '../photos/queue/usePhotoQueue';
 import type { FinishedScore } from './useScoreForm';
 
 /** A result always goes by the queue, online or not. An admin's correction needs a connection. */
 export function useSubmitScore(
   match: Match,
   isCorrection: boolean,
+  picture: PickedPicture | null,
 ): UseMutationResult<void, Error, FinishedScore> {
   const clubId = useClub().id;
   const send = useSend();
+  const addPhoto = useAddPhoto(match.id);
   const save = useResultQueue((queue) => queue.save);
   const { id, competition, sideA, sideB, mySide } = match;
 
@@ -29,6 +33,8 @@ export function useSubmitScore(
           entry,
           refusal: null,
         });
+      // The result is safe by now, whatever becomes of its photo.
+      if (picture) await addPhoto(picture).catch(showFailure);
     },
     onSuccess: useGoBack(),
   });

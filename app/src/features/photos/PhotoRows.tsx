@@ -1,0 +1,64 @@
+import { api, type Person } from '@league/contract';
+import { useNavigation } from '@react-navigation/native';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import Images from 'lucide-react-native/icons/images';
+import { useState, type ReactNode } from 'react';
+import { useRead, useWrite } from '../../api';
+import { Avatar, Button, count, ListRow, RowGroup, Sheet } from '../../ui';
+import { useClub } from '../clubs/currentClub';
+
+/** The way to the club's photos, and back to those that the viewer has hidden. */
+export function PhotoRows(): ReactNode {
+  const navigation = useNavigation();
+  const hidden = useRead(api.getPhotoSettings, { id: useClub().id }).data?.hiddenMembers ?? [];
+  return (
+    <RowGroup>
+      <ListRow
+        glyph={Images}
+        title="Club photos"
+        onPress={() => navigation.navigate('ClubPhotos')}
+      />
+      {hidden.length > 0 && <HiddenMembersRow members={hidden} />}
+    </RowGroup>
+  );
+}
+
+function HiddenMembersRow({ members }: { members: Person[] }): ReactNode {
+  const { id } = useClub();
+  const [isOpen, setOpen] = useState(false);
+  const show = useWrite(api.showPhotosOf);
+
+  return (
+    <>
+      <ListRow
+        glyph={EyeOff}
+        title="Hidden photos"
+        detail={`From ${count(members.length, 'member')}`}
+        onPress={() => setOpen(true)}
+      />
+      {isOpen && (
+        <Sheet title="Hidden photos" onClose={() => setOpen(false)}>
+          <RowGroup>
+            {members.map((member) => (
+              <ListRow
+                key={member.id}
+                leading={<Avatar person={member} />}
+                title={member.name}
+                actions={
+                  <Button
+                    compact
+                    kind="secondary"
+                    label="Show"
+                    spokenLabel={`Show photos from ${member.name}`}
+                    busy={show.isPending && show.variables.memberId === member.id}
+                    onPress={() => show.mutate({ id, memberId: member.id })}
+                  />
+                }
+              />
+            ))}
+          </RowGroup>
+        </Sheet>
+      )}
+    </>
+  );
+}

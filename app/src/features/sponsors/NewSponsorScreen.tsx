@@ -1,0 +1,6 @@
+import type { ReactNode } from 'react';
+import { SponsorForm } from './SponsorForm';
+
+export function NewSponsorScreen(): ReactNode {
+  return <SponsorForm />;
+}

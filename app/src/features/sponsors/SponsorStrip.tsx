@@ -1,0 +1,72 @@
+import { api, type Sponsor } from '@league/contract';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Pause from 'lucide-react-native/icons/pause';
+import type { ReactNode } from 'react';
+import { Linking, StyleSheet } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
+import { useRead } from '../../api';
+import { Card, IconButton, Row, showFailure, space, Stack, Text, Touchable } from '../../ui';
+import { useClub } from '../clubs/currentClub';
+import { SponsorLogo } from './SponsorLogo';
+import { useRotation } from './useRotation';
+
+/** The club's active sponsors, one at a time. With none, it takes no room. */
+export function SponsorStrip(): ReactNode {
+  const { sponsors = [] } = useRead(api.listSponsors, { id: useClub().id }).data ?? {};
+  const active = sponsors.filter((sponsor) => sponsor.active);
+  const { index, isTurning, pause, next } = useRotation(active.length);
+  const shown = active[index];
+  if (!shown) return null;
+
+  return (
+    <Card role="region" aria-label="Sponsors" gap="none" style={styles.strip}>
+      <Animated.View key={shown.id} entering={FadeIn} style={styles.turn}>
+        <SponsorTurn sponsor={shown} />
+      </Animated.View>
+      {active.length > 1 && (
+        <IconButton
+          colour="outline"
+          {...(isTurning
+            ? { label: 'Pause sponsors', glyph: Pause, onPress: pause }
+            : { label: 'Next sponsor', glyph: ChevronRight, onPress: next })}
+        />
+      )}
+    </Card>
+  );
+}
+
+function SponsorTurn({ sponsor: { name, logoUrl, link } }: { sponsor: Sponsor }): ReactNode {
+  const content = (
+    <Row>
+      <SponsorLogo logo={logoUrl} />
+      <Stack gap="none" fill>
+        <Text variant="small" colour="muted" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+          Sponsored by
+        </Text>
+        <Text
+          variant="label"
+          colour={link ? 'accent' : 'text'}
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.3}
+        >
+          {name}
+        </Text>
+      </Stack>
+    </Row>
+  );
+  if (!link) return content;
+  return (
+    <Touchable
+      role="link"
+      label={`Sponsored by ${name}`}
+      onPress={() => void Linking.openURL(link).catch(showFailure)}
+    >
+      {content}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { flexDirection: 'row', alignItems: 'center', padding: space.sm, marginBottom: space.sm },
+  turn: { flex: 1 },
+});

@@ -1,0 +1,32 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
+
+const TURN_MS = 6000;
+
+export interface Rotation {
+  index: number;
+  isTurning: boolean;
+  pause: () => void;
+  next: () => void;
+}
+
+/** Takes turns among this many things. For someone who asks for less motion, it starts paused. */
+export function useRotation(total: number): Rotation {
+  const [turn, setTurn] = useState(0);
+  const [isTurning, setTurning] = useState(!useReducedMotion());
+  const isInView = useIsFocused();
+
+  useEffect(() => {
+    if (!isTurning || !isInView || total < 2) return;
+    const timer = setInterval(() => setTurn((last) => last + 1), TURN_MS);
+    return () => clearInterval(timer);
+  }, [isTurning, isInView, total]);
+
+  return {
+    index: turn % total,
+    isTurning,
+    pause: () => setTurning(false),
+    next: () => setTurn(turn + 1),
+  };
+}
