@@ -10,7 +10,7 @@ const host = /^https:\/\/([^/:]+)\/?$/.exec(EXPO_PUBLIC_API_URL ?? '')?.[1];
 
 const GREEN = '#0b6b47';
 const faceIDPermission = 'Racket League uses Face ID to unlock the app.';
-const cameraPermission = "Racket League uses the camera to scan a club's invite and take photos.";
+const cameraPermission = "Racket League uses the camera to scan a club's invite.";
 const photosPermission =
   'Racket League uses the photo that you choose for your profile or a match.';
 

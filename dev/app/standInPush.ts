@@ -22,6 +22,7 @@ export const standInPush: Push = {
     localStorage.removeItem('push.token');
     return Promise.resolve();
   },
+  holdBackBanners: () => () => undefined,
   onTap(listener) {
     function report(): void {
       const data = localStorage.getItem('push.tap');

@@ -8,11 +8,13 @@ import type { Push, PushPermission } from '../ports/push';
 const extra: { eas?: { projectId?: string } } | undefined = Constants.expoConfig?.extra;
 const projectId = extra?.eas?.projectId;
 
+let shouldShowBanner = true;
+
 // Without a handler, one that arrives while the app is open is not shown.
 Notifications.setNotificationHandler({
   handleNotification: () =>
     Promise.resolve({
-      shouldShowBanner: true,
+      shouldShowBanner,
       shouldShowList: true,
       shouldPlaySound: false,
       shouldSetBadge: false,
@@ -37,6 +39,13 @@ export const push: Push = {
   },
 
   dropToken: Notifications.unregisterForNotificationsAsync,
+
+  holdBackBanners() {
+    shouldShowBanner = false;
+    return () => {
+      shouldShowBanner = true;
+    };
+  },
 
   onTap(listener) {
     let lastId: string | undefined;

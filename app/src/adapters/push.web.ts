@@ -6,5 +6,6 @@ export const push: Push = {
   askPermission: () => Promise.resolve('unavailable'),
   getToken: () => Promise.reject(new Error('A browser has no push token')),
   dropToken: () => Promise.resolve(),
+  holdBackBanners: () => () => undefined,
   onTap: () => () => undefined,
 };

@@ -9,6 +9,8 @@ export interface Push {
   getToken: () => Promise<string>;
   /** Stops notifications reaching this phone, until a token is next asked for. */
   dropToken: () => Promise<void>;
+  /** Keeps new notifications from showing over the app. Returns what undoes that. */
+  holdBackBanners: () => () => void;
   /** Reports each tapped notification's data once, starting with any that launched the app. */
   onTap: (listener: (data: unknown) => void) => () => void;
 }

@@ -1,6 +1,7 @@
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import { useEffect, type ReactNode } from 'react';
 import { BackHandler, Keyboard } from 'react-native';
+import { useServices } from '../../services';
 import { Button, count, Empty, FailureNotice, Notice, Screen, Stack } from '../../ui';
 import { useBackButton } from '../../ui/useBackButton';
 import { useSignOut } from '../accounts/useSession';
@@ -10,11 +11,13 @@ import { useUnlock } from './useUnlock';
 
 export function LockScreen(): ReactNode {
   const { unlock, isChecking, failure } = useUnlock();
+  const { push } = useServices().ports;
   const signOut = useSignOut();
   const triesLeft = MOST_FAILURES - useLock((lock) => lock.failures);
   // Otherwise Back would close the screens behind the lock, unseen.
   useBackButton(() => BackHandler.exitApp());
 
+  useEffect(() => push.holdBackBanners(), [push]);
   useEffect(() => {
     Keyboard.dismiss();
     unlock();
