@@ -76,5 +76,6 @@ export function createResultQueue(userId: string | null): ResultQueueStore {
       await reload();
     },
   }));
+  void reload();
   return store;
 }

@@ -1,4 +1,4 @@
-import { api, LIMITS } from '@league/contract';
+import { api, isChallengeLadder, LIMITS } from '@league/contract';
 import type { Client, Competition, Endpoint, Input, Page, Reply } from '@league/contract';
 import { MINUTE_MS } from '@league/rules';
 import type { InfiniteData, QueryClient } from '@tanstack/react-query';
@@ -41,12 +41,13 @@ export async function saveClub(
     return pages;
   }
 
-  async function saveIfMine({ id, type, status, myPlace }: Competition): Promise<void> {
+  async function saveIfMine(competition: Competition): Promise<void> {
+    const { id, type, status, myPlace } = competition;
     if (status !== 'live' || !myPlace) return;
     const myBox = { id, query: { box: myPlace.box } };
     await Promise.allSettled([
       save(api.getCompetition, { id }),
-      save(api.getTable, myBox),
+      isChallengeLadder(competition) ? savePages(api.listRungs, { id }) : save(api.getTable, myBox),
       type === 'box' ? save(api.getGrid, myBox) : Promise.resolve(),
       savePages(api.listFixtures, myBox),
     ]);

@@ -72,7 +72,13 @@ export function startSending(
     if (!isSending && !isStopped) void sendAll();
   }
 
-  const subscriptions = [queue.subscribe(wake), onChanceToConnect(wake)];
+  // An attempt that is failing at this moment then has the shortest wait.
+  function startAfresh(): void {
+    failures = 0;
+    wake();
+  }
+
+  const subscriptions = [queue.subscribe(wake), onChanceToConnect(startAfresh)];
   wake();
   return () => {
     isStopped = true;

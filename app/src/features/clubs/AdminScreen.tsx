@@ -19,7 +19,12 @@ export function AdminScreen(): ReactNode {
   const waiting = useRead(api.getHome, { id: club.id }).data?.admin;
 
   return (
-    <Screen title="Admin" subtitle={club.name} refreshable>
+    <Screen
+      title="Admin"
+      subtitle={club.name}
+      offlineNote="Admin actions need a connection"
+      refreshable
+    >
       <Section title="To deal with">
         <RowGroup>
           <ListRow
