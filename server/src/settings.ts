@@ -19,6 +19,8 @@ const serverSettings = object({
   TRUSTED_PROXIES: number().integer().min(0).default(0),
   WEB_DIR: string().default(fileURLToPath(new URL('../../app/dist', import.meta.url))),
   PHOTO_DIR: string().default(fileURLToPath(new URL('../../.data/photos', import.meta.url))),
+  OPERATOR_NAME: string(),
+  OPERATOR_EMAIL: string().email('must look like privacy@example.com'),
   LOG_LEVEL: string().oneOf(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
   SUPPORT_EMAIL: string().email('must look like help@example.com'),
   PLAN_PRICE_PENCE: number().integer().min(0).default(1900),

@@ -19,8 +19,11 @@ import { notificationJobs } from './notifications/jobs.ts';
 import { notificationRoutes } from './notifications/routes.ts';
 import { photoRoutes } from './photos/routes.ts';
 import { pictureJobs } from './pictures/jobs.ts';
+import { privacyRoutes } from './privacy/routes.ts';
+import { profileRoutes } from './profile/routes.ts';
 import { resultJobs } from './results/jobs.ts';
 import { resultRoutes } from './results/routes.ts';
+import { sessionRoutes } from './sessions/routes.ts';
 import { sponsorRoutes } from './sponsors/routes.ts';
 import { standingRoutes } from './standings/routes.ts';
 import { subscriptionJobs } from './subscription/jobs.ts';
@@ -44,7 +47,10 @@ export const routes: Route[] = [
   ...memberRoutes,
   ...notificationRoutes,
   ...photoRoutes,
+  ...privacyRoutes,
+  ...profileRoutes,
   ...resultRoutes,
+  ...sessionRoutes,
   ...sponsorRoutes,
   ...standingRoutes,
   ...subscriptionRoutes,

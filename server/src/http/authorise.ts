@@ -25,9 +25,7 @@ export async function authorise(
     resourceId,
   );
   if (!member) throw Refusal.notFound();
-  if (endpoint.access === 'admin' && member.role !== 'admin') {
-    throw new Refusal('forbidden', 'Only a club admin can do that');
-  }
+  if (endpoint.access === 'admin' && member.role !== 'admin') throw adminsOnly();
   const club = presentClub(stored, ctx.now);
   if (endpoint.method !== 'GET' && !endpoint.whileInactive && !isSubscribed(club)) {
     throw new Refusal('clubInactive', CLUB_INACTIVE);
@@ -65,6 +63,10 @@ async function findMember(
   `.execute(db);
   if (!rows[0]) throw signedOut();
   return rows[0];
+}
+
+export function adminsOnly(): Refusal {
+  return new Refusal('forbidden', 'Only a club admin can do that');
 }
 
 function signedOut(): Refusal {

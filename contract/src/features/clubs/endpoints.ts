@@ -1,4 +1,5 @@
 import { endpoint } from '../../endpoint.ts';
+import { nothing } from '../../fields.ts';
 import { club, clubDetails, membership } from './schemas.ts';
 
 export const createClub = endpoint({
@@ -17,4 +18,13 @@ export const editClub = endpoint({
   summary: "Changes the club's name, sports or time zone",
   body: clubDetails,
   reply: club,
+});
+
+export const closeClub = endpoint({
+  method: 'DELETE',
+  path: '/clubs/:id',
+  access: 'admin',
+  summary: 'Deletes a club that you are alone in, with all that it holds',
+  reply: nothing,
+  whileInactive: true,
 });

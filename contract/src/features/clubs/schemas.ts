@@ -1,7 +1,7 @@
 import { SPORTS, type Sport } from '@league/rules';
 import type { InferType } from 'yup';
 import { choice, distinctList, id, instant, line, list, record, words } from '../../fields.ts';
-import { MEMBERSHIP_STATUSES, ROLES } from '../members/schemas.ts';
+import { DEPARTURES, MEMBERSHIP_STATUSES, ROLES } from '../members/schemas.ts';
 import { SUBSCRIPTION_STATUSES } from '../subscription/schemas.ts';
 
 export const DEFAULT_TIME_ZONE = 'Europe/London';
@@ -32,6 +32,7 @@ export const membership = record({
   id: id(),
   role: choice(ROLES),
   status: choice(MEMBERSHIP_STATUSES),
+  departure: choice(DEPARTURES),
   club,
 });
 export type Membership = InferType<typeof membership>;

@@ -1,6 +1,6 @@
 import { endpoint } from '../../endpoint.ts';
 import { choice, distinctList, id, line, nothing, pageOf, paging, record } from '../../fields.ts';
-import { member } from './schemas.ts';
+import { member, ROLES } from './schemas.ts';
 
 export const listMembers = endpoint({
   method: 'GET',
@@ -40,4 +40,31 @@ export const dropApplication = endpoint({
   access: 'user',
   summary: 'Cancels your request to join, or dismisses a declined one',
   reply: nothing,
+});
+
+export const setRole = endpoint({
+  method: 'PUT',
+  path: '/memberships/:id/role',
+  access: 'admin',
+  summary: 'Makes a member an admin, or an admin a member',
+  body: record({ role: choice(ROLES) }),
+  reply: nothing,
+});
+
+export const removeMember = endpoint({
+  method: 'DELETE',
+  path: '/memberships/:id',
+  access: 'admin',
+  summary: 'Removes a member, and withdraws them from unfinished competitions',
+  reply: nothing,
+});
+
+export const leaveClub = endpoint({
+  method: 'POST',
+  path: '/clubs/:id/leave',
+  access: 'member',
+  summary: 'Leaves a club. An admin may appoint a successor in the same step',
+  body: record({ successorId: id().optional() }),
+  reply: nothing,
+  whileInactive: true,
 });

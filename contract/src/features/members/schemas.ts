@@ -7,6 +7,13 @@ export type Role = (typeof ROLES)[number];
 export const MEMBERSHIP_STATUSES = ['pending', 'active', 'declined', 'removed'] as const;
 export type MembershipStatus = (typeof MEMBERSHIP_STATUSES)[number];
 
+/** How someone gets out of a club. Its last admin hands it over or, if alone in it, closes it. */
+export const DEPARTURES = ['leave', 'handOver', 'close'] as const;
+export type Departure = (typeof DEPARTURES)[number];
+
+/** The name left behind by a deleted account. */
+export const FORMER_MEMBER = 'Former member';
+
 const personFields = { id: id(), name: words(), photoUrl: words().nullable() };
 
 /** Someone as their club sees them. `id` is their membership's, the id that matches use. */

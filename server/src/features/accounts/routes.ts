@@ -15,7 +15,7 @@ export const accountRoutes = [
     route(api.resetPassword, (ctx, { body }) => resetPassword(ctx, body)),
   ]),
 
-  atomicRoute(api.signOut, endSession),
+  atomicRoute(api.signOut, (ctx) => endSession(ctx, ctx.sessionId)),
 
   route(api.getAccount, async (ctx) => {
     await renewSession(ctx);

@@ -5,7 +5,7 @@ import { endStreamsOf } from '../live/signals.ts';
 import { getAccount } from './queries.ts';
 import { hashSecret, newToken } from './secrets.ts';
 
-const IDLE_LIFE_MS = 90 * DAY_MS;
+export const IDLE_LIFE_MS = 90 * DAY_MS;
 
 export async function startSession(ctx: Context, userId: string): Promise<NewSession> {
   const token = newToken();
@@ -31,9 +31,15 @@ export async function renewSession({ db, now, sessionId }: UserContext): Promise
     .execute();
 }
 
-export async function endSession(ctx: UserContext): Promise<void> {
-  await ctx.db.deleteFrom('sessions').where('id', '=', ctx.sessionId).execute();
-  await endStreamsOf(ctx, ctx.sessionId);
+/** One that has already ended, or is someone else's, is left alone. */
+export async function endSession(ctx: UserContext, id: string): Promise<void> {
+  const ended = await ctx.db
+    .deleteFrom('sessions')
+    .where('id', '=', id)
+    .where('userId', '=', ctx.userId)
+    .returning('id')
+    .executeTakeFirst();
+  if (ended) await endStreamsOf(ctx, id);
 }
 
 export async function endEverySession(ctx: Context, userId: string): Promise<void> {

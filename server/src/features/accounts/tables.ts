@@ -16,6 +16,7 @@ export interface AccountTables {
     id: Generated<string>;
     userId: string;
     tokenHash: string;
+    deviceName: string | null;
     createdAt: Timestamp;
     expiresAt: Timestamp;
   };

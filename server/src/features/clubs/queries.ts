@@ -1,20 +1,22 @@
 import { Refusal, type Club, type Membership } from '@league/contract';
 import type { Context, UserContext } from '../../context.ts';
+import { DEPARTURE } from '../members/departure.ts';
 import { CLUB_COLUMNS, presentClub } from './present.ts';
 
 export async function listMemberships({ db, now }: Context, userId: string): Promise<Membership[]> {
   const rows = await db
     .selectFrom('memberships as m')
     .innerJoin('clubs', 'clubs.id', 'm.clubId')
-    .select(['m.id as memberId', 'm.role', 'm.status', ...CLUB_COLUMNS])
+    .select(['m.id as memberId', 'm.role', 'm.status', DEPARTURE, ...CLUB_COLUMNS])
     .where('m.userId', '=', userId)
     .where('m.status', '!=', 'removed')
     .orderBy('m.joinedAt')
     .execute();
-  return rows.map(({ memberId, role, status, ...club }) => ({
+  return rows.map(({ memberId, role, status, departure, ...club }) => ({
     id: memberId,
     role,
     status,
+    departure,
     club: presentClub(club, now),
   }));
 }

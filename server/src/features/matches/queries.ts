@@ -25,14 +25,20 @@ export function listHistory(
   competitionId: string,
   query: PageQuery,
 ): Promise<Page<Match>> {
-  const confirmed = clubMatches(ctx)
-    .where('m.competitionId', '=', competitionId)
+  return pageOfMatches(
+    ctx,
+    confirmedLatestFirst(ctx).where('m.competitionId', '=', competitionId),
+    query,
+  );
+}
+
+export function confirmedLatestFirst(ctx: ClubContext): ReturnType<typeof clubMatches> {
+  return clubMatches(ctx)
     .where('m.result', 'is not', null)
     .where('m.confirmedAt', 'is not', null)
     .orderBy('m.playedOn', 'desc')
     .orderBy('m.confirmedAt', 'desc')
     .orderBy('m.id');
-  return pageOfMatches(ctx, confirmed, query);
 }
 
 export function listDisputes(ctx: ClubContext, query: PageQuery): Promise<Page<Match>> {

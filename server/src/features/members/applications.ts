@@ -3,6 +3,7 @@ import type { ClubContext, UserContext } from '../../context.ts';
 import { anyOf } from '../../db/expressions.ts';
 import { publishChange } from '../live/signals.ts';
 import { notifyMembers } from '../notifications/notifyMembers.ts';
+import { lockAsAdmin } from './lastAdmin.ts';
 
 /** Anyone whom another admin has already dealt with is left as they are. */
 export async function decideApplicants(
@@ -10,6 +11,7 @@ export async function decideApplicants(
   { memberIds, decision }: Body<typeof api.decideApplicants>,
 ): Promise<void> {
   const { db, club, now } = ctx;
+  await lockAsAdmin(ctx);
   const known = await db
     .selectFrom('memberships')
     .select('id')

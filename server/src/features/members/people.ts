@@ -12,6 +12,7 @@ export function peopleIn(column: string): RawBuilder<Person[]> {
   ))`;
 }
 
+/** The lock keeps a change of name from missing the membership that is being made. */
 export function displayNameOf(userId: string): RawBuilder<string> {
-  return sql`(select display_name from users where id = ${userId})`;
+  return sql`(select display_name from users where id = ${userId} for share)`;
 }

@@ -22,11 +22,10 @@ export function listMembers(
   ctx: ClubContext,
   query: Query<typeof api.listMembers>,
 ): Promise<Page<Member>> {
-  let members = membersWith(ctx, 'active')
-    .orderBy(sql`lower(m.name)`)
-    .orderBy('m.id');
-  if (query.search)
-    members = members.where(sql<boolean>`strpos(lower(m.name), lower(${query.search})) > 0`);
+  let members = membersWith(ctx, 'active').orderBy('m.searchName').orderBy('m.id');
+  // Each word may be anywhere in the name. `searchable` also strips the wildcards of `like`.
+  for (const word of query.search?.match(/[^ -]+/g) ?? [])
+    members = members.where('m.searchName', 'like', sql<string>`'%' || searchable(${word}) || '%'`);
   if (query.notInCompetition) {
     members = members.where(sql<boolean>`not exists (
       select from entrant_members em join entrants e on e.id = em.entrant_id

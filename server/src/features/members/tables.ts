@@ -1,6 +1,6 @@
 import type { MembershipStatus, Role } from '@league/contract';
 import type { Generated } from 'kysely';
-import type { Timestamp } from '../../db/columns.ts';
+import type { Derived, Timestamp } from '../../db/columns.ts';
 
 export interface MemberTables {
   /** Matches and entrants point here, so a row that has played is never deleted. */
@@ -9,8 +9,12 @@ export interface MemberTables {
     clubId: string;
     /** Null for someone with no account. */
     userId: string | null;
+    /** Tells a deleted account, whose place nobody may claim, from someone who never had one. */
+    accountDeleted: Generated<boolean>;
     /** The name that the club sees. It follows the account's, if there is one. */
     name: string;
+    /** The name without case, accents or punctuation, for searching and sorting. */
+    searchName: Derived<string>;
     /** Set only once the club has approved the photo. */
     photoUrl: string | null;
     role: Generated<Role>;

@@ -1,0 +1,54 @@
+import { Refusal } from '@league/contract';
+import type { Match, Page, PlayerProfile, SportRecord } from '@league/contract';
+import { sql, type RawBuilder } from 'kysely';
+import type { ClubContext } from '../../context.ts';
+import type { PageQuery } from '../../db/page.ts';
+import { pageOfMatches } from '../matches/present.ts';
+import { confirmedLatestFirst } from '../matches/queries.ts';
+
+const STANDING = sql<PlayerProfile['standing']>`case
+  when p.account_deleted then 'deleted' when p.status = 'active' then p.role else 'left'
+end`;
+
+/** Of the match aliased `m`. */
+function isPlayedBy(memberId: string): RawBuilder<boolean> {
+  return sql`m.players @> array[${memberId}::uuid]`;
+}
+
+function sportsOf(memberId: string): RawBuilder<SportRecord[]> {
+  return sql`to_json(array(
+    select json_build_object('sport', sport, 'played', count(has_won), 'won', count(*) filter (where has_won))
+    from (
+      select c.sport, (m.result ->> 'winner' = 'A') = (${memberId} = any(m.side_a)) as has_won
+      from matches m join competitions c on c.id = m.competition_id
+      where ${isPlayedBy(memberId)} and m.confirmed_at is not null
+      union all
+      select c.sport, null
+      from entrant_members em join competitions c on c.id = em.competition_id
+      where em.member_id = ${memberId} and c.status = 'live'
+    ) as appearances
+    group by sport order by count(has_won) desc, sport
+  ))`;
+}
+
+/** Someone who only ever asked to join is known to admins alone, and has no page. */
+export function getPlayer({ db, club }: ClubContext, id: string): Promise<PlayerProfile> {
+  return db
+    .selectFrom('memberships as p')
+    .select(['p.id', 'p.name', 'p.photoUrl', STANDING.as('standing'), sportsOf(id).as('sports')])
+    .where('p.clubId', '=', club.id)
+    .where('p.id', '=', id)
+    .where(
+      sql<boolean>`(p.status = 'active' or (select count(*) from matches m where ${isPlayedBy(id)}) > 0
+        or exists (select from entrant_members where member_id = ${id}))`,
+    )
+    .executeTakeFirstOrThrow(Refusal.notFound);
+}
+
+export function listPlayerMatches(
+  ctx: ClubContext,
+  id: string,
+  query: PageQuery,
+): Promise<Page<Match>> {
+  return pageOfMatches(ctx, confirmedLatestFirst(ctx).where(isPlayedBy(id)), query);
+}
