@@ -5,6 +5,7 @@ import { seedAnnouncements } from './announcements.ts';
 import { seedBoxLeague } from './boxLeague.ts';
 import { DEMO_ADMIN, DEMO_APPLICANT, DEMO_PLAYERS, type Demo } from './cast.ts';
 import { seedFormats } from './formats.ts';
+import { seedLadders } from './ladders.ts';
 import { seedPhotos } from './photos.ts';
 import { seedSponsors } from './sponsors.ts';
 
@@ -30,6 +31,7 @@ export async function seedDemoClub(stage: Stage): Promise<Demo> {
   };
 
   await seedBoxLeague(demo);
+  await seedLadders(demo);
   await seedFormats(demo);
   await seedAnnouncements(demo);
   await seedPhotos(demo);

@@ -23,6 +23,7 @@ import { EntrantsScreen } from '../features/entrants/EntrantsScreen';
 import { MyFixturesScreen } from '../features/fixtures/MyFixturesScreen';
 import { InvitesScreen } from '../features/invites/InvitesScreen';
 import { JoinClubScreen } from '../features/invites/JoinClubScreen';
+import { RungScreen } from '../features/ladders/RungScreen';
 import { DisputesScreen } from '../features/matches/DisputesScreen';
 import { MatchScreen } from '../features/matches/MatchScreen';
 import { ApprovalsScreen } from '../features/members/ApprovalsScreen';
@@ -68,6 +69,7 @@ export const RootStack = createNativeStackNavigator({
         Competition: CompetitionScreen,
         Match: MatchScreen,
         MyFixtures: MyFixturesScreen,
+        Rung: RungScreen,
         ScoreEntry: ScoreEntryScreen,
       },
     },

@@ -1,4 +1,4 @@
-import { entrantNoun, type Competition } from '@league/contract';
+import { entrantNoun, isChallengeLadder, type Competition } from '@league/contract';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import {
@@ -53,8 +53,10 @@ export function CompetitionCard({ competition }: { competition: Competition }): 
   );
 }
 
-function describePlace({ myPlace, status, boxCount }: Competition): string | null {
+function describePlace({ myPlace, status, boxCount, ...kind }: Competition): string | null {
   if (!myPlace || status === 'draft') return null;
+  if (isChallengeLadder(kind))
+    return `${status === 'finished' ? 'You finished' : "You're"} on rung ${myPlace.rank}`;
   if (myPlace.played === 0) return boxCount > 1 ? `You're in box ${myPlace.box}` : "You're in";
   return `${status === 'finished' ? 'You were' : "You're"} ${ordinal(myPlace.rank)}${boxCount > 1 ? ` in box ${myPlace.box}` : ''}`;
 }

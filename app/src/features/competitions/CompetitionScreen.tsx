@@ -1,10 +1,11 @@
-import type { Competition } from '@league/contract';
+import { isChallengeLadder, type Competition } from '@league/contract';
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { Loaded, optionsFrom, Screen, Segments } from '../../ui';
 import { DraftEntrants } from '../entrants/DraftEntrants';
 import { FixturesTab } from '../fixtures/FixturesTab';
 import { GenerateFixturesButton } from '../fixtures/GenerateFixturesButton';
+import { LadderTab } from '../ladders/LadderTab';
 import { HistoryTab } from '../matches/HistoryTab';
 import { SponsorStrip } from '../sponsors/SponsorStrip';
 import { StandingsTab } from '../standings/StandingsTab';
@@ -52,6 +53,7 @@ function Tabs({ competition }: { competition: Competition }): ReactNode {
   const [tab, setTab] = useState<keyof typeof TABS>('standings');
   const [chosenBox, setBox] = useState<number>();
   const box = Math.min(chosenBox ?? competition.myPlace?.box ?? 1, competition.boxCount || 1);
+  const Standings = isChallengeLadder(competition) ? LadderTab : StandingsTab;
 
   return (
     <>
@@ -59,7 +61,7 @@ function Tabs({ competition }: { competition: Competition }): ReactNode {
       {tab !== 'history' && competition.boxCount > 1 && (
         <BoxPicker competition={competition} box={box} onChange={setBox} />
       )}
-      {tab === 'standings' && <StandingsTab competition={competition} box={box} />}
+      {tab === 'standings' && <Standings competition={competition} box={box} />}
       {tab === 'fixtures' && <FixturesTab competition={competition} box={box} />}
       {tab === 'history' && <HistoryTab competition={competition} />}
     </>

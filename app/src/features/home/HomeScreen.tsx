@@ -5,6 +5,7 @@ import { Loaded, Screen } from '../../ui';
 import { HomeAnnouncements } from '../announcements/HomeAnnouncements';
 import { ClubSwitcher } from '../clubs/ClubSwitcher';
 import { useClub } from '../clubs/currentClub';
+import { LadderPrompts } from '../ladders/LadderPrompts';
 import { NotificationsOffer } from '../notifications/NotificationsOffer';
 import { ScanInviteButton } from '../invites/ScanInviteButton';
 import { QueuedPhotos } from '../photos/QueuedPhotos';
@@ -34,12 +35,13 @@ export function HomeScreen(): ReactNode {
       <QueuedResults />
       <QueuedPhotos />
       <Loaded read={home}>
-        {({ admin, announcements, fixtures, unsettled }) => (
+        {({ admin, announcements, fixtures, ladders, unsettled }) => (
           <>
             {admin && <AdminPrompts summary={admin} />}
             <HomeAnnouncements {...announcements} />
             <UpcomingFixtures fixtures={fixtures} />
             <UnsettledResults matches={unsettled} />
+            <LadderPrompts ladders={ladders} />
             {fixtures.length + unsettled.length > 0 && (
               <NotificationsOffer reason="Hear when you have a result to confirm, a challenge or club news." />
             )}

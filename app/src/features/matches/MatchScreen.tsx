@@ -1,6 +1,7 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { Loaded, Screen } from '../../ui';
+import { ChallengeActions } from '../ladders/ChallengeActions';
 import { MatchPhotos } from '../photos/MatchPhotos';
 import { ResultActions } from '../results/ResultActions';
 import { MatchEvents } from './MatchEvents';
@@ -16,6 +17,7 @@ export function MatchScreen({ route }: StaticScreenProps<{ id: string }>): React
           <>
             <MatchSummary match={match} />
             <ResultActions match={match} />
+            <ChallengeActions match={match} />
             <MatchPhotos matchId={match.id} />
             <MatchEvents match={match} events={events} />
           </>

@@ -11,14 +11,16 @@ import { STATUS_BADGES } from './statusBadges';
 export function MatchSummary({ match }: { match: Match }): ReactNode {
   const today = useToday();
   const pending = usePendingResult(match.id);
-  const { result, counterResult, disputeReason, dueOn } = match;
+  const { result, counterResult, disputeReason } = match;
+  const status = match.isChallenge && match.status === 'void' ? 'closed' : match.status;
+  const dueOn = status === 'closed' ? null : match.dueOn;
   const score = pending?.entry ?? result;
 
   return (
     <>
       <Card>
         <Row wrap>
-          <Badge {...STATUS_BADGES[pending ? 'pendingUpload' : match.status]} />
+          <Badge {...STATUS_BADGES[pending ? 'pendingUpload' : status]} />
           <Text variant="small" colour="muted">
             {score?.playedOn ? nameDay(score.playedOn, today) : dueOn && nameDeadline(dueOn, today)}
           </Text>

@@ -1,8 +1,8 @@
 import { endpoint } from '../../endpoint.ts';
-import { id, list, nothing, paging, record, words } from '../../fields.ts';
+import { id, list, nothing, paging, record, whole, words } from '../../fields.ts';
 import { competition } from '../competitions/schemas.ts';
 import { match } from '../matches/schemas.ts';
-import { foothold, rung, rungChoice } from './schemas.ts';
+import { foothold, rung } from './schemas.ts';
 
 export const listRungs = endpoint({
   method: 'GET',
@@ -29,7 +29,7 @@ export const moveToRung = endpoint({
   path: '/entrants/:id/rung',
   access: 'admin',
   summary: 'Puts an entrant on another rung. Everyone between moves by one',
-  body: rungChoice,
+  body: record({ rung: whole().min(1) }),
   reply: nothing,
 });
 

@@ -1,6 +1,5 @@
 import type { InferType } from 'yup';
 import { id, list, record, whole, words } from '../../fields.ts';
-import { LIMITS } from '../../limits.ts';
 import { competitionBrief, type Competition } from '../competitions/schemas.ts';
 import { person } from '../members/schemas.ts';
 
@@ -32,8 +31,6 @@ export const foothold = record({
   inReach: list(record({ ...rungFields, whyNot: words().nullable() })),
 });
 export type Foothold = InferType<typeof foothold>;
-
-export const rungChoice = record({ rung: whole().min(1).max(LIMITS.entrants) });
 
 /** A ladder of rotating pairs has drawn rounds instead, and ranks by points. */
 export function isChallengeLadder({ type, format }: Pick<Competition, 'type' | 'format'>): boolean {

@@ -1,5 +1,5 @@
-import type { Foothold, Rung } from '@league/contract';
-import { CHALLENGE, dayIn, type Day } from '@league/rules';
+import { CLUB_INACTIVE, isSubscribed, type Foothold, type Rung } from '@league/contract';
+import { CHALLENGE, dayIn } from '@league/rules';
 import { sql } from 'kysely';
 import type { ClubContext } from '../../context.ts';
 import type { CompetitionRow } from '../competitions/tables.ts';
@@ -30,7 +30,6 @@ export async function loadFootholds(ctx: ClubContext, competitionId?: string): P
     .orderBy('near.rung', 'desc');
   const rows = await (competitionId ? nearby.where('c.id', '=', competitionId) : nearby).execute();
 
-  const today = dayIn(ctx.club.timeZone, ctx.now);
   const rungs = rows.map(({ competition, startDate, ...rung }) => ({
     competition,
     startDate,
@@ -40,7 +39,7 @@ export async function loadFootholds(ctx: ClubContext, competitionId?: string): P
   return [...ladders.values()].flatMap(([own, ...above]) => {
     if (!own) return [];
     const { competition, startDate, rung: mine } = own;
-    const whyClosed = whyOutOfSeason({ ...competition, startDate }, today);
+    const whyClosed = whyNoChallenges(ctx, { ...competition, startDate });
     const inReach = above
       .reverse()
       .map(({ rung }) => ({ ...rung, whyNot: whyClosed ?? whyBusy(mine, rung) }));
@@ -53,7 +52,12 @@ export async function listOpenFootholds(ctx: ClubContext): Promise<Foothold[]> {
   return (await loadFootholds(ctx)).filter(({ inReach }) => inReach.some(({ whyNot }) => !whyNot));
 }
 
-function whyOutOfSeason({ startDate, endDate }: Season, today: Day): string | null {
+function whyNoChallenges(
+  { club, now }: ClubContext,
+  { startDate, endDate }: Season,
+): string | null {
+  if (!isSubscribed(club)) return CLUB_INACTIVE;
+  const today = dayIn(club.timeZone, now);
   if (today < startDate) return "The ladder hasn't opened yet";
   return endDate && today > endDate ? 'The ladder has ended' : null;
 }

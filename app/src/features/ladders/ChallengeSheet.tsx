@@ -1,0 +1,66 @@
+import { api, type Foothold } from '@league/contract';
+import { addDays, CHALLENGE } from '@league/rules';
+import { useState, type ReactNode } from 'react';
+import { useWrite } from '../../api';
+import { Button, nameFullDay, RowGroup, Sheet, showToast, Text } from '../../ui';
+import { useToday } from '../clubs/currentClub';
+import { RungRow } from './RungRow';
+
+interface Props {
+  foothold: Foothold;
+  /** Without one, the sheet starts by asking whom. */
+  opponentId?: string;
+  onClose: () => void;
+}
+
+export function ChallengeSheet({ foothold, opponentId, onClose }: Props): ReactNode {
+  const { competition, mine, inReach } = foothold;
+  const { id, name, endDate } = competition;
+  const today = useToday();
+  const [chosenId, choose] = useState(opponentId);
+  const chosen = inReach.find((rung) => rung.id === chosenId);
+  const send = useWrite(api.sendChallenge, () => {
+    showToast('Challenge sent');
+    onClose();
+  });
+  const timeToPlay =
+    endDate && endDate < addDays(today, CHALLENGE.daysToPlay)
+      ? `Play by ${nameFullDay(endDate)}, when the ladder ends.`
+      : `You have ${CHALLENGE.daysToPlay} days to play.`;
+
+  return (
+    <Sheet title="Challenge" onClose={onClose}>
+      {chosen ? (
+        <>
+          <RowGroup>
+            <RungRow rung={chosen} />
+            <RungRow rung={mine} />
+          </RowGroup>
+          <Text colour="muted">
+            Win, and you take rung {chosen.rung}. Lose, and nothing moves. {timeToPlay}
+          </Text>
+          <Button
+            label="Send challenge"
+            busy={send.isPending}
+            disabled={chosen.whyNot !== null}
+            onPress={() => send.mutate({ id, body: { opponentId: chosen.id } })}
+          />
+          {inReach.length > 1 && (
+            <Button kind="plain" label="Choose someone else" onPress={() => choose(undefined)} />
+          )}
+        </>
+      ) : (
+        <>
+          <Text colour="muted">
+            Choose someone up to {CHALLENGE.reach} rungs above you in {name}.
+          </Text>
+          <RowGroup>
+            {[...inReach, mine].map((rung) => (
+              <RungRow key={rung.id} rung={rung} onChallenge={choose} />
+            ))}
+          </RowGroup>
+        </>
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,61 @@
+import { api, type Competition } from '@league/contract';
+import { CHALLENGE } from '@league/rules';
+import { useNavigation } from '@react-navigation/native';
+import Users from 'lucide-react-native/icons/users';
+import { useState, type ReactNode } from 'react';
+import { usePagedRead } from '../../api';
+import { PagedList, RowGroup, Section } from '../../ui';
+import { ChallengeSheet } from './ChallengeSheet';
+import { RungRow } from './RungRow';
+
+export function LadderTab({ competition: { id } }: { competition: Competition }): ReactNode {
+  const navigation = useNavigation();
+  const rungs = usePagedRead(api.listRungs, { id });
+  const [opponentId, setOpponentId] = useState<string>();
+  const foothold = rungs.data?.pages[0]?.foothold;
+  const actions = {
+    onOpen: (entrantId: string) => navigation.navigate('Rung', { id: entrantId }),
+    onChallenge: setOpponentId,
+  };
+
+  // Near the top, the list itself opens on the viewer and those in their reach.
+  const aroundMe = foothold && foothold.mine.rung > CHALLENGE.reach + 1 && (
+    <>
+      <Section title="Within your reach">
+        <RowGroup>
+          {[...foothold.inReach, foothold.mine].map((rung) => (
+            <RungRow key={rung.id} rung={rung} {...actions} />
+          ))}
+        </RowGroup>
+      </Section>
+      <Section title="From the top" />
+    </>
+  );
+  const inReach = aroundMe ? [] : foothold?.inReach;
+
+  return (
+    <>
+      <PagedList
+        read={rungs}
+        header={aroundMe}
+        empty={{
+          glyph: Users,
+          title: 'Nobody is on this ladder',
+          detail: 'An admin can add players.',
+        }}
+        renderItem={(rung) => (
+          <RowGroup>
+            <RungRow rung={inReach?.find((near) => near.id === rung.id) ?? rung} {...actions} />
+          </RowGroup>
+        )}
+      />
+      {foothold && opponentId && (
+        <ChallengeSheet
+          foothold={foothold}
+          opponentId={opponentId}
+          onClose={() => setOpponentId(undefined)}
+        />
+      )}
+    </>
+  );
+}
