@@ -67,7 +67,7 @@ export function useScoreForm(
   const index = won.a + won.b;
   const isHalfTyped =
     typed.length === index + 1 && (typed[index]?.a == null || typed[index].b == null);
-  const isExcused = isHalfTyped || (outcome === 'retired' && stoppedMidGame);
+  const isExcused = (isHalfTyped && !concededBy) || (outcome === 'retired' && stoppedMidGame);
   const lateRetirement = winner && concededBy && !check.ok ? check : null;
 
   // A blank form that was left open overnight is for today's match.
