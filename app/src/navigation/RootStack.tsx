@@ -27,10 +27,16 @@ import { RungScreen } from '../features/ladders/RungScreen';
 import { DisputesScreen } from '../features/matches/DisputesScreen';
 import { MatchScreen } from '../features/matches/MatchScreen';
 import { ApprovalsScreen } from '../features/members/ApprovalsScreen';
+import { HandOverScreen } from '../features/members/HandOverScreen';
 import { JoinPendingScreen } from '../features/members/JoinPendingScreen';
+import { MembersScreen } from '../features/members/MembersScreen';
 import { ClubPhotosScreen } from '../features/photos/ClubPhotosScreen';
 import { ModerationScreen } from '../features/photos/ModerationScreen';
+import { PrivacyScreen } from '../features/privacy/PrivacyScreen';
+import { DeleteAccountScreen } from '../features/profile/DeleteAccountScreen';
+import { PlayerScreen } from '../features/profile/PlayerScreen';
 import { ScoreEntryScreen } from '../features/results/ScoreEntryScreen';
+import { DevicesScreen } from '../features/sessions/DevicesScreen';
 import { EditSponsorScreen } from '../features/sponsors/EditSponsorScreen';
 import { NewSponsorScreen } from '../features/sponsors/NewSponsorScreen';
 import { SponsorsScreen } from '../features/sponsors/SponsorsScreen';
@@ -70,6 +76,7 @@ export const RootStack = createNativeStackNavigator({
         Match: MatchScreen,
         MyFixtures: MyFixturesScreen,
         Rung: RungScreen,
+        Player: PlayerScreen,
         ScoreEntry: ScoreEntryScreen,
       },
     },
@@ -87,6 +94,7 @@ export const RootStack = createNativeStackNavigator({
         Invites: InvitesScreen,
         ManageAnnouncements: ManageAnnouncementsScreen,
         NewAnnouncement: NewAnnouncementScreen,
+        Members: MembersScreen,
         NewCompetition: NewCompetitionScreen,
         NewSponsor: NewSponsorScreen,
         PhotoModeration: ModerationScreen,
@@ -98,7 +106,16 @@ export const RootStack = createNativeStackNavigator({
       if: during('noClub', 'applying', 'unsubscribed', 'inClub'),
       screens: {
         CreateClub: CreateClubScreen,
+        Devices: DevicesScreen,
+        HandOver: HandOverScreen,
         JoinClub: { screen: JoinClubScreen, linking: 'join/:code?' },
+      },
+    },
+    // The stores are given these addresses.
+    Public: {
+      screens: {
+        DeleteAccount: { screen: DeleteAccountScreen, linking: 'delete-account' },
+        Privacy: { screen: PrivacyScreen, linking: 'privacy' },
       },
     },
   },

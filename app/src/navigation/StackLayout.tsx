@@ -2,9 +2,11 @@ import { PortalProvider } from '@gorhom/portal';
 import { CommonActions, type NavigationAction } from '@react-navigation/native';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { useCurrentMembership } from '../features/clubs/currentClub';
+import { useForgetLostClubs } from '../features/clubs/useForgetLostClubs';
 import { useOpenHeldInvite } from '../features/invites/heldInvite';
 import { useDeviceRegistration } from '../features/notifications/useDeviceRegistration';
 import { useNotificationTaps } from '../features/notifications/useNotificationTaps';
+import { useReturnToDeletion } from '../features/profile/SignInToDelete';
 import { QueueBanner } from '../features/results/QueueBanner';
 import { BannerContext } from '../ui';
 import { useStage } from './useStage';
@@ -19,7 +21,8 @@ interface Props {
 
 /** Hosts the sheets, and goes back to the first screen when the club or the stage changes. */
 export function StackLayout({ state, navigation, children }: Props): ReactNode {
-  const place = [useStage(), useCurrentMembership()?.club.id].join();
+  const clubId = useCurrentMembership()?.club.id;
+  const place = [useStage(), clubId].join();
   const lastPlace = useRef(place);
   const [firstScreen] = state.routeNames;
 
@@ -28,14 +31,17 @@ export function StackLayout({ state, navigation, children }: Props): ReactNode {
     lastPlace.current = place;
     navigation.dispatch(CommonActions.reset({ routes: [{ name: firstScreen }] }));
   }, [place, firstScreen, navigation]);
+  useForgetLostClubs();
 
   // After the reset above, which would otherwise close what a tap has just opened.
   useNotificationTaps(state.routeNames, navigation);
   useDeviceRegistration();
   useOpenHeldInvite(navigation.dispatch);
+  useReturnToDeletion(navigation.dispatch);
 
   return (
-    <PortalProvider>
+    // A sheet outlives its screen by one render. The key keeps it from outliving the last club.
+    <PortalProvider key={clubId ? 'club' : 'none'}>
       <BannerContext value={BANNER}>{children}</BannerContext>
     </PortalProvider>
   );

@@ -3,7 +3,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useCheckedForm, useSend } from '../../api';
 import { TextField } from '../../ui';
-import { EMAIL_INPUT, NEW_PASSWORD_INPUT } from './inputs';
+import { PrivacyLink } from '../privacy/PrivacyLink';
+import { EMAIL_INPUT, NAME_INPUT, NEW_PASSWORD_INPUT } from './inputs';
 import { useSignInAttempt } from './signInAttempt';
 import { SignInStep } from './SignInStep';
 
@@ -20,15 +21,13 @@ export function SignUpScreen(): ReactNode {
   );
 
   return (
-    <SignInStep title="Create account" submitLabel="Continue" form={form}>
-      <TextField
-        control={form.control}
-        name="displayName"
-        label="Name"
-        hint="As your club knows you."
-        autoComplete="name"
-        autoCapitalize="words"
-      />
+    <SignInStep
+      title="Create account"
+      submitLabel="Continue"
+      form={form}
+      alternatives={<PrivacyLink />}
+    >
+      <TextField control={form.control} name="displayName" {...NAME_INPUT} />
       <TextField control={form.control} name="email" {...EMAIL_INPUT} />
       <TextField
         control={form.control}

@@ -3,6 +3,13 @@ import type { InputProps } from '../../ui';
 // Each gives the keyboard that suits it, and lets the phone fill it in.
 const EXACT = { autoCapitalize: 'none', autoCorrect: false } as const;
 
+export const NAME_INPUT = {
+  label: 'Name',
+  hint: 'As your club knows you.',
+  autoComplete: 'name',
+  autoCapitalize: 'words',
+} as const;
+
 export const EMAIL_INPUT = {
   ...EXACT,
   label: 'Email',

@@ -8,6 +8,7 @@ import QrCode from 'lucide-react-native/icons/qr-code';
 import Scale from 'lucide-react-native/icons/scale';
 import Settings from 'lucide-react-native/icons/settings';
 import UserCheck from 'lucide-react-native/icons/user-check';
+import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { useRead } from '../../api';
 import { ListRow, RowGroup, Screen, Section } from '../../ui';
@@ -49,6 +50,7 @@ export function AdminScreen(): ReactNode {
       </Section>
       <Section title="People">
         <RowGroup>
+          <ListRow glyph={Users} title="Members" onPress={() => navigation.navigate('Members')} />
           <ListRow glyph={QrCode} title="Invites" onPress={() => navigation.navigate('Invites')} />
         </RowGroup>
       </Section>

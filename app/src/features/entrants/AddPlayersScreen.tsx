@@ -3,9 +3,10 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import Users from 'lucide-react-native/icons/users';
 import { useDeferredValue, useState, type ReactNode } from 'react';
 import { usePagedRead, useWrite } from '../../api';
-import { Button, count, Input, itemsOf, NotLoaded, PagedList, Screen, useGoBack } from '../../ui';
+import { Button, count, itemsOf, NotLoaded, PagedList, Screen, useGoBack } from '../../ui';
 import { useClub } from '../clubs/currentClub';
 import { useCompetition } from '../competitions/useCompetition';
+import { MemberSearchInput } from '../members/MemberSearchInput';
 import { PickRow } from './PickRow';
 import { withEveryone, withToggled, type Picks } from './picks';
 import { SelectAllButton } from './SelectAllButton';
@@ -71,15 +72,7 @@ function AddPlayers({ competition: { id, format } }: { competition: Competition 
         />
       }
     >
-      <Input
-        label="Search members"
-        placeholder="Search members"
-        value={search}
-        onChangeText={setSearch}
-        maxLength={40}
-        autoCorrect={false}
-        inputMode="search"
-      />
+      <MemberSearchInput value={search} onChangeText={setSearch} />
       <PagedList
         read={members}
         empty={{

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { usePendingResult } from '../../offline/useResultQueue';
 import { Badge, Card, nameDay, nameDeadline, Notice, Row, SideAvatar, Text } from '../../ui';
 import { useToday } from '../clubs/currentClub';
+import { PlayerLink } from '../profile/PlayerLink';
 import { AutoConfirmTime } from '../results/AutoConfirmTime';
 import { Scoreline } from './Scoreline';
 import { peopleOn, sidesInOrder } from './sides';
@@ -26,7 +27,7 @@ export function MatchSummary({ match }: { match: Match }): ReactNode {
           </Text>
         </Row>
         {result && counterResult && <Claimant match={match} result={result} />}
-        {score ? <Scoreline meeting={match} score={score} /> : <Players match={match} />}
+        {score ? <Scoreline meeting={match} score={score} linked /> : <Players match={match} />}
         <AutoConfirmTime match={match} />
       </Card>
       {counterResult && (
@@ -44,10 +45,12 @@ export function MatchSummary({ match }: { match: Match }): ReactNode {
 
 function Players({ match }: { match: Match }): ReactNode {
   return sidesInOrder(match).map((side) => (
-    <Row key={side}>
-      <SideAvatar people={peopleOn(match, side)} />
-      <Text variant="strong">{nameSide(peopleOn(match, side))}</Text>
-    </Row>
+    <PlayerLink key={side} people={peopleOn(match, side)}>
+      <Row>
+        <SideAvatar people={peopleOn(match, side)} />
+        <Text variant="strong">{nameSide(peopleOn(match, side))}</Text>
+      </Row>
+    </PlayerLink>
   ));
 }
 

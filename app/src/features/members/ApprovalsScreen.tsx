@@ -1,44 +1,72 @@
 import { api, type Member } from '@league/contract';
 import UserCheck from 'lucide-react-native/icons/user-check';
-import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { usePagedRead, useWrite } from '../../api';
 import {
   Avatar,
   Button,
-  IconButton,
+  CheckRow,
   itemsOf,
-  ListRow,
-  nameInstant,
   PagedList,
   Row,
   RowGroup,
   Screen,
+  toggled,
 } from '../../ui';
 import { useClub } from '../clubs/currentClub';
+import { ApplicantRow } from './ApplicantRow';
+import { DeclineSheet } from './DeclineSheet';
 
 export function ApprovalsScreen(): ReactNode {
   const club = useClub();
   const applicants = usePagedRead(api.listApplicants, { id: club.id });
-  const write = useWrite(api.decideApplicants);
-  const listed = itemsOf(applicants.data);
-  const deciding = write.isPending ? write.variables.body.memberIds : [];
+  // Null unless the admin is picking some out.
+  const [ticked, setTicked] = useState<string[] | null>(null);
+  const [declining, setDeclining] = useState<Member[] | null>(null);
+  const approval = useWrite(api.decideApplicants, () => setTicked(null));
+  const approving = approval.isPending ? approval.variables.body.memberIds : [];
 
-  function decide(people: Member[], decision: 'approve' | 'decline'): void {
-    write.mutate({ id: club.id, body: { memberIds: people.map(({ id }) => id), decision } });
+  const listed = itemsOf(applicants.data);
+  const isPicking = ticked !== null && listed.length > 1;
+  const chosen = isPicking ? listed.filter(({ id }) => ticked.includes(id)) : listed;
+  const howMany = isPicking || applicants.hasNextPage ? chosen.length : `all ${chosen.length}`;
+
+  function approve(people: Member[]): void {
+    const memberIds = people.map(({ id }) => id);
+    approval.mutate({ id: club.id, body: { memberIds, decision: 'approve' } });
   }
 
   return (
     <Screen
       title="Approvals"
       fixed
-      footer={
+      action={
         listed.length > 1 && (
           <Button
-            label={`Approve all ${listed.length}`}
-            busy={deciding.length > 1}
-            onPress={() => decide(listed, 'approve')}
+            compact
+            kind="plain"
+            label={isPicking ? 'Done' : 'Select'}
+            onPress={() => setTicked(isPicking ? null : [])}
           />
+        )
+      }
+      footer={
+        listed.length > 1 &&
+        chosen.length > 0 && (
+          <Row wrap gap="sm">
+            <Button
+              fill
+              kind="danger"
+              label={`Decline ${howMany}`}
+              onPress={() => setDeclining(chosen)}
+            />
+            <Button
+              fill
+              label={`Approve ${howMany}`}
+              busy={approval.isPending}
+              onPress={() => approve(chosen)}
+            />
+          </Row>
         )
       }
     >
@@ -51,31 +79,31 @@ export function ApprovalsScreen(): ReactNode {
         }}
         renderItem={(person) => (
           <RowGroup>
-            <ListRow
-              leading={<Avatar person={person} />}
-              title={person.name}
-              detail={nameInstant(person.joinedAt, club.timeZone, new Date())}
-              actions={
-                <Row gap="xs">
-                  <IconButton
-                    label={`Decline ${person.name}`}
-                    glyph={X}
-                    colour="muted"
-                    onPress={() => decide([person], 'decline')}
-                  />
-                  <Button
-                    compact
-                    label="Approve"
-                    spokenLabel={`Approve ${person.name}`}
-                    busy={deciding.includes(person.id)}
-                    onPress={() => decide([person], 'approve')}
-                  />
-                </Row>
-              }
-            />
+            {isPicking ? (
+              <CheckRow
+                label={person.name}
+                leading={<Avatar person={person} />}
+                checked={ticked.includes(person.id)}
+                onPress={() => setTicked(toggled(ticked, person.id))}
+              />
+            ) : (
+              <ApplicantRow
+                applicant={person}
+                busy={approving.includes(person.id)}
+                onApprove={() => approve([person])}
+                onDecline={() => setDeclining([person])}
+              />
+            )}
           </RowGroup>
         )}
       />
+      {declining && (
+        <DeclineSheet
+          applicants={declining}
+          onDeclined={() => setTicked(null)}
+          onClose={() => setDeclining(null)}
+        />
+      )}
     </Screen>
   );
 }

@@ -14,6 +14,7 @@ import {
   Text,
   useTheme,
 } from '../../ui';
+import { PlayerLink } from '../profile/PlayerLink';
 
 const TIE_BREAK_LABELS: Record<TieBreak, string> = {
   gamesDifference: 'games difference',
@@ -53,32 +54,32 @@ function Standing({ row, isMine }: { row: TableRow; isMine: boolean }): ReactNod
   const { accentSoft } = useTheme();
   const name = nameSide(row.members) + (isMine ? ' (you)' : '');
   const record = describeRecord(row);
+  const label = `${ordinal(row.rank)}, ${name}, ${count(row.points, 'point')}. ${record}`;
 
   return (
-    <Row
-      accessible
-      role="listitem"
-      aria-label={`${ordinal(row.rank)}, ${name}, ${count(row.points, 'point')}. ${record}`}
-      style={[styles.row, isMine && { backgroundColor: accentSoft }]}
-    >
-      <Text variant="strong" colour="muted" figures centred style={styles.figure}>
-        {row.rank}
-      </Text>
-      <SideAvatar people={row.members} size={36} />
-      <Stack gap="none" fill>
-        <Text variant="strong">{name}</Text>
-        <Text variant="small" colour="muted">
-          {record}
-        </Text>
-      </Stack>
-      <Text variant="title" colour="accent" figures style={styles.figure}>
-        {row.points}
-        <Text variant="small" colour="muted">
-          {' '}
-          {row.points === 1 ? 'pt' : 'pts'}
-        </Text>
-      </Text>
-    </Row>
+    <Stack role="listitem" aria-label={label}>
+      <PlayerLink people={row.members} label={label}>
+        <Row style={[styles.row, isMine && { backgroundColor: accentSoft }]}>
+          <Text variant="strong" colour="muted" figures centred style={styles.figure}>
+            {row.rank}
+          </Text>
+          <SideAvatar people={row.members} size={36} />
+          <Stack gap="none" fill>
+            <Text variant="strong">{name}</Text>
+            <Text variant="small" colour="muted">
+              {record}
+            </Text>
+          </Stack>
+          <Text variant="title" colour="accent" figures style={styles.figure}>
+            {row.points}
+            <Text variant="small" colour="muted">
+              {' '}
+              {row.points === 1 ? 'pt' : 'pts'}
+            </Text>
+          </Text>
+        </Row>
+      </PlayerLink>
+    </Stack>
   );
 }
 

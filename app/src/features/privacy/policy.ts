@@ -1,0 +1,47 @@
+import { FORMER_MEMBER } from '@league/contract';
+import type { FactsProps } from './Facts';
+
+/** Change this with anything that stores, shows or sends something new about a person. */
+export const POLICY: readonly FactsProps[] = [
+  {
+    title: 'What is stored about you',
+    facts: [
+      'Your name, your email address and a salted hash of your password, to sign you in.',
+      'Your clubs, competitions and results, with who entered, confirmed or disputed each one, and when.',
+      'Photos that you add, without their location data, and which photos you report or hide. Announcements that you write.',
+      'For each device that you sign in on: its model, when it was last used and, if you allow notifications, its push token.',
+      'Hashes of your email and network addresses, briefly, to slow down anyone guessing passwords or codes.',
+      'Whether your biometric lock is on. Your face and fingerprints never leave your phone.',
+    ],
+  },
+  {
+    title: 'Who can see it',
+    facts: [
+      "Your club's members see your name, your results and your approved photos. Its admins also see requests to join, disputes and photos that await approval.",
+      "Other members don't see your email address, and other clubs see nothing.",
+      'Whoever runs this server can reach all that it stores.',
+    ],
+  },
+  {
+    title: 'Other services',
+    facts: [
+      'A mail service gets your email address, to deliver codes and notices.',
+      'Notifications pass through Expo, then Apple or Google.',
+      "An admin who pays does so on Stripe's own page. Stripe keeps their payment details, and we never see the card.",
+      'If crash reports are switched on, they carry the fault, the kind of device and your account id, and not your name or email.',
+    ],
+  },
+  {
+    title: 'On your device',
+    facts: [
+      'The app keeps your sign-in and a copy of your clubs, so that it works with no signal. Signing out removes both. A result that is still to be sent waits for you to sign in again.',
+    ],
+  },
+  {
+    title: 'How long it is kept',
+    facts: [
+      'A device is signed out after 90 days unused. The rest stays until you delete your account, or the club is closed.',
+      `Deleting your account removes your name, email, photos and devices at once. Your results stay, under "${FORMER_MEMBER}". Any backup of the server holds older data until it is replaced.`,
+    ],
+  },
+];

@@ -1,0 +1,34 @@
+import { api, type Account } from '@league/contract';
+import { useState, type ReactNode } from 'react';
+import { useResultQueue } from '../../offline/useResultQueue';
+import { Button, ConfirmSheet, showToast } from '../../ui';
+import { useLastWrite } from '../sessions/useLastWrite';
+
+export function DeleteAccountButton({ account }: { account: Account }): ReactNode {
+  const [isAsking, setAsking] = useState(false);
+  const { results, remove } = useResultQueue((queue) => queue);
+  const deletion = useLastWrite(api.deleteAccount, async () => {
+    showToast('Your account has been deleted');
+    // No account is left that could send them.
+    await Promise.all(results.map(remove));
+  });
+
+  return (
+    <>
+      <Button
+        kind="danger"
+        label="Delete account"
+        disabled={account.memberships.some(({ departure }) => departure === 'handOver')}
+        onPress={() => setAsking(true)}
+      />
+      {isAsking && (
+        <ConfirmSheet
+          title="Delete your account?"
+          detail={`The account for ${account.user.email} can't be brought back.`}
+          action={{ label: 'Delete for good', busy: deletion.isPending, onPress: deletion.mutate }}
+          onClose={() => setAsking(false)}
+        />
+      )}
+    </>
+  );
+}
