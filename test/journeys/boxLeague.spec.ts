@@ -1,18 +1,8 @@
 import { api } from '@league/contract';
-import { enter, fixtureBetween, startCompetition } from '@league/dev/actors/index.ts';
+import { enter } from '@league/dev/actors/index.ts';
 import { DAY_MS, HOUR_MS } from '@league/rules';
 import { expect, test } from '../support/journey.ts';
-
-async function boxOfTwo(world, settings) {
-  const club = await world.club(['Asha', 'Ben']);
-  const [asha, ben] = club.players;
-  const match = await fixtureBetween(
-    await startCompetition(club, club.players, settings),
-    asha,
-    ben,
-  );
-  return { admin: club.admin, asha, ben, match };
-}
+import { smallBox } from '../support/smallBox.ts';
 
 test('an admin sets up a box league, seeds it, previews the boxes and generates fixtures', async ({
   world,
@@ -49,7 +39,7 @@ test('an admin sets up a box league, seeds it, previews the boxes and generates 
 });
 
 test('11–10 in squash blocks Submit and cites game 1 @acceptance-4', async ({ world, phoneOf }) => {
-  const phone = await phoneOf((await boxOfTwo(world, { scoring: 'par11' })).asha);
+  const phone = await phoneOf((await smallBox(world, { scoring: 'par11' })).asha);
   await phone.tap('Enter score: v Ben');
   await phone.fill('Game 1, Asha', '11');
   await phone.fill('Game 1, Ben', '10');
@@ -61,7 +51,7 @@ test('a confirmed 2–1 in tennis gives 5 points and 2, on a table that moves by
   world,
   phoneOf,
 }) => {
-  const box = await boxOfTwo(world, { sport: 'tennis' });
+  const box = await smallBox(world, { sport: 'tennis' });
   const asha = await phoneOf(box.asha);
   await asha.openCompetition('Winter Boxes');
   await asha.tap('Grid', 'radio');
@@ -84,7 +74,7 @@ test('a confirmed 2–1 in tennis gives 5 points and 2, on a table that moves by
 });
 
 test('a result confirms itself after 48 hours @acceptance-7', async ({ world, phoneOf }) => {
-  const { asha, match } = await boxOfTwo(world);
+  const { asha, match } = await smallBox(world);
   await enter(asha, match, '11-5 11-5 11-5');
   const phone = await phoneOf(asha);
   await expect(phone.text('Awaiting confirmation')).toBeVisible();
@@ -102,7 +92,7 @@ test('an expired club blocks result entry, and shows its admin only Subscribe @a
   world,
   phoneOf,
 }) => {
-  const box = await boxOfTwo(world);
+  const box = await smallBox(world);
   await world.passTime(31 * DAY_MS);
 
   const asha = await phoneOf(box.asha);
@@ -120,7 +110,7 @@ test('a dispute needs a reason, and an admin settles it by editing the score', a
   world,
   phoneOf,
 }) => {
-  const box = await boxOfTwo(world);
+  const box = await smallBox(world);
   await enter(box.asha, box.match, '11-5 11-5 11-5');
   const ben = await phoneOf(box.ben);
   await ben.tap('Dispute');
@@ -150,7 +140,7 @@ test('an admin voids a disputed result, and the match can be played again', asyn
   world,
   phoneOf,
 }) => {
-  const { admin, asha, ben, match } = await boxOfTwo(world);
+  const { admin, asha, ben, match } = await smallBox(world);
   await enter(asha, match, '11-5 11-5 11-5');
   await ben.call(api.disputeResult, { id: match.id, body: { reason: "We haven't played" } });
   const phone = await phoneOf(admin, { path: `/match?id=${match.id}` });

@@ -19,6 +19,8 @@ interface Props extends Partial<HeaderProps> {
   refreshable?: boolean;
   /** What the offline banner says, in place of how old the content is. */
   offlineNote?: string;
+  /** Shows no banners, whose coming and going would move the buttons under a quick thumb. */
+  steady?: boolean;
   children: ReactNode;
 }
 
@@ -31,6 +33,7 @@ export function Screen({
   fixed,
   refreshable,
   offlineNote,
+  steady,
   children,
 }: Props): ReactNode {
   const insets = useSafeAreaInsets();
@@ -52,8 +55,8 @@ export function Screen({
     >
       <KeyboardAvoidingView behavior="padding" style={styles.column}>
         {title !== undefined && <Header title={title} subtitle={subtitle} action={action} />}
-        <OfflineBanner fetchTimes={fetchTimes} note={offlineNote} />
-        {use(BannerContext)}
+        {!steady && <OfflineBanner fetchTimes={fetchTimes} note={offlineNote} />}
+        {!steady && use(BannerContext)}
         <FetchTimesContext value={fetchTimes}>
           {fixed ? (
             <Stack fill style={styles.sides}>

@@ -41,6 +41,7 @@ function ScoreEntry({ match, isCorrection }: { match: Match; isCorrection: boole
     <Screen
       title={isCorrection ? 'Edit result' : 'Enter score'}
       subtitle={match.competition.name}
+      steady
       action={
         hasGames &&
         rows.some(({ a, b }) => Boolean(a) || Boolean(b)) && (

@@ -1,0 +1,36 @@
+import { expect } from '@playwright/test';
+import type { Phone } from './phone.ts';
+
+export function setSignal(phone: Phone, signal: 'on' | 'off'): Promise<void> {
+  return phone.page.context().setOffline(signal === 'off');
+}
+
+/** Everything that the app has in the browser's storage. */
+export function storedOn(phone: Phone): Promise<Record<string, string>> {
+  return phone.page.evaluate(() => Object.fromEntries<string>(Object.entries(localStorage)));
+}
+
+/** Waits until the phone holds the app's files, and the reads with these words in their address. */
+export async function waitUntilSaved(phone: Phone, ...addresses: string[]): Promise<void> {
+  await phone.page.evaluate(async () => void (await navigator.serviceWorker.ready));
+  for (const address of addresses) {
+    await expect.poll(async () => (await storedOn(phone)).cache?.includes(address)).toBe(true);
+  }
+}
+
+/** Kills the app, and starts it again. A page that is closed instead slips out of offline mode. */
+export async function relaunch({ page }: Phone): Promise<void> {
+  await page.goto('about:blank');
+  await page.goto('/');
+}
+
+/** From a list of fixtures, enters a win by 11–7 in each of three games. */
+export async function enterWin(phone: Phone, opponent: string): Promise<void> {
+  await phone.tap(`Enter score: v ${opponent}`);
+  await submitWin(phone);
+}
+
+export async function submitWin(phone: Phone): Promise<void> {
+  for (let game = 0; game < 3; game++) await phone.tap('You won 11–7');
+  await phone.tap('Submit: you won 3–0');
+}
