@@ -23,7 +23,7 @@ export function selectAudience({ db, now }: Context, clubId: string, audience: A
 
   const active = inClub.where('m.status', '=', 'active');
   if ('memberIds' in audience) return active.where('m.id', '=', anyOf(audience.memberIds));
-  if ('groups' in audience) return active.where(isInGroups(audience.groups, now));
+  if ('groups' in audience) return active.where(isInGroups(clubId, audience.groups, now));
   return active
     .where('m.role', '=', audience.role)
     .where((is) => is.not(is('m.id', '=', anyOf(audience.exceptIds ?? []))));

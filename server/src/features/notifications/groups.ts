@@ -1,5 +1,5 @@
 import { DAY_MS, later, type Sport } from '@league/rules';
-import { sql, type Expression, type RawBuilder } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 
 /** `club-{id}` or `club-{id}-{sport}`. Who is in one is never stored, so it can't go stale. */
 export type Group = `club-${string}`;
@@ -13,24 +13,28 @@ export function groupsFor(clubId: string, sports: readonly Sport[]): Group[] {
   return sports.length === 0 ? [wholeClub] : sports.map((sport): Group => `${wholeClub}-${sport}`);
 }
 
-/** Whether the membership `m` is in any of these groups. */
-export function isInGroups(groups: readonly Group[], now: Date): RawBuilder<boolean> {
-  return sql`('club-' || m.club_id = any(${groups}) or exists (
-    select from unnest(${currentSportsOf(sql.ref('m.id'), now)}) as sport
-    where 'club-' || m.club_id || '-' || sport = any(${groups})
+/** Whether the membership `m` is in any of these groups of its club. */
+export function isInGroups(
+  clubId: string,
+  groups: readonly Group[],
+  now: Date,
+): RawBuilder<boolean> {
+  return sql`('club-' || m.club_id = any(${groups}) or m.id in (
+    select member_id from ${currentEntries(now)} as entry
+    where entry.club_id = ${clubId} and 'club-' || entry.club_id || '-' || sport = any(${groups})
   ))`;
 }
 
-/** The sports of a member's live and lately finished competitions. */
-export function currentSportsOf(
-  memberId: string | Expression<string>,
-  now: Date,
-): RawBuilder<Sport[]> {
-  return sql`array(
-    select c.sport from entrant_members em
-    join competitions c on c.id = em.competition_id
-    join entrants e on e.id = em.entrant_id
-    where em.member_id = ${memberId} and not e.withdrawn
-      and (c.status = 'live' or c.finished_at > ${later(now, -AFTER_FINISH_MS)})
+export function currentSportsOf(memberId: string, now: Date): RawBuilder<Sport[]> {
+  return sql`array(select sport from ${currentEntries(now)} as entry where member_id = ${memberId})`;
+}
+
+/** Who plays which sport, by their live and lately finished competitions. */
+function currentEntries(now: Date): RawBuilder<unknown> {
+  return sql`(
+    select c.club_id, c.sport, em.member_id from competitions c
+    join entrants e on e.competition_id = c.id and not e.withdrawn
+    join entrant_members em on em.entrant_id = e.id
+    where c.status = 'live' or c.finished_at > ${later(now, -AFTER_FINISH_MS)}
   )`;
 }
