@@ -21,7 +21,7 @@ export const DEMO_PLAYERS = [
   'Yusuf Demir',
 ] as const;
 
-export const DEMO_APPLICANT = 'Noah Fielding';
+export const DEMO_APPLICANTS = ['Noah Fielding', 'Imogen Clarke', 'Raj Mehta'];
 
 /** What each part of the demo is given. */
 export interface Demo {

@@ -1,11 +1,12 @@
 import { DEFAULT_TIME_ZONE } from '@league/contract';
 import { addDays, dayIn } from '@league/rules';
-import { admit, apply, foundClub, seededRandom, signUp, type Stage } from '../actors/index.ts';
+import { admit, foundClub, seededRandom, signUp, type Stage } from '../actors/index.ts';
 import { seedAnnouncements } from './announcements.ts';
 import { seedBoxLeague } from './boxLeague.ts';
-import { DEMO_ADMIN, DEMO_APPLICANT, DEMO_PLAYERS, type Demo } from './cast.ts';
+import { DEMO_ADMIN, DEMO_PLAYERS, type Demo } from './cast.ts';
 import { seedFormats } from './formats.ts';
 import { seedLadders } from './ladders.ts';
+import { seedMembers } from './members.ts';
 import { seedPhotos } from './photos.ts';
 import { seedSponsors } from './sponsors.ts';
 
@@ -15,7 +16,6 @@ export async function seedDemoClub(stage: Stage): Promise<Demo> {
   const players = await Promise.all(
     DEMO_PLAYERS.map(async (name) => admit(club, await signUp(stage, name))),
   );
-  await apply(club, await signUp(stage, DEMO_APPLICANT));
 
   const demo: Demo = {
     stage,
@@ -36,5 +36,6 @@ export async function seedDemoClub(stage: Stage): Promise<Demo> {
   await seedAnnouncements(demo);
   await seedPhotos(demo);
   await seedSponsors(demo);
+  await seedMembers(demo);
   return demo;
 }

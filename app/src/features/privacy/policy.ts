@@ -34,7 +34,7 @@ export const POLICY: readonly FactsProps[] = [
   {
     title: 'On your device',
     facts: [
-      'The app keeps your sign-in and a copy of your clubs, so that it works with no signal. Signing out removes both. A result that is still to be sent waits for you to sign in again.',
+      'The app keeps your sign-in and a copy of your clubs, so that it works with no signal. Signing out removes both. A result or photo that is still to be sent waits for you to sign in again.',
     ],
   },
   {

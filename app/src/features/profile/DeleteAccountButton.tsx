@@ -2,15 +2,20 @@ import { api, type Account } from '@league/contract';
 import { useState, type ReactNode } from 'react';
 import { useResultQueue } from '../../offline/useResultQueue';
 import { Button, ConfirmSheet, showToast } from '../../ui';
+import { usePhotoQueue } from '../photos/queue/usePhotoQueue';
 import { useLastWrite } from '../sessions/useLastWrite';
 
 export function DeleteAccountButton({ account }: { account: Account }): ReactNode {
   const [isAsking, setAsking] = useState(false);
-  const { results, remove } = useResultQueue((queue) => queue);
+  const resultQueue = useResultQueue((queue) => queue);
+  const photoQueue = usePhotoQueue();
   const deletion = useLastWrite(api.deleteAccount, async () => {
     showToast('Your account has been deleted');
     // No account is left that could send them.
-    await Promise.all(results.map(remove));
+    await Promise.all([
+      ...resultQueue.results.map(resultQueue.remove),
+      ...photoQueue.photos.map(photoQueue.remove),
+    ]);
   });
 
   return (

@@ -5,6 +5,7 @@ import { usePagedRead, useRead } from '../../api';
 import { Avatar, Loaded, PagedList, Screen, Section } from '../../ui';
 import { MatchCard } from '../matches/MatchCard';
 import { NO_RESULTS } from '../matches/noResults';
+import { PlayerRecord } from './PlayerRecord';
 import { PlayerSummary } from './PlayerSummary';
 
 export function PlayerScreen({ route }: StaticScreenProps<{ id: string }>): ReactNode {
@@ -18,7 +19,9 @@ export function PlayerScreen({ route }: StaticScreenProps<{ id: string }>): Reac
             read={matches}
             header={
               <>
-                <PlayerSummary player={player} photo={<Avatar person={player} size={64} />} />
+                <PlayerSummary player={player} photo={<Avatar person={player} size={64} />}>
+                  <PlayerRecord sports={player.sports} />
+                </PlayerSummary>
                 <Section title="Match history" />
               </>
             }

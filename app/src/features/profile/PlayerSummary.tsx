@@ -2,8 +2,6 @@ import type { PlayerProfile } from '@league/contract';
 import type { ReactNode } from 'react';
 import { Card, Divider, Row, Stack, Text } from '../../ui';
 import { useClub } from '../clubs/currentClub';
-import { SportRecords } from './SportRecords';
-import { Totals } from './Totals';
 
 const STANDINGS: Record<PlayerProfile['standing'], string> = {
   admin: 'Admin of',
@@ -13,13 +11,15 @@ const STANDINGS: Record<PlayerProfile['standing'], string> = {
 };
 
 interface Props {
-  player: PlayerProfile;
+  player: Pick<PlayerProfile, 'name' | 'standing'>;
   photo: ReactNode;
   action?: ReactNode;
+  /** Their record. */
+  children: ReactNode;
 }
 
 /** Who someone is and how they have played, on Profile and on their page alike. */
-export function PlayerSummary({ player, photo, action }: Props): ReactNode {
+export function PlayerSummary({ player, photo, action, children }: Props): ReactNode {
   const club = useClub();
   return (
     <Card gap="lg">
@@ -36,9 +36,7 @@ export function PlayerSummary({ player, photo, action }: Props): ReactNode {
         {action}
       </Row>
       <Divider />
-      <Totals sports={player.sports} />
-      <Divider />
-      <SportRecords sports={player.sports} />
+      {children}
     </Card>
   );
 }

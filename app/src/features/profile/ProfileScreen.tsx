@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useRead } from '../../api';
 import { Loaded, RowGroup, Screen, Section } from '../../ui';
 import { AccountRows } from '../accounts/AccountRows';
+import { useAccount } from '../accounts/useAccount';
 import { useMembership } from '../clubs/currentClub';
 import { SwitchClubRow } from '../clubs/SwitchClubRow';
 import { LockToggle } from '../lock/LockToggle';
@@ -10,25 +11,25 @@ import { NotificationsSetting } from '../notifications/NotificationsSetting';
 import { PhotoRows } from '../photos/PhotoRows';
 import { ProfilePhoto } from '../photos/ProfilePhoto';
 import { EditNameButton } from './EditNameButton';
+import { PlayerRecord } from './PlayerRecord';
 import { PlayerSummary } from './PlayerSummary';
 import { RecentMatches } from './RecentMatches';
 
 export function ProfileScreen(): ReactNode {
-  const { id } = useMembership();
+  const { id, role } = useMembership();
+  const name = useAccount().data?.user.displayName ?? '';
+  const player = useRead(api.getPlayer, { id });
+
   return (
     <Screen title="Profile" refreshable>
-      <Loaded read={useRead(api.getPlayer, { id })}>
-        {(player) => (
-          <>
-            <PlayerSummary
-              player={player}
-              photo={<ProfilePhoto name={player.name} />}
-              action={<EditNameButton name={player.name} />}
-            />
-            <RecentMatches memberId={id} />
-          </>
-        )}
-      </Loaded>
+      <PlayerSummary
+        player={{ name, standing: role }}
+        photo={<ProfilePhoto name={name} />}
+        action={<EditNameButton name={name} />}
+      >
+        <Loaded read={player}>{({ sports }) => <PlayerRecord sports={sports} />}</Loaded>
+      </PlayerSummary>
+      {player.data && <RecentMatches memberId={id} />}
       <Section title="Settings">
         <RowGroup>
           <SwitchClubRow />
