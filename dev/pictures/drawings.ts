@@ -1,6 +1,6 @@
 import { below, disc, everywhere, paint, stroke, type Layer } from './paint.ts';
 
-export type Drawing = Promise<Uint8Array<ArrayBuffer>>;
+type Drawing = Promise<Uint8Array<ArrayBuffer>>;
 
 const SKIN = [0xc68a5b, 0x7a4a2e, 0xf3c9a8, 0xe8b48f, 0xedc39a];
 const HAIR = [0x241a17, 0x15110f, 0xc9973f, 0x6b4226, 0x1d1d24, 0xa8481f, 0x2e2320];

@@ -2,9 +2,10 @@ import { api } from '@league/contract';
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { usePagedRead, useRead } from '../../api';
-import { Avatar, Loaded, PagedList, Screen, Section } from '../../ui';
+import { Loaded, PagedList, Screen, Section } from '../../ui';
 import { MatchCard } from '../matches/MatchCard';
 import { NO_RESULTS } from '../matches/noResults';
+import { PlayerPhoto } from '../photos/PlayerPhoto';
 import { PlayerRecord } from './PlayerRecord';
 import { PlayerSummary } from './PlayerSummary';
 
@@ -19,7 +20,7 @@ export function PlayerScreen({ route }: StaticScreenProps<{ id: string }>): Reac
             read={matches}
             header={
               <>
-                <PlayerSummary player={player} photo={<Avatar person={player} size={64} />}>
+                <PlayerSummary player={player} photo={<PlayerPhoto player={player} />}>
                   <PlayerRecord sports={player.sports} />
                 </PlayerSummary>
                 <Section title="Match history" />

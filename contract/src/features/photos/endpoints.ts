@@ -63,6 +63,15 @@ export const listClubPhotos = endpoint({
   follows: ['photos', 'members'],
 });
 
+export const getProfilePhoto = endpoint({
+  method: 'GET',
+  path: '/memberships/:id/photo',
+  access: 'member',
+  summary: "A member's approved profile photo",
+  reply: record({ photo: photo.nullable() }),
+  follows: ['photos', 'members'],
+});
+
 export const getPhotoSettings = endpoint({
   method: 'GET',
   path: '/clubs/:id/photo-settings',

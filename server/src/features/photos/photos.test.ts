@@ -75,6 +75,7 @@ test('a profile photo stays until its replacement is approved, and goes when rem
   const latest = await addProfilePhoto(club, asha);
   expect(await queueOf(club)).toMatchObject([{ id: latest.id }]);
   expect(await avatarOf(club, asha)).toBe(first.url);
+  expect((await club.admin.call(api.getProfilePhoto, { id: asha.id })).photo.id).toBe(first.id);
 
   await approvePhoto(club, latest);
   expect(await avatarOf(club, asha)).toBe(latest.url);

@@ -37,6 +37,15 @@ export async function listMatchPhotos(
   return { photos, canAdd: !(await whyNoMatchPhoto(ctx, matchId)) };
 }
 
+export async function findProfilePhoto(ctx: ClubContext, memberId: string): Promise<Photo | null> {
+  const photo = await wantedPhotos(ctx)
+    .where('p.uploaderId', '=', memberId)
+    .where('p.context', '=', 'profile')
+    .where('p.status', '=', 'approved')
+    .executeTakeFirst();
+  return photo ?? null;
+}
+
 export async function getPhotoSettings(
   ctx: ClubContext,
 ): Promise<Reply<typeof api.getPhotoSettings>> {

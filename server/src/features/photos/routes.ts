@@ -3,7 +3,13 @@ import { atomicRoute, route } from '../../http/route.ts';
 import { serveFile } from '../pictures/files.ts';
 import { hidePhotosOf, showPhotosOf } from './hiding.ts';
 import { approvePhoto, listPhotosToReview, rejectPhoto, reportPhoto } from './moderation.ts';
-import { findVisibleFile, getPhotoSettings, listClubPhotos, listMatchPhotos } from './queries.ts';
+import {
+  findProfilePhoto,
+  findVisibleFile,
+  getPhotoSettings,
+  listClubPhotos,
+  listMatchPhotos,
+} from './queries.ts';
 import { removePhoto } from './removal.ts';
 import { uploadPhoto } from './upload.ts';
 
@@ -21,6 +27,7 @@ export const photoRoutes = [
   ),
   route(api.listMatchPhotos, (ctx, { id }) => listMatchPhotos(ctx, id)),
   route(api.listClubPhotos, (ctx, { query }) => listClubPhotos(ctx, query)),
+  route(api.getProfilePhoto, async (ctx, { id }) => ({ photo: await findProfilePhoto(ctx, id) })),
   route(api.getPhotoSettings, getPhotoSettings),
 
   atomicRoute(api.hidePhotosOf, (ctx, { memberId }) => hidePhotosOf(ctx, memberId)),
