@@ -35,3 +35,10 @@ test('a frame that names a page is dropped, and one in a script stays', () => {
   const report = withoutContactData({ exception: { values: [{ stacktrace: { frames } }] } });
   expect(report.exception.values[0].stacktrace.frames).toEqual(frames.slice(1));
 });
+
+test("a phone's name is dropped, and its model stays", () => {
+  const report = withoutContactData({
+    contexts: { device: { name: "Asha's iPhone", model: 'iPhone17,1' } },
+  });
+  expect(report.contexts.device).toEqual({ model: 'iPhone17,1' });
+});

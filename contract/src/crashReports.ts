@@ -6,6 +6,7 @@ interface Frame {
 /** The parts of a Sentry event that can hold what a person typed. */
 interface CrashReport {
   message?: string;
+  contexts?: { device?: object };
   user?: { id?: string | number };
   exception?: { values?: { value?: string; stacktrace?: { frames?: Frame[] } }[] };
 }
@@ -29,6 +30,8 @@ export function withoutContactData<Report extends CrashReport>(report: Report): 
     logentry: undefined,
     transaction: undefined,
     user: report.user?.id ? { id: report.user.id } : undefined,
+    // A phone is usually named after its owner.
+    contexts: { ...report.contexts, device: { ...report.contexts?.device, name: undefined } },
     message: report.message && hideValues(report.message),
     exception: report.exception && {
       values: report.exception.values?.map(({ value, stacktrace, ...fault }) => ({

@@ -19,3 +19,9 @@ test('a slash at the end of the public address makes no difference', () => {
     readSettings({ DATABASE_URL: 'postgres://db', PUBLIC_URL: 'https://a.example/' }).PUBLIC_URL,
   ).toBe('https://a.example');
 });
+
+test('a Stripe key is refused without the secret that checks its webhooks', () => {
+  expect(() => readProductionSettings({ STRIPE_SECRET_KEY: 'sk_example' })).toThrow(
+    'STRIPE_WEBHOOK_SECRET: is needed',
+  );
+});

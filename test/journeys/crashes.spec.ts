@@ -1,6 +1,15 @@
 import { expect, test } from '../support/journey.ts';
 import { startSentryServer } from '../support/sentryServer.ts';
 
+async function hasFetchedSdk() {
+  await navigator.serviceWorker.ready;
+  const kept = await (await caches.open((await caches.keys())[0])).keys();
+  const loaded = performance.getEntriesByType('resource');
+  return [...kept.map(({ url }) => url), ...loaded.map(({ name }) => name)].some((url) =>
+    url.includes('sentry'),
+  );
+}
+
 test("a crashed screen offers a way back, and is reported with only the user's id @crashes", async ({
   world,
   phoneOf,
@@ -13,20 +22,16 @@ test("a crashed screen offers a way back, and is reported with only the user's i
   await phone.page.addInitScript((dsn) => (globalThis.crashReportsDsn = dsn), sentry.dsn);
   await phone.page.goto(`/?from=${olivia.email}`);
   await phone.tap('Admin', 'tab');
-  const fetchedSdk = () =>
-    phone.page.evaluate(() =>
-      performance.getEntriesByType('resource').some(({ name }) => name.includes('sentry')),
-    );
-  expect(await fetchedSdk()).toBe(false);
+  expect(await phone.page.evaluate(hasFetchedSdk)).toBe(false);
 
-  await phone.page.route('**/clubs/*/invites', (route) =>
-    route.fulfill({ json: { items: [null], next: null } }),
+  await phone.page.route('**/clubs/*/invites', async (route) =>
+    route.fulfill({ response: await route.fetch(), json: { items: [null], next: null } }),
   );
   await phone.tap(/^Invites/);
   await expect(phone.text('This screen stopped working')).toBeVisible();
   await expect(phone.find('button', 'Back')).toBeVisible();
   await expect.poll(() => sentry.received).toHaveLength(1);
-  expect(await fetchedSdk()).toBe(true);
+  expect(await phone.page.evaluate(hasFetchedSdk)).toBe(true);
 
   await phone.page.unrouteAll();
   await phone.tap('Try again');
@@ -37,10 +42,16 @@ test("a crashed screen offers a way back, and is reported with only the user's i
     `"${olivia.name}" at ${olivia.email}`,
   );
   await expect.poll(() => sentry.received).toHaveLength(2);
-  expect(sentry.events().map(({ user }) => user)).toEqual([
-    { id: olivia.userId },
-    { id: olivia.userId },
-  ]);
+
+  await phone.page.evaluate(() => (globalThis.fakeBilling = 'failing'));
+  await phone.tap('Back');
+  await phone.tap(/^Subscription/);
+  await expect.poll(() => sentry.received.join()).toContain('Billing is down');
+
+  for (const { user, sdk } of sentry.events()) {
+    expect(user).toEqual({ id: olivia.userId });
+    expect(sdk.settings.infer_ip).toBe('never');
+  }
   expect(sentry.received.join()).not.toMatch(/olivia|example\.com/i);
   await sentry.close();
 });

@@ -5,6 +5,7 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { useAccount } from '../features/accounts/useAccount';
 import { useSession } from '../features/accounts/useSession';
 import { CurrentMembershipContext } from '../features/clubs/currentClub';
+import { useFaultReports } from '../features/crashes/useFaultReports';
 import { codeIn } from '../features/invites/codeIn';
 import { PictureAccessProvider } from '../features/photos/PictureAccessProvider';
 import { PhotoQueueProvider } from '../features/photos/queue/PhotoQueueProvider';
@@ -19,6 +20,7 @@ export function Navigation(): ReactNode {
   const account = useAccount();
   const isSignedIn = useSession(({ token }) => token !== null);
   const clubId = useSession((session) => session.clubId);
+  useFaultReports();
 
   if (useIsRestoring()) return null;
   if (isSignedIn && !account.data) {

@@ -8,6 +8,8 @@ import { serviceWorker, type Build } from './serviceWorker.ts';
 
 // The folder also holds the phones' bundles, and their assets, which have no extension.
 const FOR_BROWSERS = /^\/(_expo\/static\/(js\/web|css)\/.+\.(js|css)|assets\/.+\.\w+)$/;
+// It is large, needed only after a crash, and of no use without a connection.
+const CRASH_REPORTER = /\/sentry-\w+\.js$/;
 
 /**
  * Writes the worker for the build in `root`. A browser asks for it again whenever the app starts,
@@ -37,6 +39,6 @@ async function readBuild(root: string): Promise<Omit<Build, 'endpoints'>> {
     .filter((entry) => entry.isFile())
     .map(({ parentPath, name }) => relative(root, join(parentPath, name)))
     .map((path) => encodeURI(`/${path.replaceAll(sep, '/')}`))
-    .filter((path) => FOR_BROWSERS.test(path));
+    .filter((path) => FOR_BROWSERS.test(path) && !CRASH_REPORTER.test(path));
   return { integrity: `sha256-${hash('sha256', page, 'base64')}`, files: files.sort() };
 }

@@ -5,7 +5,6 @@ import type { CrashReporter } from '../../ports/crashReporter';
 export function startSentry(dsn: string): CrashReporter {
   init({
     dsn,
-    sendDefaultPii: false,
     // Breadcrumbs hold addresses and tapped names, and a native crash skips `beforeSend`.
     maxBreadcrumbs: 0,
     enableAutoSessionTracking: false,
