@@ -6,6 +6,9 @@ import { useMembership } from '../clubs/currentClub';
 import { RungNumber } from './RungNumber';
 import { describeForm, describeMovement } from './wording';
 
+/** A longer name takes the whole width of a small phone, with its button underneath. */
+const SHORT_NAME = 18;
+
 interface Props {
   /** Only a rung within the viewer's reach has `whyNot`. */
   rung: Rung & { whyNot?: string | null };
@@ -22,6 +25,7 @@ export function RungRow({ rung, onOpen, onChallenge }: Props): ReactNode {
   const note = whyNot ?? (rung.challengeId && 'In a challenge');
   const form = describeForm(rung);
   const label = dotted(`Rung ${rung.rung}`, name, form, describeMovement(rung.movement), note);
+  const main = [styles.main, name.length > SHORT_NAME && styles.wide];
 
   const content = (
     <>
@@ -44,11 +48,11 @@ export function RungRow({ rung, onOpen, onChallenge }: Props): ReactNode {
   return (
     <Row wrap gap="xs" style={[styles.row, isMine && { backgroundColor: accentSoft }]}>
       {onOpen ? (
-        <Touchable label={label} onPress={() => onOpen(id)} style={styles.main}>
+        <Touchable label={label} onPress={() => onOpen(id)} style={main}>
           {content}
         </Touchable>
       ) : (
-        <View accessible role="group" aria-label={label} style={styles.main}>
+        <View accessible role="group" aria-label={label} style={main}>
           {content}
         </View>
       )}
@@ -75,4 +79,5 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     flexBasis: 160,
   },
+  wide: { flexBasis: 220 },
 });

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { api } from '@league/contract';
 import { challenge, confirm, enter, fixturesOf } from '@league/dev/actors/index.ts';
-import { rungOf, startCompetition } from '@league/dev/actors/index.ts';
+import { rungOf, rungsOf, startCompetition } from '@league/dev/actors/index.ts';
 import { worldForFile } from '@league/test/support/worldForFile.ts';
 import { beforeEach, expect, test } from 'vitest';
 
@@ -128,8 +128,10 @@ test("another club's entrant gets the same answer as an unknown id", async () =>
 test('challenges are for those on a ladder, between its start and its end', async () => {
   const { id } = await rungOf(ladder, al);
   await expect(send(admin, id)).rejects.toThrow("You don't have a rung");
+  await challenge(ladder, di, cy);
   await admin.call(api.setCompetitionStatus, { id: ladder.id, body: { status: 'finished' } });
   await expect(send(bo, id)).rejects.toThrow('has finished');
+  expect((await rungsOf(di, ladder)).filter(({ challengeId }) => challengeId)).toEqual([]);
 
   const during = async (startDate, endDate) =>
     challenge(

@@ -17,6 +17,7 @@ export function clubRungs({ db, club, now }: ClubContext) {
         .selectFrom('openChallenges')
         .select('matchId')
         .whereRef('entrantId', '=', 'e.id')
+        .where(sql<boolean>`(select status from competitions where id = e.competition_id) = 'live'`)
         .as('challengeId'),
     ])
     .where('e.clubId', '=', club.id)
