@@ -1,7 +1,7 @@
 import { api, createClient } from '@league/contract';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { timeoutManager } from '@tanstack/react-query';
-import { configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { registerRootComponent } from 'expo';
 import { authenticateAsync } from 'expo-local-authentication';
 import { enableAppSwitcherProtectionAsync, preventScreenCaptureAsync } from 'expo-screen-capture';
@@ -9,6 +9,7 @@ import { Linking, Platform } from 'react-native';
 import { devicePorts } from '@league/app/adapters/index.ts';
 import { createApp } from '@league/app/createApp.tsx';
 import '@league/app/index.ts';
+import { showToast } from '@league/app/ui/Toasts.tsx';
 
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), registerRootComponent: jest.fn() }));
 jest.mock('expo-screen-capture');
@@ -95,6 +96,8 @@ test('the lock blanks the app switcher, and holds when a reinstall keeps the key
   const clubName = await screen.findByText('Riverside Rackets', { includeHiddenElements: true });
   expect(clubName).not.toBeVisible();
   expect(screen.queryByText('Riverside Rackets')).toBeNull();
+  await act(() => showToast('Ben confirmed'));
+  expect(screen.queryByText('Ben confirmed')).toBeNull();
 
   await tap('Unlock');
   expect(await screen.findByText('Riverside Rackets')).toBeVisible();

@@ -8,23 +8,26 @@ export function coalesce(work: () => Promise<unknown>, restMs: number): Coalesce
   let isBusy = false;
   let isWanted = false;
   let isStopped = false;
+  let rest: ReturnType<typeof setTimeout> | undefined;
 
   function request(): void {
     isWanted = isBusy;
     if (isBusy || isStopped) return;
     isBusy = true;
-    void work().finally(() =>
-      setTimeout(() => {
+    void work().finally(() => {
+      if (isStopped) return;
+      rest = setTimeout(() => {
         isBusy = false;
         if (isWanted) request();
-      }, restMs),
-    );
+      }, restMs);
+    });
   }
 
   return {
     request,
     stop() {
       isStopped = true;
+      clearTimeout(rest);
     },
   };
 }
