@@ -12,7 +12,7 @@ export function storedOn(phone: Phone): Promise<Record<string, string>> {
 
 /** Waits until the phone holds the app's files, and the reads with these words in their address. */
 export async function waitUntilSaved(phone: Phone, ...addresses: string[]): Promise<void> {
-  await phone.page.evaluate(async () => void (await navigator.serviceWorker.ready));
+  await phone.page.evaluate(() => navigator.serviceWorker.ready.then(() => undefined));
   for (const address of addresses) {
     await expect.poll(async () => (await storedOn(phone)).cache?.includes(address)).toBe(true);
   }
