@@ -7,7 +7,7 @@ import { afterEach, expect, test } from 'vitest';
 
 const world = await worldForFile({ settings: { LOG_LEVEL: 'silent' } });
 const { stripe } = world;
-const { db, settings } = world.server.context();
+const { settings } = world.server.context();
 const stateOf = async ({ admin }) => (await admin.call(api.getAccount, {})).memberships[0].club;
 const planOf = ({ id, admin }) => admin.call(api.getPlan, { id });
 const subscriptionsOfLatest = () =>
@@ -111,13 +111,13 @@ test('while Stripe is failing, nothing changes', async () => {
   expect(await stateOf(club)).toEqual(before);
 });
 
-test('a deleted club is charged no more and can not be paid for, even if Stripe was down', async () => {
+test('a closed club is charged no more and cannot be paid for, even if Stripe was down', async () => {
   const [paid, unpaid] = [await world.club(), await world.club()];
   const leftOpen = await openCheckout(unpaid);
   await choose(await openCheckout(paid), 'pay');
   await world.finishJobs();
   stripe.intercept = async () => refuse(500, 'Down');
-  await db.deleteFrom('clubs').where('id', 'in', [paid.id, unpaid.id]).execute();
+  for (const { id, admin } of [paid, unpaid]) await admin.call(api.closeClub, { id });
   await world.passTime(0);
 
   stripe.intercept = undefined;
