@@ -1,5 +1,5 @@
 import { api } from '@league/contract';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { CACHE_CHARACTERS, fitCache, KEPT_FOR_MS } from './fitCache';
 
