@@ -41,15 +41,17 @@ export function createThrottles(pool: pg.Pool): Throttles {
         await limiterFor(throttle).consume(hash('sha256', who));
       } catch (rejection) {
         if (!(rejection instanceof RateLimiterRes)) throw rejection;
-        const minutes = Math.ceil(rejection.msBeforeNext / 60_000);
-        throw new Refusal(
-          'tooManyTries',
-          `Too many tries. Try again in ${minutes > 1 ? `${minutes} minutes` : 'a minute'}`,
-        );
+        const wait = describeWait(Math.ceil(rejection.msBeforeNext / 60_000));
+        throw new Refusal('tooManyTries', `Too many tries. Try again in ${wait}`);
       }
     },
     async forget(throttle, who) {
       await limiterFor(throttle).delete(hash('sha256', who));
     },
   };
+}
+
+function describeWait(minutes: number): string {
+  if (minutes > 90) return `${Math.ceil(minutes / 60)} hours`;
+  return minutes > 1 ? `${minutes} minutes` : 'a minute';
 }

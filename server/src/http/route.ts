@@ -2,6 +2,7 @@ import type { Body, Endpoint, Params, Query, Reply } from '@league/contract';
 import type Koa from 'koa';
 import { inTransaction, type ClubContext, type Context, type UserContext } from '../context.ts';
 import type { Throttle } from '../db/throttles.ts';
+import { networkOf } from './networkOf.ts';
 
 interface ContextByAccess {
   public: Context;
@@ -51,7 +52,7 @@ export function throttledByAddress(throttle: Throttle, routes: readonly Route[])
   return routes.map(({ endpoint, handle }) => ({
     endpoint,
     async handle(ctx: Context, request: Pick<Request<Endpoint>, 'http'>) {
-      await ctx.throttles.count(throttle, request.http.ip);
+      await ctx.throttles.count(throttle, networkOf(request.http.ip));
       return handle(ctx as never, request as never);
     },
   }));

@@ -5,7 +5,7 @@ import { inTransaction, type Context } from '../../context.ts';
 import { emailCode } from './jobs.ts';
 import { hashSecret } from './secrets.ts';
 import type { AccountTables, CodePurpose } from './tables.ts';
-import { CODE_EMAILS } from './throttles.ts';
+import { CODE_EMAILS, CODE_EMAILS_A_DAY } from './throttles.ts';
 
 const MOST_TRIES = 5;
 
@@ -21,6 +21,7 @@ export interface TypedCode {
 /** Does the same work whether or not the email has an account. */
 export async function requestCode(ctx: Context, request: CodeRequest): Promise<{ codeId: string }> {
   await ctx.throttles.count(CODE_EMAILS, request.email);
+  await ctx.throttles.count(CODE_EMAILS_A_DAY, request.email);
   return inTransaction(ctx, async ({ db, jobs, now }) => {
     const created = await db
       .insertInto('emailedCodes')

@@ -12,7 +12,7 @@ export function hashNewPassword(password: string): Promise<string> {
   if (COMMON.has(password.toLowerCase())) {
     throw Refusal.ofField('password', 'That password is too common. Try three unrelated words');
   }
-  return hash(password, COST);
+  return hash(canonical(password), COST);
 }
 
 /** Takes as long with no account as with one, so that timing doesn't tell them apart. */
@@ -20,5 +20,10 @@ export function isRightPassword(
   passwordHash: string | undefined,
   password: string,
 ): Promise<boolean> {
-  return verify(passwordHash ?? DECOY_HASH, password);
+  return verify(passwordHash ?? DECOY_HASH, canonical(password));
+}
+
+/** Keyboards differ in how they write an accented letter. */
+function canonical(password: string): string {
+  return password.normalize('NFKC');
 }
