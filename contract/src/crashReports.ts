@@ -44,7 +44,7 @@ export function withoutContactData<Report extends CrashReport>(report: Report): 
 }
 
 /** PostgreSQL, mail servers and parsers all repeat what they were given in their errors. */
-function hideValues(message: string): string {
+export function hideValues(message: string): string {
   return message
     .replace(NAME_IN_CODE, '$1 $2')
     .replace(ROW_VALUES, `$1${HIDDEN}`)

@@ -1,8 +1,6 @@
-import { once } from 'node:events';
-import { createServer as createHttpServer } from 'node:http';
-import type { AddressInfo } from 'node:net';
 import { newContext, type Context } from './context.ts';
 import { jobs, routes } from './features/index.ts';
+import { acceptRequests } from './http/acceptRequests.ts';
 import { createHttpApp } from './http/createHttpApp.ts';
 import type { Ports } from './ports/index.ts';
 import { closeServices, openServices } from './services.ts';
@@ -22,13 +20,12 @@ export async function createServer(settings: Settings, ports: Ports): Promise<Se
   const context = (): Context => newContext(services);
   await services.jobs.work(jobs, context);
 
-  const handleRequest = createHttpApp(services, routes).callback();
-  const http = createHttpServer((request, response) => void handleRequest(request, response));
-  await once(http.listen(settings.PORT, settings.HOST), 'listening');
-
-  return {
-    port: (http.address() as AddressInfo).port,
-    context,
-    close: () => closeServices(services, once(http.close(), 'close')),
-  };
+  try {
+    const { port, drain } = await acceptRequests(createHttpApp(services, routes), settings);
+    return { port, context, close: () => closeServices(services, drain()) };
+  } catch (error) {
+    // The workers may already have taken jobs.
+    await closeServices(services);
+    throw error;
+  }
 }

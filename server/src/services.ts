@@ -1,16 +1,16 @@
-import { pino } from 'pino';
 import type { Services } from './context.ts';
 import { connect } from './db/connect.ts';
 import { openJobQueue } from './db/jobQueue.ts';
 import { migrate } from './db/migrate.ts';
 import { createThrottles } from './db/throttles.ts';
 import { openStreams } from './features/live/streams.ts';
+import { createLog } from './log.ts';
 import type { Ports } from './ports/index.ts';
 import type { Settings } from './settings.ts';
 
 /** Connects to the database and migrates it. */
 export async function openServices(settings: Settings, ports: Ports): Promise<Services> {
-  const log = pino({ level: settings.LOG_LEVEL });
+  const log = createLog(settings.LOG_LEVEL);
   const { db, pool } = await connect(settings.DATABASE_URL, log);
   await migrate(db);
 

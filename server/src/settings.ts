@@ -9,6 +9,11 @@ const address = (schemes: string, example: string) =>
     .matches(new RegExp(`^(${schemes})://`), `must look like ${example}`)
     .required(`is missing. It looks like ${example}`);
 
+const sentryDsn = string().matches(
+  /^https?:\/\/.+@.+\/\d+$/,
+  'must look like https://key@sentry.example.com/1',
+);
+
 const serverSettings = object({
   DATABASE_URL: address('postgres|postgresql', 'postgres://user:password@host/league'),
   PUBLIC_URL: address('http|https', 'https://league.example.com').transform((url: string) =>
@@ -25,6 +30,7 @@ const serverSettings = object({
   SUPPORT_EMAIL: string().email('must look like help@example.com'),
   PLAN_PRICE_PENCE: number().integer().min(0).default(1900),
   TRIAL_DAYS: number().integer().min(1).default(30),
+  EXPO_PUBLIC_SENTRY_DSN: sentryDsn,
   ...appLinkSettings,
 });
 export type Settings = InferType<typeof serverSettings>;
@@ -39,12 +45,11 @@ const productionSettings = serverSettings.shape({
     is: Boolean,
     then: (secret) => secret.required('is needed with STRIPE_SECRET_KEY. It starts with whsec_'),
   }),
-  SENTRY_DSN: string().matches(
-    /^https?:\/\/.+@.+\/\d+$/,
-    'must look like https://key@sentry.example.com/1',
-  ),
+  SENTRY_DSN: sentryDsn,
 });
 export type ProductionSettings = InferType<typeof productionSettings>;
+
+export const SETTING_NAMES = Object.keys(productionSettings.fields);
 
 type Environment = Record<string, string | undefined>;
 
@@ -64,6 +69,8 @@ function read<Value>(schema: Schema<Value> & { fields: object }, environment: En
   } catch (error) {
     if (!(error instanceof Refusal)) throw error;
     const faults = Object.entries(error.fields).map(([name, fault]) => `  ${name}: ${fault}`);
-    throw new StartupFault(['Set these environment variables:', ...faults].join('\n'));
+    throw new StartupFault(
+      ['Set these in the environment, or in a .env file:', ...faults].join('\n'),
+    );
   }
 }

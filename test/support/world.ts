@@ -11,7 +11,7 @@ import { startStripe, type StripeStandIn } from '@league/dev/standIns/stripe/sta
 import { createServer, type Server } from '@league/server/createServer.ts';
 import { jobs } from '@league/server/features/index.ts';
 import type { Ports } from '@league/server/ports/index.ts';
-import { readSettings } from '@league/server/settings.ts';
+import { readSettings, type Settings } from '@league/server/settings.ts';
 
 /** A real server on a throwaway database. */
 export interface World extends Stage {
@@ -36,6 +36,8 @@ export interface WorldOptions {
   settings?: Record<string, string>;
   /** Real adapters to use in place of stand-ins. */
   ports?: Partial<Ports>;
+  /** Runs while the database and the photo folder are still empty. */
+  beforeStart?: (settings: Settings) => Promise<void>;
 }
 
 export async function createThrowawayDatabase(): Promise<string> {
@@ -57,6 +59,7 @@ export async function startWorld(options: WorldOptions = {}): Promise<World> {
     LOG_LEVEL: 'error',
     ...options.settings,
   });
+  await options.beforeStart?.(settings);
   const stripe = await startStripe(standIns.clock);
   const server = await createServer(settings, {
     ...standIns,

@@ -7,9 +7,13 @@ import type { Tables } from './tables.ts';
 
 export type Db = Kysely<Tables>;
 
+/** Finds a connection whose other end has vanished. By default the system waits two hours. */
+export const KEEP_ALIVE = { keepAlive: true, keepAliveInitialDelayMillis: 10_000 };
+
 export async function connect(url: string, log: Logger): Promise<{ db: Db; pool: pg.Pool }> {
   const pool = new pg.Pool({
     connectionString: url,
+    ...KEEP_ALIVE,
     connectionTimeoutMillis: 10_000,
     types: contractTypes(),
   });

@@ -1,5 +1,6 @@
 import pg from 'pg';
 import type { Logger } from 'pino';
+import { KEEP_ALIVE } from './connect.ts';
 
 const RECONNECT_MS = 1000;
 
@@ -21,7 +22,7 @@ export async function listen(
   let isStopped = false;
 
   async function open(): Promise<void> {
-    client = new pg.Client({ connectionString, keepAlive: true });
+    client = new pg.Client({ connectionString, ...KEEP_ALIVE });
     client.on('notification', ({ payload = '' }) => listener.onMessage(payload));
     client.on('error', report);
     client.once('end', () => {

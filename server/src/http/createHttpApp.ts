@@ -3,9 +3,9 @@ import { Router, type RouterMiddleware } from '@koa/router';
 import { Refusal, SERVER_MARK } from '@league/contract';
 import Koa from 'koa';
 import { newContext, type Services } from '../context.ts';
-import type { CrashScene } from '../ports/crashReporter.ts';
 import { answerFailures } from './answerFailures.ts';
 import { authorise } from './authorise.ts';
+import { logRequests, type RequestState } from './logRequests.ts';
 import { readBody, readParams, readQuery } from './readInput.ts';
 import type { Route } from './route.ts';
 import { serveServiceWorker } from './serveServiceWorker.ts';
@@ -23,6 +23,7 @@ export function createHttpApp(services: Services, routes: readonly Route[]): Koa
     services.log.debug({ reason: String(error) }, 'reply cut short'),
   );
   return app
+    .use(logRequests(services.log))
     .use(cors({ origin: new URL(PUBLIC_URL).origin, exposeHeaders: [SERVER_MARK], maxAge: 7200 }))
     .use(answerFailures(services))
     .use(router.routes())
@@ -34,13 +35,13 @@ export function createHttpApp(services: Services, routes: readonly Route[]): Koa
 }
 
 /** Every request takes this way: authorise, validate, handle, reply. */
-function serve(services: Services, { endpoint, handle }: Route): RouterMiddleware<CrashScene> {
+function serve(services: Services, { endpoint, handle }: Route): RouterMiddleware<RequestState> {
   const during = `${endpoint.method} ${endpoint.path}`;
   return async (http) => {
     http.state.during = during;
     const params = readParams(http.params);
     const ctx = await authorise(
-      newContext(services),
+      newContext({ ...services, log: http.state.log }),
       endpoint,
       http.get('Authorization'),
       params.id,

@@ -8,6 +8,7 @@ import { serviceWorker, type Build } from './serviceWorker.ts';
 
 // The folder also holds the phones' bundles, and their assets, which have no extension.
 const FOR_BROWSERS = /^\/(_expo\/static\/(js\/web|css)\/.+\.(js|css)|assets\/.+\.\w+)$/;
+const COMPRESSED_COPY = /\.(br|gz)$/;
 // It is large, needed only after a crash, and of no use without a connection.
 const CRASH_REPORTER = /\/sentry-\w+\.js$/;
 
@@ -39,6 +40,7 @@ async function readBuild(root: string): Promise<Omit<Build, 'endpoints'>> {
     .filter((entry) => entry.isFile())
     .map(({ parentPath, name }) => relative(root, join(parentPath, name)))
     .map((path) => encodeURI(`/${path.replaceAll(sep, '/')}`))
+    .filter((path) => !COMPRESSED_COPY.test(path))
     .filter((path) => FOR_BROWSERS.test(path) && !CRASH_REPORTER.test(path));
   return { integrity: `sha256-${hash('sha256', page, 'base64')}`, files: files.sort() };
 }

@@ -17,6 +17,7 @@ export function serveWebApp(root: string): Koa.Middleware {
     }
     const immutable = isFile && FINGERPRINTED.test(http.path);
     const options = { root, immutable, maxage: immutable ? 365 * DAY_MS : 0 };
+    http.vary('Accept-Encoding');
     await send(http, isFile ? http.path : 'index.html', options).catch(next);
   };
 }

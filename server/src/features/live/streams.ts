@@ -18,6 +18,7 @@ export interface Streams {
 
 export async function openStreams(databaseUrl: string, log: Logger): Promise<Streams> {
   const byClub = new Map<string, Set<Stream>>();
+  let isClosed = false;
   const all = (): Stream[] => [...byClub.values()].flatMap((streams) => [...streams]);
 
   function deliver(signal: Signal): void {
@@ -50,11 +51,13 @@ export async function openStreams(databaseUrl: string, log: Logger): Promise<Str
         Connection: 'close',
       });
       write([stream], ': open');
+      if (isClosed) end([stream]);
     },
     async close() {
+      isClosed = true;
       clearInterval(heartbeat);
-      await stopListening();
       end(all());
+      await stopListening();
     },
   };
 }

@@ -1,6 +1,6 @@
-import { api, Refusal } from '@league/contract';
+import { api } from '@league/contract';
 import { openApiDocument } from '@league/contract/openapi';
-import { sql } from 'kysely';
+import { databaseOutage, isAnswering } from '../../db/outage.ts';
 import { route } from '../../http/route.ts';
 
 const document = openApiDocument();
@@ -9,9 +9,7 @@ export const systemRoutes = [
   route(api.getOpenApi, () => document),
 
   route(api.getHealth, async ({ db }) => {
-    await sql`select`.execute(db).catch(() => {
-      throw new Refusal('unavailable', 'The database is not answering');
-    });
+    if (!(await isAnswering(db))) throw databaseOutage();
     return { status: 'ok' as const };
   }),
 ];
