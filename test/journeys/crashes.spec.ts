@@ -1,5 +1,15 @@
-import { expect, test } from '../support/journey.ts';
+import { expect, test as journey } from '../support/journey.ts';
 import { startSentryServer } from '../support/sentryServer.ts';
+
+const test = journey.extend({
+  // eslint-disable-next-line no-empty-pattern
+  async sentry({}, provide) {
+    const sentry = await startSentryServer();
+    await provide(sentry);
+    await sentry.close();
+  },
+  settings: ({ sentry }, provide) => provide({ EXPO_PUBLIC_SENTRY_DSN: sentry.dsn }),
+});
 
 async function hasFetchedSdk() {
   await navigator.serviceWorker.ready;
@@ -14,9 +24,9 @@ test("a crashed screen offers a way back, and is reported with only the user's i
   world,
   phoneOf,
   allowCrash,
+  sentry,
 }) => {
   allowCrash(/Cannot read properties of null|Could not greet/);
-  const sentry = await startSentryServer();
   const { admin: olivia } = await world.club();
   const phone = await phoneOf(olivia);
   await phone.page.addInitScript((dsn) => (globalThis.crashReportsDsn = dsn), sentry.dsn);
@@ -53,5 +63,4 @@ test("a crashed screen offers a way back, and is reported with only the user's i
     expect(sdk.settings.infer_ip).toBe('never');
   }
   expect(sentry.received.join()).not.toMatch(/olivia|example\.com/i);
-  await sentry.close();
 });

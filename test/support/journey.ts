@@ -10,6 +10,8 @@ import { Phone } from './phone.ts';
 import { startWorld, type World } from './world.ts';
 
 interface Fixtures {
+  /** For a journey's server, beyond the usual. */
+  settings: Record<string, string>;
   /** A server and database of this journey's own. */
   world: World;
   /** Opens the app in a browser context of its own: signed in as `actor`, or signed out. */
@@ -28,8 +30,10 @@ interface Fixtures {
 
 export const test = base.extend<Fixtures & { allowedErrors: RegExp[] }>({
   // eslint-disable-next-line no-empty-pattern -- Playwright reads what a fixture needs from here
-  async world({}, provide) {
-    const world = await startWorld({ settings: { WEB_DIR } });
+  settings: ({}, provide) => provide({}),
+
+  async world({ settings }, provide) {
+    const world = await startWorld({ settings: { WEB_DIR, ...settings } });
     await provide(world);
     await world.close();
   },
