@@ -9,12 +9,12 @@ export function useLastWrite(
   onDone: () => unknown,
 ): UseMutationResult<void, Error, void> {
   const { call, session } = useServices();
-  return useMutation<void>({
+  return useMutation({
     async mutationFn() {
       await call(endpoint, {});
       session.getState().end();
     },
     onSuccess: onDone,
-    onError: showFailure,
+    onError: (failure: Error) => showFailure(failure),
   });
 }
