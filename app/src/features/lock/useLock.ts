@@ -1,4 +1,5 @@
-import { useQuery } from '@tanstack/react-query';
+import { focusManager } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import { useServices } from '../../services';
 import { useSession } from '../accounts/useSession';
@@ -18,8 +19,18 @@ export function useIsLocked(): boolean {
   return useIsArmed() && !isVerified;
 }
 
-/** Undefined until the phone has answered. It is asked again on each return to the app. */
+/**
+ * Undefined until the phone has answered. It is asked again on each return to the app. This is not
+ * a query, because a stored "yes" would arm the lock on a phone that can no longer open it.
+ */
 export function useHasBiometrics(): boolean | undefined {
   const { isAvailable } = useServices().ports.biometrics;
-  return useQuery({ queryKey: ['biometrics'], queryFn: isAvailable, staleTime: 0 }).data;
+  const [answer, setAnswer] = useState<boolean>();
+
+  useEffect(() => {
+    const ask = (): void => void isAvailable().then(setAnswer);
+    ask();
+    return focusManager.subscribe(ask);
+  }, [isAvailable]);
+  return answer;
 }
