@@ -153,15 +153,15 @@ test("a member reports a photo and hides someone's photos, and rejecting deletes
     await ben.tap(button);
   await expect(ben.find('button', 'Match photo from Asha')).toHaveCount(0);
 
-  await ben.tap('Back');
-  await ben.tap('Profile', 'tab');
-  for (const button of ['Club photos', 'Profile photo from Asha', /^Hide photos from Asha/])
+  await expect(pictures).not.toHaveCount(0);
+  for (const button of [/^Asha/, 'Profile photo from Asha', /^Hide photos from Asha/])
     await ben.tap(button);
-  await expect(ben.text('No photos yet')).toBeVisible();
   await expect(pictures).toHaveCount(0);
-  for (const button of ['Back', /^Hidden photos/, 'Show photos from Asha']) await ben.tap(button);
-  await ben.tap('Home', 'tab');
-  await expect(pictures.first()).toBeVisible();
+  await ben.page.goto('/');
+  await ben.tap('Profile', 'tab');
+  for (const button of [/^Hidden photos/, 'Show photos from Asha', 'Club photos'])
+    await ben.tap(button);
+  await expect(ben.page.getByAltText('Profile photo from Asha')).toBeVisible();
 
   const admin = await phoneOf(club.admin);
   await admin.tap('1 photo to review');
