@@ -8,6 +8,7 @@ export * from './draws/roundDates.ts';
 export * from './draws/roundRobin.ts';
 export * from './ladder/challenges.ts';
 export * from './ladder/replay.ts';
+export * from './ratings/rateHistory.ts';
 export * from './score/checkScore.ts';
 export * from './score/describe.ts';
 export * from './score/game.ts';
