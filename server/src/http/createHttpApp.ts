@@ -8,6 +8,7 @@ import { authorise } from './authorise.ts';
 import { logRequests, type RequestState } from './logRequests.ts';
 import { readBody, readParams, readQuery } from './readInput.ts';
 import type { Route } from './route.ts';
+import { securityHeaders } from './securityHeaders.ts';
 import { serveServiceWorker } from './serveServiceWorker.ts';
 import { serveWebApp } from './serveWebApp.ts';
 
@@ -24,6 +25,7 @@ export function createHttpApp(services: Services, routes: readonly Route[]): Koa
   );
   return app
     .use(logRequests(services.log))
+    .use(securityHeaders(services.settings))
     .use(cors({ origin: new URL(PUBLIC_URL).origin, exposeHeaders: [SERVER_MARK], maxAge: 7200 }))
     .use(answerFailures(services))
     .use(router.routes())
