@@ -18,6 +18,8 @@ export interface StripeStandIn extends Ledger {
   serverUrl?: string;
   /** Sees each answer before it is sent, to hold it up or give another. */
   intercept?: (route: string) => Promise<Response | undefined>;
+  /** The `Stripe-Signature` of a webhook that is sent now. */
+  sign: (body: string) => string;
   sendWebhook: (subscription: Subscription) => Promise<Response | undefined>;
   close: () => Promise<void>;
 }
@@ -40,6 +42,12 @@ export async function startStripe(clock: Clock, host = '127.0.0.1'): Promise<Str
     response.writeHead(reply.status, Object.fromEntries(reply.headers)).end(await reply.text());
   }
 
+  function sign(body: string): string {
+    const sentAt = Math.floor(Date.now() / 1000);
+    const signature = createHmac('sha256', webhookSecret).update(`${sentAt}.${body}`).digest('hex');
+    return `t=${sentAt},v1=${signature}`;
+  }
+
   async function sendWebhook(object: Subscription): Promise<Response | undefined> {
     if (!stripe.serverUrl) return undefined;
     const type = 'customer.subscription.updated';
@@ -48,13 +56,11 @@ export async function startStripe(clock: Clock, host = '127.0.0.1'): Promise<Str
       null,
       2,
     );
-    const sentAt = Math.floor(Date.now() / 1000);
-    const signature = createHmac('sha256', webhookSecret).update(`${sentAt}.${body}`).digest('hex');
     return fetch(stripe.serverUrl + api.receiveStripeWebhook.path, {
       method: 'POST',
       headers: {
         'Content-Type': 'application/json',
-        'Stripe-Signature': `t=${sentAt},v1=${signature}`,
+        'Stripe-Signature': sign(body),
       },
       body,
     });
@@ -64,6 +70,7 @@ export async function startStripe(clock: Clock, host = '127.0.0.1'): Promise<Str
   const stripe: StripeStandIn = {
     ...ledger,
     payments: createStripePayments({ secretKey: newId('key'), webhookSecret, address }, clock),
+    sign,
     sendWebhook,
     async close() {
       server.close().closeAllConnections();

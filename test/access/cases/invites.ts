@@ -1,0 +1,16 @@
+import { api } from '@league/contract';
+import { accessCase } from '../accessCase.ts';
+import { ADMINS, SIGNED_IN, SUBSCRIBED_ADMINS } from '../answers.ts';
+import { ofClub } from '../scene.ts';
+
+export const cases = [
+  accessCase(api.listInvites, ADMINS, ofClub),
+  accessCase(api.createInvite, SUBSCRIBED_ADMINS, ({ club }) => ({
+    id: club.id,
+    body: { validForDays: 7 },
+  })),
+  accessCase(api.revokeInvite, SUBSCRIBED_ADMINS, async ({ club, admin }) => ({
+    id: (await admin.call(api.createInvite, { id: club.id, body: {} })).id,
+  })),
+  accessCase(api.joinClub, SIGNED_IN, ({ club }) => ({ body: { code: club.inviteCode } })),
+];

@@ -1,0 +1,7 @@
+import { api } from '@league/contract';
+import { accessCase } from '../accessCase.ts';
+import { SIGNED_IN } from '../answers.ts';
+
+export const cases = [
+  accessCase(api.setLock, SIGNED_IN, () => ({ body: { biometricEnabled: true } })),
+];

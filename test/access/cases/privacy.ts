@@ -1,0 +1,5 @@
+import { api } from '@league/contract';
+import { accessCase } from '../accessCase.ts';
+import { ANYONE } from '../answers.ts';
+
+export const cases = [accessCase(api.getOperator, ANYONE, () => ({}))];
