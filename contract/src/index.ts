@@ -12,8 +12,11 @@ export * from './validate.ts';
 
 export * from './features/accounts/schemas.ts';
 export * from './features/announcements/schemas.ts';
+export * from './features/arranging/schemas.ts';
+export * from './features/chasing/schemas.ts';
 export * from './features/clubs/schemas.ts';
 export * from './features/competitions/schemas.ts';
+export * from './features/contacts/schemas.ts';
 export * from './features/entrants/schemas.ts';
 export * from './features/invites/schemas.ts';
 export * from './features/ladders/schemas.ts';

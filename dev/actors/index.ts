@@ -1,4 +1,5 @@
 export * from './announcements.ts';
+export * from './arranging.ts';
 export * from './clubs.ts';
 export * from './competitions.ts';
 export * from './entrants.ts';

@@ -1,4 +1,13 @@
-import { DAY_MS, dayIn, daysBetween, HOUR_MS, MINUTE_MS, type Day } from '@league/rules';
+import {
+  DAY_MS,
+  dayIn,
+  daysBetween,
+  HOUR_MS,
+  MINUTE_MS,
+  nameWeekday,
+  timeIn,
+  type Day,
+} from '@league/rules';
 
 const NEARBY_DAYS: Record<number, string | undefined> = {
   [-1]: 'Yesterday',
@@ -7,12 +16,6 @@ const NEARBY_DAYS: Record<number, string | undefined> = {
 };
 
 // A `Day` parses as midnight UTC, so it is formatted there too.
-const THIS_YEAR = new Intl.DateTimeFormat('en-GB', {
-  weekday: 'short',
-  day: 'numeric',
-  month: 'short',
-  timeZone: 'UTC',
-});
 const ANY_YEAR = new Intl.DateTimeFormat('en-GB', {
   day: 'numeric',
   month: 'short',
@@ -44,20 +47,13 @@ export function nameFullDay(day: Day): string {
 /** "Yesterday" or "Sat 9 Jan". */
 export function nameDay(day: Day, today: Day): string {
   const isThisYear = day.slice(0, 4) === today.slice(0, 4);
-  return (
-    NEARBY_DAYS[daysBetween(today, day)] ??
-    (isThisYear ? THIS_YEAR.format(new Date(day)) : nameFullDay(day))
-  );
+  return NEARBY_DAYS[daysBetween(today, day)] ?? (isThisYear ? nameWeekday(day) : nameFullDay(day));
 }
 
 /** "Tonight 19:30" or "Sat 9 Jan 10:00". */
 export function nameInstant(iso: string, timeZone: string, now: Date): string {
   const instant = new Date(iso);
-  const time = instant.toLocaleTimeString('en-GB', {
-    hour: '2-digit',
-    minute: '2-digit',
-    timeZone,
-  });
+  const time = timeIn(timeZone, instant);
   const day = nameDay(dayIn(timeZone, instant), dayIn(timeZone, now));
   return `${day === 'Today' && time >= '18:00' && instant > now ? 'Tonight' : day} ${time}`;
 }

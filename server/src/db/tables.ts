@@ -1,7 +1,10 @@
 import type { AccountTables } from '../features/accounts/tables.ts';
 import type { AnnouncementTables } from '../features/announcements/tables.ts';
+import type { CalendarTables } from '../features/calendar/tables.ts';
+import type { ChasingTables } from '../features/chasing/tables.ts';
 import type { ClubTables } from '../features/clubs/tables.ts';
 import type { CompetitionTables } from '../features/competitions/tables.ts';
+import type { ContactTables } from '../features/contacts/tables.ts';
 import type { EntrantTables } from '../features/entrants/tables.ts';
 import type { InviteTables } from '../features/invites/tables.ts';
 import type { LadderTables } from '../features/ladders/tables.ts';
@@ -16,8 +19,11 @@ export interface Tables
   extends
     AccountTables,
     AnnouncementTables,
+    CalendarTables,
+    ChasingTables,
     ClubTables,
     CompetitionTables,
+    ContactTables,
     EntrantTables,
     InviteTables,
     LadderTables,

@@ -4,8 +4,13 @@ import { accountJobs } from './accounts/jobs.ts';
 import { accountRoutes } from './accounts/routes.ts';
 import { announcementRoutes } from './announcements/routes.ts';
 import { appLinkRoutes } from './appLinks/routes.ts';
+import { arrangingRoutes } from './arranging/routes.ts';
+import { calendarRoutes } from './calendar/routes.ts';
+import { chasingJobs } from './chasing/jobs.ts';
+import { chasingRoutes } from './chasing/routes.ts';
 import { clubRoutes } from './clubs/routes.ts';
 import { competitionRoutes } from './competitions/routes.ts';
+import { contactRoutes } from './contacts/routes.ts';
 import { entrantRoutes } from './entrants/routes.ts';
 import { fixtureRoutes } from './fixtures/routes.ts';
 import { homeRoutes } from './home/routes.ts';
@@ -34,8 +39,12 @@ export const routes: Route[] = [
   ...accountRoutes,
   ...announcementRoutes,
   ...appLinkRoutes,
+  ...arrangingRoutes,
+  ...calendarRoutes,
+  ...chasingRoutes,
   ...clubRoutes,
   ...competitionRoutes,
+  ...contactRoutes,
   ...entrantRoutes,
   ...fixtureRoutes,
   ...homeRoutes,
@@ -59,6 +68,7 @@ export const routes: Route[] = [
 
 export const jobs: AnyJob[] = [
   ...accountJobs,
+  ...chasingJobs,
   ...notificationJobs,
   ...pictureJobs,
   ...resultJobs,

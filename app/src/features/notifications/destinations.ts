@@ -10,11 +10,14 @@ type Destination = {
 export const DESTINATIONS: Record<NotificationType, (id: string) => Destination | null> = {
   announcement: (id) => ({ screen: 'Announcement', params: { id } }),
   approval: () => null,
+  arrangement: (id) => ({ screen: 'Match', params: { id } }),
   challenge: (id) => ({ screen: 'Match', params: { id } }),
   confirmationRequest: (id) => ({ screen: 'Match', params: { id } }),
   decline: () => null,
   dispute: (id) => ({ screen: 'Match', params: { id } }),
   joinRequest: () => ({ screen: 'Approvals' }),
+  reminder: (id) => ({ screen: 'Match', params: { id } }),
+  reminders: () => null,
   subscription: () => ({ screen: 'Subscription' }),
 };
 

@@ -1,6 +1,7 @@
 import { SIDES } from '@league/rules';
 import type { InferType } from 'yup';
 import { choice, day, flag, id, instant, list, record, whole, words } from '../../fields.ts';
+import { arrangement } from '../arranging/schemas.ts';
 import { competitionBrief } from '../competitions/schemas.ts';
 import { person } from '../members/schemas.ts';
 import { matchResult } from '../results/schemas.ts';
@@ -33,6 +34,8 @@ export const match = record({
   round: whole().nullable(),
   dueOn: day().nullable(),
   scheduledAt: instant().nullable(),
+  /** Set for its players, while it is still to be played. */
+  arrangement: arrangement.nullable(),
   isChallenge: flag(),
   /** Set while a challenge is still to be played. Its challenger is side A. */
   challenge: record({

@@ -1,7 +1,8 @@
-import type { CompetitionBrief, Match, Page } from '@league/contract';
+import type { CompetitionBrief, CompetitionStatus, Match, Page } from '@league/contract';
 import { sql } from 'kysely';
 import type { ClubContext } from '../../context.ts';
 import { pageThrough, type PageQuery } from '../../db/page.ts';
+import { presentArrangement } from '../arranging/present.ts';
 import { presentChallenge } from '../ladders/abilities.ts';
 import { peopleIn } from '../members/people.ts';
 import { abilities, sideOf } from '../results/abilities.ts';
@@ -20,15 +21,20 @@ export function clubMatches({ db, club }: ClubContext) {
     .innerJoin('competitions as c', 'c.id', 'm.competitionId')
     .select(['m.id', 'm.box', 'm.round', 'm.dueOn', 'm.scheduledAt', 'm.isChallenge', 'm.status'])
     .select(['m.result', 'm.counterResult', 'm.disputeReason', 'm.autoConfirmAt', 'm.walkoverFrom'])
+    .select(['m.proposal', 'c.status as competitionStatus'])
     .select([peopleIn('m.sideA').as('sideA'), peopleIn('m.sideB').as('sideB'), COMPETITION_BRIEF])
     .where('m.clubId', '=', club.id);
 }
 
 type MatchQuery = ReturnType<typeof clubMatches>;
-type StoredMatch = Omit<Match, 'mySide' | 'can' | 'challenge'> & Pick<MatchRow, 'walkoverFrom'>;
+type StoredMatch = Omit<Match, 'mySide' | 'can' | 'challenge' | 'arrangement'> &
+  Pick<MatchRow, 'walkoverFrom' | 'proposal'> & { competitionStatus: CompetitionStatus };
 
 /** Adds what depends on who is looking, so that the app repeats none of that logic. */
-export function presentMatch(ctx: ClubContext, { walkoverFrom, ...row }: StoredMatch): Match {
+export function presentMatch(
+  ctx: ClubContext,
+  { walkoverFrom, proposal, competitionStatus, ...row }: StoredMatch,
+): Match {
   const { member } = ctx;
   const state = {
     ...row,
@@ -42,6 +48,10 @@ export function presentMatch(ctx: ClubContext, { walkoverFrom, ...row }: StoredM
     disputeReason: isInvolved ? row.disputeReason : null,
     mySide,
     can: abilities(state, member),
+    arrangement: presentArrangement(ctx, { ...state, proposal, competitionStatus }, [
+      ...row.sideA,
+      ...row.sideB,
+    ]),
     challenge: presentChallenge(ctx, { ...state, walkoverFrom }),
   };
 }

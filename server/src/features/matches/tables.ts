@@ -3,6 +3,13 @@ import type { Day } from '@league/rules';
 import type { Generated, Selectable } from 'kysely';
 import type { Derived, Json, Timestamp } from '../../db/columns.ts';
 
+/** Times that one side has offered: by which member, and when. */
+export interface StoredProposal {
+  by: string;
+  at: string;
+  times: string[];
+}
+
 export interface MatchTables {
   matches: {
     id: Generated<string>;
@@ -14,6 +21,9 @@ export interface MatchTables {
     round: number | null;
     dueOn: Day | null;
     scheduledAt: Timestamp | null;
+    proposal: Json<StoredProposal> | null;
+    /** How often a time has been agreed, by which a calendar knows the latest. */
+    timesAgreed: Generated<number>;
     isChallenge: Generated<boolean>;
     /** The first day on which a challenger may claim a walkover. */
     walkoverFrom: Day | null;

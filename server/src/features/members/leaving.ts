@@ -1,6 +1,7 @@
 import { Refusal } from '@league/contract';
 import type { ClubContext, Context } from '../../context.ts';
 import { lockCompetition } from '../competitions/lock.ts';
+import { forgetNumber } from '../contacts/commands.ts';
 import { withdrawEntrant } from '../entrants/commands.ts';
 import { endStreamsOf, publishChange } from '../live/signals.ts';
 import { lockAsAdmin, lockOwnPlace, lockPlace, refuseIfLastAdmin } from './lastAdmin.ts';
@@ -31,6 +32,7 @@ export async function endMembership(ctx: Context, place: Place): Promise<void> {
     .where('id', '=', place.id)
     .execute();
   await withdrawEverywhere(ctx, place);
+  await forgetNumber(ctx, place.id);
   // In this order, so that the last thing their app hears makes it look at its clubs again.
   await publishChange(ctx, place.clubId, { topic: 'members' });
   await endStreamsOf(ctx, place.id);

@@ -25,14 +25,20 @@ export function partOf(match: MatchState, viewer: Viewer): Part {
   return !match.result || sideOf(match, match.result.enteredBy) === side ? 'reporter' : 'opponent';
 }
 
+/** A voided fixture can be played again, and a voided challenge can't. */
+export function isPlayable({
+  status,
+  isChallenge,
+}: Pick<MatchState, 'status' | 'isChallenge'>): boolean {
+  return status === 'scheduled' || (status === 'void' && !isChallenge);
+}
+
 /** What the viewer may do next. Commands enforce it, and replies carry it to the app. */
 export function abilities(match: MatchState, viewer: Viewer): Match['can'] {
   const part = partOf(match, viewer);
   const isAwaiting = match.status === 'awaitingConfirmation';
-  const isPlayable =
-    match.status === 'scheduled' || (match.status === 'void' && !match.isChallenge);
   return {
-    enter: part !== 'onlooker' && (isPlayable || isAwaiting),
+    enter: part !== 'onlooker' && (isPlayable(match) || isAwaiting),
     confirm: isAwaiting && (part === 'opponent' || part === 'referee'),
     dispute: isAwaiting && part === 'opponent',
     correct: viewer.role === 'admin' && match.result !== null,

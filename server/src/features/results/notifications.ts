@@ -44,6 +44,6 @@ export async function reportDispute(ctx: ClubContext, match: LockedMatch): Promi
   );
 }
 
-function opponentsOf({ member }: ClubContext, match: LockedMatch): string[] {
+export function opponentsOf({ member }: ClubContext, match: LockedMatch): string[] {
   return sideOf(match, member.id) === 'A' ? match.sideB : match.sideA;
 }

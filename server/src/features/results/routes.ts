@@ -13,7 +13,7 @@ export const resultRoutes = [
   atomicRoute(api.voidResult, thenShowMatch(voidResult)),
 ];
 
-function thenShowMatch<Body>(
+export function thenShowMatch<Body>(
   command: (ctx: ClubContext, matchId: string, body: Body) => Promise<void>,
 ) {
   return async (ctx: ClubContext, { id, body }: { id: string; body: Body }): Promise<Match> => {

@@ -54,6 +54,8 @@ export async function moveMatch(
 ): Promise<void> {
   const { status } = next;
   const dispute = next.status === 'disputed' ? next : undefined;
+  // A time that is still to come is no longer needed, and a voided match is arranged afresh.
+  const keepsTime = status !== 'void' && (match.scheduledAt ?? '') <= ctx.now.toISOString();
   await ctx.db
     .updateTable('matches')
     .set({
@@ -65,6 +67,8 @@ export async function moveMatch(
         status === 'awaitingConfirmation' ? later(ctx.now, AUTO_CONFIRM_HOURS * HOUR_MS) : null,
       confirmedAt: status === 'confirmed' ? ctx.now : null,
       confirmedBy: status === 'confirmed' ? deed.actorId : null,
+      scheduledAt: keepsTime ? match.scheduledAt : null,
+      proposal: null,
       updatedAt: ctx.now,
     })
     .where('id', '=', match.id)
