@@ -8,6 +8,7 @@ services:
     env_file: .env
     environment:
       DATABASE_URL: postgres://league:${POSTGRES_PASSWORD}@database/league
+      HOST: 0.0.0.0
       PORT: 3000
       PHOTO_DIR: /photos
       # The port is open to this computer only, for its TLS proxy.
