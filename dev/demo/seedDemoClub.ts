@@ -2,6 +2,7 @@ import { DEFAULT_TIME_ZONE } from '@league/contract';
 import { addDays, dayIn } from '@league/rules';
 import { admit, foundClub, seededRandom, signUp, type Stage } from '../actors/index.ts';
 import { seedAnnouncements } from './announcements.ts';
+import { seedArranging } from './arranging.ts';
 import { seedBoxLeague } from './boxLeague.ts';
 import { DEMO_ADMIN, DEMO_PLAYERS, type Demo } from './cast.ts';
 import { seedFormats } from './formats.ts';
@@ -31,6 +32,7 @@ export async function seedDemoClub(stage: Stage): Promise<Demo> {
   };
 
   await seedBoxLeague(demo);
+  await seedArranging(demo);
   await seedLadders(demo);
   await seedFormats(demo);
   await seedAnnouncements(demo);

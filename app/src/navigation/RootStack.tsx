@@ -11,12 +11,17 @@ import { AnnouncementsScreen } from '../features/announcements/AnnouncementsScre
 import { EditAnnouncementScreen } from '../features/announcements/EditAnnouncementScreen';
 import { ManageAnnouncementsScreen } from '../features/announcements/ManageAnnouncementsScreen';
 import { NewAnnouncementScreen } from '../features/announcements/NewAnnouncementScreen';
+import { ProposeTimesScreen } from '../features/arranging/ProposeTimesScreen';
+import { CalendarScreen } from '../features/calendar/CalendarScreen';
+import { BehindScreen } from '../features/chasing/BehindScreen';
+import { RemindersScreen } from '../features/chasing/RemindersScreen';
 import { ClubChoiceScreen } from '../features/clubs/ClubChoiceScreen';
 import { CreateClubScreen } from '../features/clubs/CreateClubScreen';
 import { EditClubScreen } from '../features/clubs/EditClubScreen';
 import { CompetitionScreen } from '../features/competitions/CompetitionScreen';
 import { EditCompetitionScreen } from '../features/competitions/EditCompetitionScreen';
 import { NewCompetitionScreen } from '../features/competitions/NewCompetitionScreen';
+import { PhoneNumberScreen } from '../features/contacts/PhoneNumberScreen';
 import { ScreenBoundary } from '../features/crashes/ScreenBoundary';
 import { AddPlayersScreen } from '../features/entrants/AddPlayersScreen';
 import { EntrantsScreen } from '../features/entrants/EntrantsScreen';
@@ -76,7 +81,9 @@ export const RootStack = createNativeStackNavigator({
         Match: MatchScreen,
         MyFixtures: MyFixturesScreen,
         Rung: RungScreen,
+        PhoneNumber: PhoneNumberScreen,
         Player: PlayerScreen,
+        ProposeTimes: ProposeTimesScreen,
         ScoreEntry: ScoreEntryScreen,
       },
     },
@@ -85,6 +92,7 @@ export const RootStack = createNativeStackNavigator({
       screens: {
         AddPlayers: AddPlayersScreen,
         Approvals: ApprovalsScreen,
+        Behind: BehindScreen,
         Disputes: DisputesScreen,
         EditAnnouncement: EditAnnouncementScreen,
         EditClub: EditClubScreen,
@@ -105,10 +113,12 @@ export const RootStack = createNativeStackNavigator({
     SignedIn: {
       if: during('noClub', 'applying', 'unsubscribed', 'inClub'),
       screens: {
+        Calendar: CalendarScreen,
         CreateClub: CreateClubScreen,
         Devices: DevicesScreen,
         HandOver: HandOverScreen,
         JoinClub: { screen: JoinClubScreen, linking: 'join/:code?' },
+        Reminders: { screen: RemindersScreen, linking: 'reminders' },
       },
     },
     // The stores are given these addresses.

@@ -172,6 +172,7 @@ const styles = StyleSheet.create({
   chip: {
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'center',
     gap: space.sm,
     maxWidth: '100%',
     paddingHorizontal: space.lg,

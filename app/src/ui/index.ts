@@ -17,6 +17,7 @@ export * from './Icon';
 export * from './layout';
 export * from './ListRow';
 export * from './Notice';
+export * from './openLink';
 export * from './PagedList';
 export * from './Picture';
 export * from './printPage';

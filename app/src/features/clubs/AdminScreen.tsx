@@ -12,6 +12,7 @@ import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { useRead } from '../../api';
 import { ListRow, RowGroup, Screen, Section } from '../../ui';
+import { BehindRow } from '../chasing/BehindRow';
 import { useClub } from './currentClub';
 
 export function AdminScreen(): ReactNode {
@@ -46,6 +47,7 @@ export function AdminScreen(): ReactNode {
             count={waiting?.photos}
             onPress={() => navigation.navigate('PhotoModeration')}
           />
+          <BehindRow />
         </RowGroup>
       </Section>
       <Section title="People">

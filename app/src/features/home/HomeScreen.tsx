@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useRead } from '../../api';
 import { Loaded, Screen } from '../../ui';
 import { HomeAnnouncements } from '../announcements/HomeAnnouncements';
+import { TimesToAgree } from '../arranging/TimesToAgree';
 import { ClubSwitcher } from '../clubs/ClubSwitcher';
 import { useClub } from '../clubs/currentClub';
 import { LadderPrompts } from '../ladders/LadderPrompts';
@@ -39,6 +40,7 @@ export function HomeScreen(): ReactNode {
           <>
             {admin && <AdminPrompts summary={admin} />}
             <HomeAnnouncements {...announcements} />
+            <TimesToAgree fixtures={fixtures} />
             <UpcomingFixtures fixtures={fixtures} />
             <UnsettledResults matches={unsettled} />
             <LadderPrompts ladders={ladders} />

@@ -1,6 +1,8 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { Loaded, Screen } from '../../ui';
+import { MatchArrangement } from '../arranging/MatchArrangement';
+import { MatchContacts } from '../contacts/MatchContacts';
 import { ChallengeActions } from '../ladders/ChallengeActions';
 import { MatchPhotos } from '../photos/MatchPhotos';
 import { ResultActions } from '../results/ResultActions';
@@ -17,6 +19,8 @@ export function MatchScreen({ route }: StaticScreenProps<{ id: string }>): React
           <>
             <MatchSummary match={match} />
             <ResultActions match={match} />
+            <MatchArrangement match={match} />
+            <MatchContacts match={match} />
             <ChallengeActions match={match} />
             <MatchPhotos matchId={match.id} />
             <MatchEvents match={match} events={events} />

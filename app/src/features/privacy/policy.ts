@@ -9,6 +9,8 @@ export const POLICY: readonly FactsProps[] = [
       'Your name, your email address and a salted hash of your password, to sign you in.',
       'Your clubs, competitions and results, with who entered, confirmed or disputed each one, and when.',
       'Photos that you add, without their location data, and which photos you report or hide. Announcements that you write.',
+      'The times that you propose and agree for matches, which reminders you were sent, and which kinds you turned off.',
+      'A phone number, only if you share one, until you stop sharing it or leave that club. A calendar link, only if you make one, until you turn it off.',
       'For each device that you sign in on: its model, when it was last used and, if you allow notifications, its push token.',
       'Hashes of your email and network addresses, briefly, to slow down anyone guessing passwords or codes.',
       'Whether your biometric lock is on. Your face and fingerprints never leave your phone.',
@@ -18,6 +20,8 @@ export const POLICY: readonly FactsProps[] = [
     title: 'Who can see it',
     facts: [
       "Your club's members see your name, your results and your approved photos. Its admins also see requests to join, disputes and photos that await approval.",
+      'Your club sees the time agreed for a match. Only its players see the times proposed, or a number that you share, and only until that match is settled.',
+      'Anyone with a player’s calendar link, such as their calendar service, sees the time, club, competition and players of their arranged matches.',
       "Other members don't see your email address, and other clubs see nothing.",
       'Whoever runs this server can reach all that it stores.',
     ],
@@ -25,7 +29,7 @@ export const POLICY: readonly FactsProps[] = [
   {
     title: 'Other services',
     facts: [
-      'A mail service gets your email address, to deliver codes and notices.',
+      'A mail service gets your email address, to deliver codes, notices and reminders.',
       'Notifications pass through Expo, then Apple or Google.',
       "An admin who pays does so on Stripe's own page. Stripe keeps their payment details, and we never see the card.",
       'If crash reports are switched on, they carry the fault, the kind of device and your account id, and not your name or email.',
@@ -41,7 +45,7 @@ export const POLICY: readonly FactsProps[] = [
     title: 'How long it is kept',
     facts: [
       'A device is signed out after 90 days unused. The rest stays until you delete your account, or the club is closed.',
-      `Deleting your account removes your name, email, photos and devices at once. Your results stay, under "${FORMER_MEMBER}". Any backup of the server holds older data until it is replaced.`,
+      `Deleting your account removes your name, email, phone number, calendar link, photos and devices at once. Your results stay, under "${FORMER_MEMBER}". Any backup of the server holds older data until it is replaced.`,
     ],
   },
 ];

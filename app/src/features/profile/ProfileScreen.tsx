@@ -4,6 +4,7 @@ import { useRead } from '../../api';
 import { Loaded, RowGroup, Screen, Section } from '../../ui';
 import { AccountRows } from '../accounts/AccountRows';
 import { useAccount } from '../accounts/useAccount';
+import { ArrangingRows } from '../arranging/ArrangingRows';
 import { useMembership } from '../clubs/currentClub';
 import { SwitchClubRow } from '../clubs/SwitchClubRow';
 import { LockToggle } from '../lock/LockToggle';
@@ -36,6 +37,7 @@ export function ProfileScreen(): ReactNode {
         </RowGroup>
         <LockToggle />
         <NotificationsSetting />
+        <ArrangingRows />
         <PhotoRows />
         <AccountRows />
       </Section>
