@@ -32,7 +32,7 @@ export async function watchStoredData({ db, jobs, settings }: Context): Promise<
   `.execute(db);
   const everyRow = sql.raw<{ name: string; lines: string | null }>(`
     with forgotten as (delete from throttles)
-    select 'jobs' as name, string_agg(name, chr(30)) as lines from ${HELD_JOBS}
+    select 'jobs' as name, string_agg(id::text, chr(30)) as lines from ${HELD_JOBS}
     ${tables.map(({ name }) => `union all select '${name}', string_agg(to_json(t)::text, chr(30)) from "${name}" t`).join('\n')}
   `);
 
@@ -56,7 +56,8 @@ export async function watchStoredData({ db, jobs, settings }: Context): Promise<
         select ${sql.raw(columns)}
         from json_populate_recordset(null::${sql.table(name)}, ${`[${String(snapshot[name])}]`})`,
     );
-    for (const writes of [[...deletes, sql.raw(`delete from ${HELD_JOBS}`)], inserts]) {
+    const newJobs = sql`delete from ${sql.raw(HELD_JOBS)} and id <> all(${snapshot.jobs})`;
+    for (const writes of [[...deletes, newJobs], inserts]) {
       const steps = writes.map((write, at) => sql`${sql.raw(`step${at}`)} as (${write})`);
       await sql`with ${sql.join(steps)} select`.execute(db);
     }
