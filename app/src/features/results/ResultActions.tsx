@@ -41,14 +41,14 @@ export function ResultActions({ match }: { match: Match }): ReactNode {
       {sheet === 'confirm' && result && (
         <ConfirmResultSheet match={match} result={result} onClose={close} />
       )}
-      {sheet === 'void' && (
+      {sheet === 'void' && result && (
         <ConfirmSheet
           title="Void this result?"
           detail={`It stops counting${match.isChallenge ? ', and the challenge is closed' : ', and the match can be played again'}.`}
           action={{
             label: 'Void it',
             busy: voidResult.isPending,
-            onPress: () => voidResult.mutate({ id }),
+            onPress: () => voidResult.mutate({ id, query: { entryId: result.entryId } }),
           }}
           onClose={close}
         />

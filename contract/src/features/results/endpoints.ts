@@ -47,5 +47,6 @@ export const voidResult = endpoint({
   path: '/matches/:id/void',
   access: 'admin',
   summary: 'Strikes a result out. A voided fixture can be played again',
+  query: record(seen),
   reply: match,
 });

@@ -3,14 +3,15 @@ import type { ClubContext } from '../../context.ts';
 import { atomicRoute } from '../../http/route.ts';
 import { getMatch } from '../matches/queries.ts';
 import { correctResult, enterResult } from './enterResult.ts';
-import { confirmResult, disputeResult, voidResult } from './settleResult.ts';
+import { confirmResult, disputeResult } from './settleResult.ts';
+import { voidResult } from './voidResult.ts';
 
 export const resultRoutes = [
   atomicRoute(api.enterResult, thenShowMatch(enterResult)),
   atomicRoute(api.confirmResult, thenShowMatch(confirmResult)),
   atomicRoute(api.disputeResult, thenShowMatch(disputeResult)),
   atomicRoute(api.correctResult, thenShowMatch(correctResult)),
-  atomicRoute(api.voidResult, thenShowMatch(voidResult)),
+  atomicRoute(api.voidResult, (ctx, { id, query }) => voidResult(ctx, id, query)),
 ];
 
 export function thenShowMatch<Body>(

@@ -46,15 +46,11 @@ export async function disputeResult(
   await reportDispute(ctx, match);
 }
 
-export async function voidResult(ctx: ClubContext, matchId: string): Promise<void> {
-  const match = await lockMatch(ctx, ctx.club.id, matchId);
-  if (match.status === 'void') return;
-  if (!match.result) throw tooLate(match.status);
-  await moveMatch(ctx, match, { status: 'void' }, { kind: 'voided', actorId: ctx.member.id });
-}
-
 /** Nobody confirms or disputes a score other than the one on their screen. */
-function resultAsSeen({ result, status }: LockedMatch, entryId: string | undefined): MatchResult {
+export function resultAsSeen(
+  { result, status }: LockedMatch,
+  entryId: string | undefined,
+): MatchResult {
   if (!result) throw tooLate(status);
   if (entryId && entryId !== result.entryId) {
     throw new Refusal('conflict', 'The score has just been changed. Check it again');
