@@ -1,7 +1,7 @@
 import { api, type Foothold } from '@league/contract';
 import { addDays, CHALLENGE } from '@league/rules';
 import { useState, type ReactNode } from 'react';
-import { useWrite } from '../../api';
+import { newId, useWrite } from '../../api';
 import { Button, nameFullDay, RowGroup, Sheet, showToast, Text } from '../../ui';
 import { useToday } from '../clubs/currentClub';
 import { RungRow } from './RungRow';
@@ -18,6 +18,7 @@ export function ChallengeSheet({ foothold, opponentId, onClose }: Props): ReactN
   const { id, name, endDate } = competition;
   const today = useToday();
   const [chosenId, choose] = useState(opponentId);
+  const [draftId] = useState(newId);
   const chosen = inReach.find((rung) => rung.id === chosenId);
   const send = useWrite(api.sendChallenge, () => {
     showToast('Challenge sent');
@@ -43,7 +44,7 @@ export function ChallengeSheet({ foothold, opponentId, onClose }: Props): ReactN
             label="Send challenge"
             busy={send.isPending}
             disabled={chosen.whyNot !== null}
-            onPress={() => send.mutate({ id, body: { opponentId: chosen.id } })}
+            onPress={() => send.mutate({ id, body: { opponentId: chosen.id, draftId } })}
           />
           {inReach.length > 1 && (
             <Button kind="plain" label="Choose someone else" onPress={() => choose(undefined)} />

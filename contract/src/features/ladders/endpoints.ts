@@ -38,7 +38,11 @@ export const sendChallenge = endpoint({
   path: '/competitions/:id/challenges',
   access: 'member',
   summary: 'Challenges an entrant up to 3 rungs above. The challenger is side A of the match',
-  body: record({ opponentId: id() }),
+  body: record({
+    opponentId: id(),
+    /** Made on the phone. A challenge that arrives again, however late, is not opened twice. */
+    draftId: id().optional(),
+  }),
   reply: match,
 });
 

@@ -1,4 +1,6 @@
-import { isChallengeLadder, nameSide, Refusal, type Match, type Rung } from '@league/contract';
+import { hash } from 'node:crypto';
+import { isChallengeLadder, nameSide, Refusal } from '@league/contract';
+import type { api, Body, Match, Rung } from '@league/contract';
 import { CHALLENGE, dayIn, walkoverDay } from '@league/rules';
 import type { ClubContext } from '../../context.ts';
 import { lockCompetition, refuseIfFinished } from '../competitions/lock.ts';
@@ -11,9 +13,11 @@ import { announceChallenge } from './notifications.ts';
 export async function sendChallenge(
   ctx: ClubContext,
   competitionId: string,
-  opponentId: string,
+  { opponentId, draftId }: Body<typeof api.sendChallenge>,
 ): Promise<Match> {
   const ladder = await lockCompetition(ctx, ctx.club.id, competitionId);
+  const id = draftId && matchIdFor(ctx, ladder, draftId);
+  if (id && (await wasOpened(ctx, id))) return getMatch(ctx, id);
   refuseIfFinished(ladder);
   if (!isChallengeLadder(ladder))
     throw new Refusal('conflict', 'This competition has fixtures instead of challenges');
@@ -31,9 +35,22 @@ export async function sendChallenge(
     throw new Refusal('conflict', `You can't challenge ${name}. ${opponent.whyNot}`);
   }
 
-  const match = await getMatch(ctx, await openChallenge(ctx, ladder, mine, opponent));
+  const match = await getMatch(ctx, await openChallenge(ctx, ladder, mine, opponent, id));
   await announceChallenge(ctx, match);
   return match;
+}
+
+/** The same for each copy of a request, and never one that its sender could choose. */
+function matchIdFor({ member }: ClubContext, ladder: CompetitionRow, draftId: string): string {
+  return hash('sha256', member.id + ladder.id + draftId).replace(
+    /^(.{8})(.{4})(.{3})(.{3})(.{12}).*/,
+    '$1-$2-4$3-8$4-$5',
+  );
+}
+
+async function wasOpened({ db, club }: ClubContext, id: string): Promise<boolean> {
+  const match = db.selectFrom('matches').select('id').where('clubId', '=', club.id);
+  return (await match.where('id', '=', id).executeTakeFirst()) !== undefined;
 }
 
 async function openChallenge(
@@ -41,11 +58,13 @@ async function openChallenge(
   ladder: CompetitionRow,
   challenger: Rung,
   opponent: Rung,
+  id: string | undefined,
 ): Promise<string> {
   const walkoverFrom = walkoverDay(dayIn(club.timeZone, now));
   const { id: matchId } = await db
     .insertInto('matches')
     .values({
+      id,
       clubId: club.id,
       competitionId: ladder.id,
       isChallenge: true,
