@@ -33,12 +33,16 @@ const QUEUE = {
   retryDelay: 5,
   retryBackoff: true,
   deleteAfterSeconds: 60 * 60,
+  heartbeatSeconds: 20,
 };
+// How often missed heartbeats are looked for. By default the job of a process that has died waits
+// 15 minutes, which is longer than an emailed code lasts.
+const SUPERVISION = { superviseIntervalSeconds: 15, monitorIntervalSeconds: 15 };
 // A new job wakes a worker at once. Polling picks up retries and delayed jobs.
 const WORKER = { burstWhenBatchFull: true, notifyPollingIntervalSeconds: 5 };
 
 export async function openJobQueue(connectionString: string, log: Logger): Promise<JobQueue> {
-  const boss = new PgBoss({ connectionString, max: 3, useListenNotify: true });
+  const boss = new PgBoss({ connectionString, max: 3, useListenNotify: true, ...SUPERVISION });
   boss.on('error', ({ message }) => log.warn({ reason: message }, 'job queue fault'));
   await boss.start();
 
