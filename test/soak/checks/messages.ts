@@ -1,0 +1,31 @@
+import { api } from '@league/contract';
+import type { Club, Member } from '../club/club.ts';
+import type { Stored } from '../club/stored.ts';
+import type { Rig } from '../rig/rig.ts';
+import { stragglers, type Findings, type LaterFindings } from './check.ts';
+
+// Time for a dead server's job to be taken over, and then to fail and be tried again.
+const PATIENCE_SECONDS = 150;
+
+export async function* everyCodeIsEmailed(club: Club, _: Stored, rig: Rig): LaterFindings {
+  const promised = club.ledger.acknowledged(api.requestCode).map(({ input }) => input.body.email);
+  const hasAll = ({ email }: Member): boolean =>
+    rig.delivered.filter(({ to }) => to === email).length >=
+    promised.filter((to) => to === email).length;
+  for (const { name } of await stragglers(club.members, PATIENCE_SECONDS, hasAll))
+    yield ['lost', `${name}'s sign-in code never came`];
+}
+
+/** A crash may lose a notification, by design, but nothing may repeat one. */
+export function* nobodyIsAskedTwice(_: Club, { matches }: Stored, { delivered }: Rig): Findings {
+  const requests = Map.groupBy(
+    delivered.filter(({ about }) => about?.type === 'confirmationRequest'),
+    ({ about }) => about?.id,
+  );
+  for (const { id, events } of matches) {
+    const scores = events.filter(({ kind }) => ['entered', 'edited', 'corrected'].includes(kind));
+    const byPhone = Map.groupBy(requests.get(id) ?? [], ({ to }) => to);
+    if ([...byPhone.values()].some(({ length }) => length > scores.length))
+      yield ['doubled', `someone was asked twice to confirm one score of match ${id}`];
+  }
+}
