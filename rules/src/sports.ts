@@ -50,6 +50,8 @@ export const SPORTS = Object.keys(VARIANTS) as readonly Sport[];
 export interface ScoreFormat {
   sport: Sport;
   scoring: Scoring;
+  /** In place of the sport's games, a match shares out this many points, and can be drawn. */
+  pointsTotal?: number | null;
 }
 
 /** The ways in which a sport can be scored, the usual one first. */

@@ -82,7 +82,7 @@ function tallyOf(circle: number, quotaAt: (distance: number) => Quota): Tally {
 }
 
 /** The Park–Miller generator. */
-function repeatableRandom(): () => number {
+export function repeatableRandom(): () => number {
   const modulus = 2 ** 31 - 1;
   let state = 1;
   return () => (state = (state * 48271) % modulus) / modulus;

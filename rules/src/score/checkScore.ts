@@ -1,6 +1,7 @@
 import { scoringRules, type ScoreFormat } from '../sports.ts';
 import { otherSide, type Game, type Side } from './game.ts';
 import { followScore, withoutEmptyRows, type GameEntry, type ScoreFault } from './progress.ts';
+import { checkShare } from './sharedPoints.ts';
 
 export const OUTCOMES = ['played', 'walkover', 'retired'] as const;
 export type Outcome = (typeof OUTCOMES)[number];
@@ -13,10 +14,12 @@ export interface Score<Row extends GameEntry = Game> {
   concededBy?: Side | null;
 }
 
-export type ScoreCheck = { ok: true; winner: Side } | ScoreFault;
+/** A draw has no winner. */
+export type ScoreCheck = { ok: true; winner: Side | null } | ScoreFault;
 
 /** Whether `games` is exactly one finished match. */
 export function checkScore(format: ScoreFormat, games: readonly GameEntry[]): ScoreCheck {
+  if (format.pointsTotal) return checkShare(format.pointsTotal, games);
   const { won, winner, fault } = followScore(scoringRules(format), games);
   if (fault) return fault;
   return winner ? { ok: true, winner } : faultAt(won.a + won.b + 1, 'match not finished');
@@ -26,6 +29,7 @@ export function checkScore(format: ScoreFormat, games: readonly GameEntry[]): Sc
 export function checkOutcome(format: ScoreFormat, score: Score<GameEntry>): ScoreCheck {
   const { games, outcome = 'played', concededBy } = score;
   if (outcome === 'played') return checkScore(format, games);
+  if (format.pointsTotal) return faultAt(1, 'only a match that was played out has a score');
 
   const hasPlay = withoutEmptyRows(games).length > 0;
   if (outcome === 'walkover' && hasPlay) return faultAt(1, 'a walkover has no score');

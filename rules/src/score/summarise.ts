@@ -3,9 +3,11 @@ import type { GameRule, ScoreFormat, ScoringRules } from '../sports.ts';
 import type { Score } from './checkScore.ts';
 import { isFinished, otherSide, winningScore, type Game, type Side, type Tally } from './game.ts';
 import { ruleFor } from './progress.ts';
+import { summariseShare } from './sharedPoints.ts';
 
 export interface Summary {
-  winner: Side;
+  /** Null for a draw. */
+  winner: Side | null;
   /** Games won, or sets in tennis and padel: the "3–1" of a result. */
   won: Tally;
   /** What games difference counts: games within sets for tennis and padel, never rallies. */
@@ -16,6 +18,7 @@ const UNPLAYED: Game = { a: 0, b: 0 };
 
 /** Totals a legal score. After a retirement, the winner is given all that they still needed. */
 export function summarise(format: ScoreFormat, score: Score): Summary {
+  if (format.pointsTotal) return summariseShare(score.games);
   const rules = scoringRules(format);
   const needed = gamesToWin(rules);
   const beneficiary = score.concededBy ? otherSide(score.concededBy) : null;

@@ -68,7 +68,7 @@ function credit(totals: Map<string, Totals>, own: Share, opposing: Share): void 
     row.points += own.points;
     row.played += 1;
     if (own.isWinner) row.won += 1;
-    else row.lost += 1;
+    if (opposing.isWinner) row.lost += 1;
     row.gamesFor += own.games;
     row.gamesAgainst += opposing.games;
   }

@@ -25,7 +25,8 @@ export const matchResult = record({
   outcome: choice(OUTCOMES),
   concededBy: choice(SIDES).nullable(),
   playedOn: day(),
-  winner: choice(SIDES),
+  /** Null for a draw. */
+  winner: choice(SIDES).nullable(),
   /** A member id. */
   enteredBy: id(),
 });

@@ -27,6 +27,10 @@ export const gridMatch = record({
   sideA: list(id()),
   sideB: list(id()),
   status: choice(MATCH_STATUSES),
-  confirmed: record({ outcome: choice(OUTCOMES), winner: choice(SIDES), won: game }).nullable(),
+  confirmed: record({
+    outcome: choice(OUTCOMES),
+    winner: choice(SIDES).nullable(),
+    won: game,
+  }).nullable(),
 });
 export type GridMatch = InferType<typeof gridMatch>;
