@@ -2,11 +2,12 @@ import { api, MOST_PROPOSED_TIMES, nameSide, type Slot } from '@league/contract'
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useWrite } from '../../api';
-import { Button, count, Loaded, Screen, showToast, Text, useGoBack } from '../../ui';
+import { Button, count, Loaded, Screen, showToast, Stack, Text, useGoBack } from '../../ui';
 import { opponentsIn } from '../matches/sides';
 import { useMatch } from '../matches/useMatch';
 import { ChosenSlots } from './ChosenSlots';
 import { SlotPicker } from './SlotPicker';
+import { NUDGE_MINUTES } from './slots';
 
 export function ProposeTimesScreen({ route }: StaticScreenProps<{ id: string }>): ReactNode {
   const { id } = route.params;
@@ -33,13 +34,19 @@ export function ProposeTimesScreen({ route }: StaticScreenProps<{ id: string }>)
         />
       }
     >
-      <Text colour="muted">Choose up to {MOST_PROPOSED_TIMES}, by the club's clock.</Text>
+      {/* It takes the spare room, which puts the pad under the thumb. */}
+      <Stack style={{ flexGrow: 1 }}>
+        <Text colour="muted">
+          Choose up to {MOST_PROPOSED_TIMES}, by the club's clock. You can then move each by{' '}
+          {NUDGE_MINUTES} minutes to fit a court.
+        </Text>
+        <ChosenSlots slots={slots} onChange={setSlots} />
+      </Stack>
       <Loaded read={read}>
         {({ match }) => (
           <SlotPicker endDate={match.competition.endDate} slots={slots} onChange={setSlots} />
         )}
       </Loaded>
-      <ChosenSlots slots={slots} onChange={setSlots} />
     </Screen>
   );
 }

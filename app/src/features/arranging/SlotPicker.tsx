@@ -66,5 +66,5 @@ export function SlotPicker({ endDate, slots, onChange }: Props): ReactNode {
 const styles = StyleSheet.create({
   strip: { marginHorizontal: -space.lg },
   days: { paddingHorizontal: space.lg, paddingBottom: space.xs },
-  time: { minWidth: '22.5%' },
+  time: { minWidth: 80, flexGrow: 1 },
 });

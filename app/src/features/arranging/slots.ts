@@ -7,9 +7,10 @@ const MINUTES_IN_DAY = 24 * 60;
 /** Courts are often booked in 40 or 45 minutes, which this step reaches from any half hour. */
 export const NUDGE_MINUTES = 5;
 
+/** Twelve in each, which fill the pad's rows at any width. */
 export const TIMES_OF_DAY = {
   Morning: halfHours(6, 12),
-  Afternoon: halfHours(12, 17),
+  Afternoon: halfHours(12, 18),
   Evening: halfHours(17, 23),
 };
 export type PartOfDay = keyof typeof TIMES_OF_DAY;
