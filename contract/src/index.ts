@@ -18,6 +18,8 @@ export * from './features/clubs/schemas.ts';
 export * from './features/competitions/schemas.ts';
 export * from './features/contacts/schemas.ts';
 export * from './features/entrants/schemas.ts';
+export * from './features/exports/schemas.ts';
+export * from './features/imports/schemas.ts';
 export * from './features/invites/schemas.ts';
 export * from './features/ladders/schemas.ts';
 export * from './features/matches/schemas.ts';

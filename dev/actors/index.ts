@@ -4,6 +4,7 @@ export * from './clubs.ts';
 export * from './competitions.ts';
 export * from './entrants.ts';
 export * from './games.ts';
+export * from './imports.ts';
 export * from './ladders.ts';
 export * from './people.ts';
 export * from './photos.ts';

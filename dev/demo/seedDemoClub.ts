@@ -6,6 +6,7 @@ import { seedArranging } from './arranging.ts';
 import { seedBoxLeague } from './boxLeague.ts';
 import { DEMO_ADMIN, DEMO_PLAYERS, type Demo } from './cast.ts';
 import { seedFormats } from './formats.ts';
+import { seedImports } from './imports.ts';
 import { seedLadders } from './ladders.ts';
 import { seedMembers } from './members.ts';
 import { seedPhotos } from './photos.ts';
@@ -38,6 +39,7 @@ export async function seedDemoClub(stage: Stage): Promise<Demo> {
   await seedAnnouncements(demo);
   await seedPhotos(demo);
   await seedSponsors(demo);
+  await seedImports(demo);
   await seedMembers(demo);
   return demo;
 }

@@ -25,7 +25,9 @@ import { PhoneNumberScreen } from '../features/contacts/PhoneNumberScreen';
 import { ScreenBoundary } from '../features/crashes/ScreenBoundary';
 import { AddPlayersScreen } from '../features/entrants/AddPlayersScreen';
 import { EntrantsScreen } from '../features/entrants/EntrantsScreen';
+import { ExportScreen } from '../features/exports/ExportScreen';
 import { MyFixturesScreen } from '../features/fixtures/MyFixturesScreen';
+import { ImportScreen } from '../features/imports/ImportScreen';
 import { InvitesScreen } from '../features/invites/InvitesScreen';
 import { JoinClubScreen } from '../features/invites/JoinClubScreen';
 import { RungScreen } from '../features/ladders/RungScreen';
@@ -48,7 +50,7 @@ import { SponsorsScreen } from '../features/sponsors/SponsorsScreen';
 import { SubscribeScreen } from '../features/subscription/SubscribeScreen';
 import { StackLayout } from './StackLayout';
 import { Tabs } from './Tabs';
-import { during, useHasAdminTools } from './useStage';
+import { during, useHasAdminTools, useIsAdmin } from './useStage';
 
 /** Every screen. The first one that a stage allows is where that stage starts. */
 export const RootStack = createNativeStackNavigator({
@@ -99,6 +101,7 @@ export const RootStack = createNativeStackNavigator({
         EditCompetition: EditCompetitionScreen,
         Entrants: EntrantsScreen,
         EditSponsor: EditSponsorScreen,
+        Import: ImportScreen,
         Invites: InvitesScreen,
         ManageAnnouncements: ManageAnnouncementsScreen,
         NewAnnouncement: NewAnnouncementScreen,
@@ -110,6 +113,7 @@ export const RootStack = createNativeStackNavigator({
         Subscription: SubscribeScreen,
       },
     },
+    AnyAdmin: { if: useIsAdmin, screens: { Export: ExportScreen } },
     SignedIn: {
       if: during('noClub', 'applying', 'unsubscribed', 'inClub'),
       screens: {

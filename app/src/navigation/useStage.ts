@@ -21,7 +21,12 @@ export function during(...stages: Stage[]): () => boolean {
   };
 }
 
+export function useIsAdmin(): boolean {
+  const role = useCurrentMembership()?.role;
+  return useStage() !== 'signedOut' && role === 'admin';
+}
+
 export function useHasAdminTools(): boolean {
-  const isAdmin = useCurrentMembership()?.role === 'admin';
+  const isAdmin = useIsAdmin();
   return useStage() === 'inClub' && isAdmin;
 }

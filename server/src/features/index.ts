@@ -12,8 +12,10 @@ import { clubRoutes } from './clubs/routes.ts';
 import { competitionRoutes } from './competitions/routes.ts';
 import { contactRoutes } from './contacts/routes.ts';
 import { entrantRoutes } from './entrants/routes.ts';
+import { exportRoutes } from './exports/routes.ts';
 import { fixtureRoutes } from './fixtures/routes.ts';
 import { homeRoutes } from './home/routes.ts';
+import { importRoutes } from './imports/routes.ts';
 import { inviteRoutes } from './invites/routes.ts';
 import { ladderRoutes } from './ladders/routes.ts';
 import { liveRoutes } from './live/routes.ts';
@@ -46,8 +48,10 @@ export const routes: Route[] = [
   ...competitionRoutes,
   ...contactRoutes,
   ...entrantRoutes,
+  ...exportRoutes,
   ...fixtureRoutes,
   ...homeRoutes,
+  ...importRoutes,
   ...inviteRoutes,
   ...ladderRoutes,
   ...liveRoutes,

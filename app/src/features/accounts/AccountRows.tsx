@@ -5,6 +5,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { ListRow, RowGroup } from '../../ui';
 import { useCurrentMembership } from '../clubs/currentClub';
+import { MyDataRow } from '../exports/MyDataRow';
 import { LeaveClubRow } from '../members/LeaveClubRow';
 import { SignOutRow } from './SignOutRow';
 
@@ -21,6 +22,7 @@ export function AccountRows(): ReactNode {
           onPress={() => navigation.navigate('Devices')}
         />
         <ListRow glyph={FileLock} title="Privacy" onPress={() => navigation.navigate('Privacy')} />
+        <MyDataRow />
         <SignOutRow />
       </RowGroup>
       <RowGroup>

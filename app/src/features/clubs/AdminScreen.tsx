@@ -13,6 +13,8 @@ import type { ReactNode } from 'react';
 import { useRead } from '../../api';
 import { ListRow, RowGroup, Screen, Section } from '../../ui';
 import { BehindRow } from '../chasing/BehindRow';
+import { ExportClubRow } from '../exports/ExportClubRow';
+import { ImportRow } from '../imports/ImportRow';
 import { useClub } from './currentClub';
 
 export function AdminScreen(): ReactNode {
@@ -54,6 +56,7 @@ export function AdminScreen(): ReactNode {
         <RowGroup>
           <ListRow glyph={Users} title="Members" onPress={() => navigation.navigate('Members')} />
           <ListRow glyph={QrCode} title="Invites" onPress={() => navigation.navigate('Invites')} />
+          <ImportRow />
         </RowGroup>
       </Section>
       <Section title="Club">
@@ -73,6 +76,7 @@ export function AdminScreen(): ReactNode {
             title="Club details"
             onPress={() => navigation.navigate('EditClub')}
           />
+          <ExportClubRow />
           <ListRow
             glyph={CreditCard}
             title="Subscription"

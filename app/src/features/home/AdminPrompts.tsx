@@ -10,13 +10,11 @@ type Summary = NonNullable<Reply<typeof api.getHome>['admin']>;
 
 const FIRST_STEPS = {
   invite: {
-    step: 1,
     label: 'Invite players',
     screen: 'Invites',
     detail: 'Share one code with the whole club. Players join for free.',
   },
   start: {
-    step: 2,
     label: 'Start a competition',
     screen: 'NewCompetition',
     detail: 'Set up a box league, a ladder or a round of fixtures.',
@@ -59,13 +57,20 @@ export function AdminPrompts({
           )}
         </RowGroup>
       )}
-      {!hasCompetition && (
+      {!(hasPlayers && hasCompetition) && (
         <Card>
           <Text variant="label" colour="accent">
-            Step {next.step} of 2
+            Step {hasPlayers || hasCompetition ? 2 : 1} of 2
           </Text>
           <Text>{next.detail}</Text>
           <Button label={next.label} onPress={() => navigation.navigate(next.screen)} />
+          {!hasCompetition && (
+            <Button
+              kind="secondary"
+              label="Import a spreadsheet"
+              onPress={() => navigation.navigate('Import')}
+            />
+          )}
         </Card>
       )}
     </>

@@ -2,8 +2,9 @@ import { api, type Foothold } from '@league/contract';
 import { addDays, CHALLENGE } from '@league/rules';
 import { useState, type ReactNode } from 'react';
 import { newId, useWrite } from '../../api';
-import { Button, nameFullDay, RowGroup, Sheet, showToast, Text } from '../../ui';
+import { Button, nameFullDay, Notice, RowGroup, Sheet, showToast, Text } from '../../ui';
 import { useToday } from '../clubs/currentClub';
+import { describeNoAccount } from '../members/withoutAccount';
 import { RungRow } from './RungRow';
 
 interface Props {
@@ -20,6 +21,7 @@ export function ChallengeSheet({ foothold, opponentId, onClose }: Props): ReactN
   const [chosenId, choose] = useState(opponentId);
   const [draftId] = useState(newId);
   const chosen = inReach.find((rung) => rung.id === chosenId);
+  const noAccount = chosen && describeNoAccount(chosen.members);
   const send = useWrite(api.sendChallenge, () => {
     showToast('Challenge sent');
     onClose();
@@ -40,6 +42,7 @@ export function ChallengeSheet({ foothold, opponentId, onClose }: Props): ReactN
           <Text colour="muted">
             Win, and you take rung {chosen.rung}. Lose, and nothing moves. {timeToPlay}
           </Text>
+          {noAccount ? <Notice title={noAccount} detail="Tell them about it yourself." /> : null}
           <Button
             label="Send challenge"
             busy={send.isPending}

@@ -16,6 +16,7 @@ import {
 import { useClub } from '../clubs/currentClub';
 import { ApplicantRow } from './ApplicantRow';
 import { DeclineSheet } from './DeclineSheet';
+import { useLinks } from './useLinks';
 
 export function ApprovalsScreen(): ReactNode {
   const club = useClub();
@@ -27,13 +28,15 @@ export function ApprovalsScreen(): ReactNode {
   const approving = approval.isPending ? approval.variables.body.memberIds : [];
 
   const listed = itemsOf(applicants.data);
+  const linking = useLinks(listed);
   const isPicking = ticked !== null && listed.length > 1;
   const chosen = isPicking ? listed.filter(({ id }) => ticked.includes(id)) : listed;
   const howMany = isPicking || applicants.hasNextPage ? chosen.length : `all ${chosen.length}`;
 
   function approve(people: Member[]): void {
     const memberIds = people.map(({ id }) => id);
-    approval.mutate({ id: club.id, body: { memberIds, decision: 'approve' } });
+    const links = linking.linksOf(memberIds);
+    approval.mutate({ id: club.id, body: { memberIds, decision: 'approve', links } });
   }
 
   return (
@@ -94,9 +97,11 @@ export function ApprovalsScreen(): ReactNode {
                 onDecline={() => setDeclining([person])}
               />
             )}
+            {person.canLink && linking.rowFor(person)}
           </RowGroup>
         )}
       />
+      {linking.sheet}
       {declining && (
         <DeclineSheet
           applicants={declining}

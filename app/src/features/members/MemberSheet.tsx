@@ -1,5 +1,6 @@
 import { api, type Member, type Role } from '@league/contract';
 import { useNavigation } from '@react-navigation/native';
+import Pencil from 'lucide-react-native/icons/pencil';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import ShieldOff from 'lucide-react-native/icons/shield-off';
 import UserMinus from 'lucide-react-native/icons/user-minus';
@@ -7,6 +8,7 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import { useState, type ReactNode } from 'react';
 import { useWrite } from '../../api';
 import { ConfirmSheet, ListRow, RowGroup, Sheet, showToast } from '../../ui';
+import { MemberDetailsSheet } from './MemberDetailsSheet';
 
 interface Props {
   member: Member;
@@ -33,9 +35,10 @@ const ROLE_CHANGES = {
 
 export function MemberSheet({ member, onClose }: Props): ReactNode {
   const navigation = useNavigation();
-  const [question, setQuestion] = useState<'role' | 'removal' | null>(null);
+  const [question, setQuestion] = useState<'details' | 'role' | 'removal' | null>(null);
   const { label, glyph } = ROLE_CHANGES[member.role];
 
+  if (question === 'details') return <MemberDetailsSheet member={member} onClose={onClose} />;
   if (question === 'role') return <RoleQuestion member={member} onClose={onClose} />;
   if (question === 'removal') return <RemovalQuestion member={member} onClose={onClose} />;
   return (
@@ -49,8 +52,14 @@ export function MemberSheet({ member, onClose }: Props): ReactNode {
             navigation.navigate('Player', { id: member.id });
           }}
         />
-        {member.hasAccount && (
+        {member.hasAccount ? (
           <ListRow glyph={glyph} title={label} onPress={() => setQuestion('role')} />
+        ) : (
+          <ListRow
+            glyph={Pencil}
+            title="Edit name or email"
+            onPress={() => setQuestion('details')}
+          />
         )}
         <ListRow
           danger
@@ -84,7 +93,7 @@ function RoleQuestion({ member, onClose }: Props): ReactNode {
   );
 }
 
-function RemovalQuestion({ member: { id, name }, onClose }: Props): ReactNode {
+function RemovalQuestion({ member: { id, name, hasAccount }, onClose }: Props): ReactNode {
   const write = useWrite(api.removeMember, () => {
     showToast(`${name} was removed`);
     onClose();
@@ -92,7 +101,7 @@ function RemovalQuestion({ member: { id, name }, onClose }: Props): ReactNode {
   return (
     <ConfirmSheet
       title={`Remove ${name}?`}
-      detail="They lose access at once, and their unplayed matches are cancelled. Their results stay and still count."
+      detail={`${hasAccount ? 'They lose access at once, and their' : 'Their'} unplayed matches are cancelled. Their results stay and still count.`}
       action={{
         label: 'Remove member',
         busy: write.isPending,

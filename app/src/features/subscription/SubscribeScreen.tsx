@@ -1,9 +1,10 @@
 import { isSubscribed } from '@league/contract';
 import type { ReactNode } from 'react';
-import { Button, FailureNotice, NotLoaded, Notice, Screen, Stack } from '../../ui';
+import { Button, FailureNotice, NotLoaded, Notice, RowGroup, Screen, Stack } from '../../ui';
 import { AccountRows } from '../accounts/AccountRows';
 import { ClubSwitcher } from '../clubs/ClubSwitcher';
 import { useClub } from '../clubs/currentClub';
+import { ExportClubRow } from '../exports/ExportClubRow';
 import { BillingWait } from './BillingWait';
 import { describeStatus } from './describeStatus';
 import { NextStep } from './NextStep';
@@ -26,6 +27,11 @@ export function SubscribeScreen(): ReactNode {
       <Notice {...describeStatus(club, plan?.payment)} />
       {plan && <PlanCard plan={plan} showsPrice={billing.maySell} />}
       <Actions billing={billing} />
+      {club.subscriptionStatus === 'expired' && (
+        <RowGroup>
+          <ExportClubRow />
+        </RowGroup>
+      )}
       {isGate && <AccountRows />}
     </Screen>
   );

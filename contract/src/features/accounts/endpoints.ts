@@ -1,14 +1,7 @@
 import { endpoint } from '../../endpoint.ts';
 import { choice, email, id, nothing, record } from '../../fields.ts';
-import {
-  account,
-  codeRequest,
-  displayName,
-  emailedCode,
-  newPassword,
-  newSession,
-  password,
-} from './schemas.ts';
+import { displayName } from '../members/schemas.ts';
+import { account, codeRequest, emailedCode, newPassword, newSession, password } from './schemas.ts';
 
 export const signUp = endpoint({
   method: 'POST',

@@ -1,11 +1,9 @@
 import type { InferType } from 'yup';
-import { flag, id, line, list, record, typed, words } from '../../fields.ts';
+import { flag, id, list, record, typed, words } from '../../fields.ts';
 import { membership } from '../clubs/schemas.ts';
 
 export const CODE_DIGITS = 6;
 export const CODE_MINUTES = 10;
-
-export const displayName = () => line(40).min(2).required('Enter a name');
 
 export const password = () =>
   typed((text) => text.normalize('NFKC'))

@@ -1,15 +1,48 @@
 import { endpoint } from '../../endpoint.ts';
-import { choice, distinctList, id, line, nothing, pageOf, paging, record } from '../../fields.ts';
-import { member, ROLES } from './schemas.ts';
+import {
+  choice,
+  distinctList,
+  id,
+  line,
+  list,
+  nothing,
+  pageOf,
+  paging,
+  record,
+} from '../../fields.ts';
+import { applicant, applicantLink, member, memberDetails, ROLES } from './schemas.ts';
 
 export const listMembers = endpoint({
   method: 'GET',
   path: '/clubs/:id/members',
   access: 'admin',
-  summary: 'Active members by name, optionally only those not entered in a competition',
-  query: record({ ...paging, search: line(40), notInCompetition: id().optional() }),
+  summary: 'Active members by name, optionally only those outside a competition or with no account',
+  query: record({
+    ...paging,
+    search: line(40),
+    notInCompetition: id().optional(),
+    account: choice(['none']).optional(),
+  }),
   reply: pageOf(member),
   follows: ['members', 'competitions'],
+});
+
+export const addMember = endpoint({
+  method: 'POST',
+  path: '/clubs/:id/members',
+  access: 'admin',
+  summary: 'Adds someone who has no account, to play under their name',
+  body: memberDetails,
+  reply: record({ id: id() }),
+});
+
+export const editMember = endpoint({
+  method: 'PUT',
+  path: '/memberships/:id/details',
+  access: 'admin',
+  summary: 'Changes the name or the email of someone who has no account',
+  body: memberDetails,
+  reply: nothing,
 });
 
 export const listApplicants = endpoint({
@@ -18,7 +51,7 @@ export const listApplicants = endpoint({
   access: 'admin',
   summary: 'People waiting for approval, longest wait first',
   query: record(paging),
-  reply: pageOf(member),
+  reply: pageOf(applicant),
   follows: ['members'],
 });
 
@@ -30,6 +63,8 @@ export const decideApplicants = endpoint({
   body: record({
     memberIds: distinctList(id()).min(1).max(1000),
     decision: choice(['approve', 'decline']),
+    /** For those of them who, once approved, take over a place and its history. */
+    links: list(applicantLink).max(1000).optional(),
   }),
   reply: nothing,
 });

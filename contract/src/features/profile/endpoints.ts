@@ -1,7 +1,7 @@
 import { endpoint } from '../../endpoint.ts';
 import { nothing, pageOf, paging, record } from '../../fields.ts';
-import { displayName } from '../accounts/schemas.ts';
 import { match } from '../matches/schemas.ts';
+import { displayName } from '../members/schemas.ts';
 import { playerProfile } from './schemas.ts';
 
 export const getPlayer = endpoint({

@@ -29,6 +29,7 @@ export async function editCompetition(
   const competition = await ctx.db
     .updateTable('competitions')
     .set({ ...settings, ...(startsAgain && { status: 'draft', finishedAt: null, cycleCount: 1 }) })
+    .$if(changes('type', 'boxSize'), (update) => update.set({ boxesGiven: false }))
     .where('id', '=', id)
     .returningAll()
     .executeTakeFirstOrThrow();

@@ -15,6 +15,8 @@ export interface CompetitionTables {
     startDate: Day;
     endDate: Day | null;
     boxSize: number | null;
+    /** The draft's boxes came from a list, and keep their sizes instead of being filled evenly. */
+    boxesGiven: Generated<boolean>;
     returnLeg: Generated<boolean>;
     cycleCount: Generated<number>;
     status: Generated<CompetitionStatus>;

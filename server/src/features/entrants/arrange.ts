@@ -11,18 +11,37 @@ export async function arrangeDraft(
   competition: CompetitionRow,
   reorder = (seeded: Placed[]): Placed[] => seeded,
 ): Promise<void> {
-  const seeded = reorder((await loadEntrants(ctx, competition.id)).filter(isCurrent));
-  const boxes = competition.boxSize ? fillBoxes(seeded, competition.boxSize) : [seeded];
-  const places = boxes
-    .flatMap((entrants, index) => entrants.map(({ id }) => ({ id, box: index + 1 })))
-    .map((place, index) => ({ ...place, seed: index + 1 }));
+  const current = (await loadEntrants(ctx, competition.id)).filter(isCurrent);
+  const sizes = boxesOf(competition, current).map(({ length }) => length);
+  await storeSeeding(ctx, competition.id, reorder(current), sizes);
+}
+
+/** Cuts a draft's seeding into boxes of these sizes. They hold until its box size is changed. */
+export async function giveBoxes(ctx: Context, id: string, sizes: number[]): Promise<void> {
+  await ctx.db.updateTable('competitions').set({ boxesGiven: true }).where('id', '=', id).execute();
+  await storeSeeding(ctx, id, await loadEntrants(ctx, id), sizes);
+}
+
+function boxesOf({ boxSize, boxesGiven }: CompetitionRow, entrants: Placed[]): Placed[][] {
+  if (boxesGiven) return [...Map.groupBy(entrants, ({ box }) => box).values()];
+  return boxSize ? fillBoxes(entrants, boxSize) : [entrants];
+}
+
+async function storeSeeding(
+  ctx: Context,
+  competitionId: string,
+  seeded: Placed[],
+  sizes: number[],
+): Promise<void> {
+  const boxes = sizes.flatMap((size, index) => Array<number>(size).fill(index + 1));
+  const places = seeded.map(({ id }, index) => ({ id, seed: index + 1, box: boxes[index] }));
 
   await sql`
     update entrants e set seed = place.seed, box = place.box
     from ${recordSet(places)} as place (id uuid, seed integer, box integer)
     where e.id = place.id and (e.seed, e.box) != (place.seed, place.box)
   `.execute(ctx.db);
-  await countEntrants(ctx, competition.id);
+  await countEntrants(ctx, competitionId);
 }
 
 export async function countEntrants({ db }: Context, competitionId: string): Promise<void> {

@@ -1,5 +1,6 @@
 import { entrantNoun, fewestEntrants, LIMITS, Refusal } from '@league/contract';
 import type { CompetitionRow } from '../competitions/tables.ts';
+import type { Placed } from './queries.ts';
 
 type Shape = Pick<CompetitionRow, 'type' | 'format'>;
 
@@ -15,16 +16,23 @@ export function refuseTooMany({ type, format }: Shape, count: number, field: str
 }
 
 export function refuseTooFew(competition: CompetitionRow): void {
-  const { status, entrantCount, boxCount } = competition;
-  const fewest = fewestEntrants(competition);
-  const enough = `at least ${fewest} ${entrantNoun(competition)}s`;
-  if (entrantCount < fewest) throw Refusal.ofField('entrants', `Add ${enough} first`);
+  if (competition.entrantCount < fewestEntrants(competition))
+    throw Refusal.ofField('entrants', `Add ${enoughFor(competition)} first`);
+}
 
-  const inBottomBox = Math.floor(entrantCount / boxCount);
-  if (status === 'draft' && inBottomBox < fewest) {
+export function refuseSmallBox(competition: CompetitionRow, entrants: Placed[]): void {
+  for (const [box, { length }] of [...Map.groupBy(entrants, ({ box }) => box)].reverse()) {
+    if (length >= fewestEntrants(competition)) continue;
+    const way = competition.boxesGiven
+      ? 'Empty it, or change the box size to fill the boxes afresh'
+      : 'Add players, or choose a bigger box size';
     throw Refusal.ofField(
       'boxSize',
-      `A box needs ${enough}, and box ${boxCount} has ${inBottomBox}. Add players, or choose a bigger box size`,
+      `A box needs ${enoughFor(competition)}, and box ${box} has ${length}. ${way}`,
     );
   }
+}
+
+function enoughFor(competition: Shape): string {
+  return `at least ${fewestEntrants(competition)} ${entrantNoun(competition)}s`;
 }

@@ -31,9 +31,10 @@ function newBoxesFor(
   fresh: Newcomer[],
   inBottomBox: number,
 ): Newcomer[][] {
-  const { boxSize, status } = competition;
+  const { boxSize, status, boxesGiven } = competition;
+  const isRefilled = status === 'draft' && !boxesGiven;
   const fitsBottomBox = fresh.length < BOX_SIZE.min && inBottomBox + fresh.length <= BOX_SIZE.max;
-  if (!boxSize || status === 'draft' || fresh.length === 0 || fitsBottomBox) return [];
+  if (!boxSize || isRefilled || fresh.length === 0 || fitsBottomBox) return [];
 
   const fewest = fewestEntrants(competition);
   const boxes = [boxSize, BOX_SIZE.max]

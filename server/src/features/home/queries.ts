@@ -34,7 +34,7 @@ function getAdminSummary({ db, club, member }: ClubContext): Promise<Home['admin
       sql<number>`(select count(*) from photos where ${inClub} and queued_at is not null)`.as(
         'photos',
       ),
-      sql<boolean>`exists (select from memberships where ${inClub} and status = 'active' and id != ${member.id})`.as(
+      sql<boolean>`exists (select from memberships where ${inClub} and status = 'active' and user_id is not null and id != ${member.id})`.as(
         'hasPlayers',
       ),
       sql<boolean>`exists (select from competitions where ${inClub} and status != 'draft')`.as(

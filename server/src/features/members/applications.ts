@@ -4,11 +4,12 @@ import { anyOf } from '../../db/expressions.ts';
 import { publishChange } from '../live/signals.ts';
 import { notifyMembers } from '../notifications/notifyMembers.ts';
 import { lockAsAdmin } from './lastAdmin.ts';
+import { linkApplicant } from './linking.ts';
 
 /** Anyone whom another admin has already dealt with is left as they are. */
 export async function decideApplicants(
   ctx: ClubContext,
-  { memberIds, decision }: Body<typeof api.decideApplicants>,
+  { memberIds, decision, links = [] }: Body<typeof api.decideApplicants>,
 ): Promise<void> {
   const { db, club, now } = ctx;
   await lockAsAdmin(ctx);
@@ -20,6 +21,13 @@ export async function decideApplicants(
     .execute();
   if (known.length < memberIds.length) throw Refusal.notFound();
 
+  const linked = [];
+  for (const link of links) {
+    if (decision !== 'approve' || !memberIds.includes(link.applicantId))
+      throw Refusal.ofField('links', 'Only someone who is being approved can be linked');
+    if (await linkApplicant(ctx, link)) linked.push(link.memberId);
+  }
+
   const decided = await db
     .updateTable('memberships')
     .set({ status: decision === 'approve' ? 'active' : 'declined', joinedAt: now })
@@ -30,7 +38,7 @@ export async function decideApplicants(
   if (decision === 'approve') {
     await notifyMembers(
       ctx,
-      { memberIds: decided.map(({ id }) => id) },
+      { memberIds: [...linked, ...decided.map(({ id }) => id)] },
       {
         title: club.name,
         body: "You're in. Your request to join was approved.",

@@ -28,7 +28,7 @@ export async function endMembership(ctx: Context, place: Place): Promise<void> {
   // First, so that anyone entering them in a competition has either finished or will be refused.
   await ctx.db
     .updateTable('memberships')
-    .set({ status: 'removed', role: 'member' })
+    .set({ status: 'removed', role: 'member', listedEmail: null })
     .where('id', '=', place.id)
     .execute();
   await withdrawEverywhere(ctx, place);

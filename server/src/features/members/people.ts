@@ -5,7 +5,10 @@ import { sql, type RawBuilder } from 'kysely';
 export function peopleIn(column: string): RawBuilder<Person[]> {
   return sql`to_json(array(
     select (
-      select json_build_object('id', person.id, 'name', person.name, 'photoUrl', person.photo_url)
+      select json_build_object(
+        'id', person.id, 'name', person.name, 'photoUrl', person.photo_url,
+        'hasAccount', person.user_id is not null
+      )
       from memberships person where person.id = wanted.id
     )
     from unnest(${sql.ref(column)}) as wanted (id)

@@ -1,7 +1,8 @@
-import type { api, Member, MembershipStatus, Page, Query } from '@league/contract';
+import type { api, Applicant, Member, MembershipStatus, Page, Query } from '@league/contract';
 import { sql } from 'kysely';
 import type { ClubContext } from '../../context.ts';
 import { pageThrough, type PageQuery } from '../../db/page.ts';
+import { HAS_HISTORY, SUGGESTION } from './linking.ts';
 
 function membersWith({ db, club }: ClubContext, status: MembershipStatus) {
   return db
@@ -11,6 +12,7 @@ function membersWith({ db, club }: ClubContext, status: MembershipStatus) {
       'm.name',
       'm.photoUrl',
       'm.role',
+      'm.listedEmail as email',
       'm.joinedAt',
       sql<boolean>`m.user_id is not null`.as('hasAccount'),
     ])
@@ -26,6 +28,7 @@ export function listMembers(
   // Each word may be anywhere in the name. `searchable` also strips the wildcards of `like`.
   for (const word of query.search?.match(/[^ -]+/g) ?? [])
     members = members.where('m.searchName', 'like', sql<string>`'%' || searchable(${word}) || '%'`);
+  if (query.account) members = members.where('m.userId', 'is', null);
   if (query.notInCompetition) {
     members = members.where(sql<boolean>`not exists (
       select from entrant_members em join entrants e on e.id = em.entrant_id
@@ -35,6 +38,13 @@ export function listMembers(
   return pageThrough(members, query);
 }
 
-export function listApplicants(ctx: ClubContext, query: PageQuery): Promise<Page<Member>> {
-  return pageThrough(membersWith(ctx, 'pending').orderBy('m.joinedAt').orderBy('m.id'), query);
+export function listApplicants(ctx: ClubContext, query: PageQuery): Promise<Page<Applicant>> {
+  const canLink = sql<boolean>`exists (
+    select from memberships where club_id = ${ctx.club.id} and status = 'active' and user_id is null
+  ) and not ${HAS_HISTORY}`;
+  const applicants = membersWith(ctx, 'pending')
+    .select([canLink.as('canLink'), SUGGESTION.as('suggestion')])
+    .orderBy('m.joinedAt')
+    .orderBy('m.id');
+  return pageThrough(applicants, query);
 }

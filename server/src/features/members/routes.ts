@@ -4,9 +4,12 @@ import { decideApplicants, dropApplication } from './applications.ts';
 import { leaveClub, removeMember } from './leaving.ts';
 import { listApplicants, listMembers } from './queries.ts';
 import { setRole } from './roles.ts';
+import { addMember, editMember } from './withoutAccount.ts';
 
 export const memberRoutes = [
   route(api.listMembers, (ctx, { query }) => listMembers(ctx, query)),
+  atomicRoute(api.addMember, (ctx, { body }) => addMember(ctx, body)),
+  atomicRoute(api.editMember, (ctx, { id, body }) => editMember(ctx, id, body)),
   route(api.listApplicants, (ctx, { query }) => listApplicants(ctx, query)),
   atomicRoute(api.decideApplicants, (ctx, { body }) => decideApplicants(ctx, body)),
   atomicRoute(api.dropApplication, (ctx, { id }) => dropApplication(ctx, id)),

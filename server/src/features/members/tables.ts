@@ -15,6 +15,10 @@ export interface MemberTables {
     name: string;
     /** The name without case, accents or punctuation, for searching and sorting. */
     searchName: Derived<string>;
+    /** The name that an admin first listed them under, by which a later import knows them. */
+    listedName: string | null;
+    /** For admins only, and only while they are a member with no account. */
+    listedEmail: string | null;
     /** Set only once the club has approved the photo. */
     photoUrl: string | null;
     role: Generated<Role>;

@@ -26,6 +26,7 @@ export async function deleteAccount(ctx: UserContext): Promise<void> {
     .set({
       userId: null,
       name: FORMER_MEMBER,
+      listedName: null,
       photoUrl: null,
       status: 'removed',
       accountDeleted: true,
