@@ -13,6 +13,16 @@ export async function ownClubData(ctx: Context, clubId: string, memberId: string
   return {
     competitions: recordsOf(await tablesSheet(ctx, isTheirEntrant)),
     results: recordsOf(await resultsSheet(ctx, sql`m.players && ${[memberId]}`)),
+    sharedNumber: await db
+      .selectFrom('sharedNumbers')
+      .select(['number', 'ways'])
+      .where('memberId', '=', memberId)
+      .executeTakeFirst(),
+    remindersSent: await db
+      .selectFrom('reminders')
+      .select(['kind', 'sentAt'])
+      .where('memberId', '=', memberId)
+      .execute(),
     photos: await db
       .selectFrom('photos')
       .select(['context', 'status', 'url', 'createdAt'])

@@ -8,6 +8,14 @@ export async function ownData(ctx: UserContext): Promise<object> {
   const account = await db
     .selectFrom('users')
     .select(['displayName as name', 'email', 'biometricEnabled', 'createdAt'])
+    .select([
+      sql<string[]>`array(select kind from muted_reminders where user_id = users.id)`.as(
+        'remindersOff',
+      ),
+      sql<boolean>`exists (select from calendar_feeds where user_id = users.id)`.as(
+        'hasCalendarFeed',
+      ),
+    ])
     .where('id', '=', userId)
     .executeTakeFirst();
   const devices = await db

@@ -9,7 +9,7 @@ const NAMES_A_BOX = new RegExp(`^(?:${BOX_WORD})(?![a-z])`, 'i');
 
 /** 3 for "3", "3rd", "Box 3", "Division C" or "C". */
 export function readPlace(cell: string): number | null {
-  const [, digits, letter] = PLACE.exec(cell) ?? [];
+  const [, digits, letter] = PLACE.exec(cell.normalize('NFKC')) ?? [];
   // "Poole" is a surname, and not pool E.
   if (letter) return /[a-z]{2}:?$/i.test(cell) ? null : parseInt(letter, 36) - 9;
   return Number(digits) || null;

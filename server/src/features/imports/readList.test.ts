@@ -43,10 +43,16 @@ test.each(
     'with first and last names apart': `Forename,Surname,Email,Box\n${BODY.replaceAll(' ', ',')}`,
     'with surnames first': CLEAN.replace(/^(\S+) (\S+?),/gm, '"$2, $1",'),
     'with boxes in words or letters': CLEAN.replaceAll(',1', ',Box 1').replaceAll(',2', ',B'),
+    'with ruled lines': `Name|Email|Box\n---|---|---\n${BODY.replaceAll(',', ' | ')}=====`,
     'with no header': `Members 2027\n${BODY}`,
     'with no header, and names apart': BODY.replaceAll(' ', ','),
     'as typed under headings':
       'Box 1\nZoë Müller <zoe@example.com>\nGary Player\n\nBOX 2:\nSeán Box - sean@example.com\nMei Poole mei@example.com',
+    'behind a cover sheet': await writeXlsxFile([
+      { sheet: 'Cover', data: [['Riverside']] },
+      { sheet: 'Members', data: PEOPLE },
+      { sheet: 'Spare', data: [] },
+    ]).toBuffer(),
     'as a workbook': await workbook([['Members'], [], ['Name', 'Email', 'Box'], ...PEOPLE]),
   }),
 )('a list reads the same %s', async (_, list) => {

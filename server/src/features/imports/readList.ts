@@ -21,7 +21,8 @@ export async function readList(file: Buffer): Promise<{ rows: Listed[]; notes: s
     .flatMap((cells, index) =>
       cells.some(Boolean) ? { line: index + 1, cells: cells.map(tidy) } : [],
     )
-    .filter(({ cells }) => cells.some(Boolean));
+    // Empty rows go, and so do ruled lines.
+    .filter(({ cells }) => cells.some((cell) => /[\p{L}\p{N}]/u.test(cell)));
   // Twice, since there may be a heading to every box.
   if (lines.length > 2 * LIMITS.importRows) throw tooManyRows();
 
@@ -32,7 +33,7 @@ export async function readList(file: Buffer): Promise<{ rows: Listed[]; notes: s
     ({ line, cells }) => isBoxHeading(cells) || (line > (header?.line ?? 0) && !isHeader(cells)),
   );
   const columns = findColumns(header?.cells ?? [], body);
-  const rows = readPeople(body, columns);
+  const rows = [...readPeople(body, columns).take(LIMITS.importRows + 1)];
   if (rows.length > LIMITS.importRows) throw tooManyRows();
   if (!rows.some(({ name }) => name))
     throw Refusal.ofField('file', 'No names were found. Put one person on each row');
@@ -68,17 +69,17 @@ function findColumns(header: string[], body: Line[]): Columns {
 }
 
 /** "Box 2" on a row of its own heads the people under it, and several boxes may stand side by side. */
-function readPeople(body: Line[], columns: Columns): Listed[] {
-  let headings: { box: string; column: number }[] = [];
-  return body.flatMap(({ line, cells }) => {
+function* readPeople(body: Line[], columns: Columns): Generator<Listed> {
+  let boxes: string[] = [];
+  let headings: string[] = [];
+  for (const { line, cells } of body) {
     if (isBoxHeading(cells)) {
-      headings = cells.flatMap((box, column) => (box ? { box, column } : []));
-      if (headings.length > LIMITS.importRows) throw tooManyRows();
-      return [];
+      [headings, boxes] = [cells, cells.filter(Boolean)];
+    } else if (boxes.length < 2) {
+      yield readRow(cells, line, columns, boxes[0]);
+    } else {
+      for (const [column, cell] of cells.entries())
+        if (cell && headings[column]) yield readRow([cell], line, { name: 0 }, headings[column]);
     }
-    if (headings.length < 2) return readRow(cells, line, columns, headings[0]?.box);
-    return headings
-      .filter(({ column }) => cells[column])
-      .map(({ box, column }) => readRow(cells.slice(column, column + 1), line, { name: 0 }, box));
-  });
+  }
 }

@@ -7,23 +7,35 @@ import { unreadable } from './refusals.ts';
 /** Deflate shrinks a thousandfold at best, so one step unpacks to about a megabyte at most. */
 const STEP_BYTES = 1024;
 const LAST_ROW_IN_EXCEL = 1_048_576;
+const MOST_SHEETS = 4;
 const MOST_CELLS = 2_000_000;
 
-/** The first sheet of an xlsx file. */
 export async function readWorkbook(file: Buffer): Promise<Cells> {
   try {
     const parts = unpack(file);
     for (const part of parts.values()) refuseSprawl(part.toString());
     // Packed again, so that the reader sees only what has been measured.
-    const sheet = await readSheet(Buffer.from(zipSync(Object.fromEntries(parts), { level: 0 })));
-    const sheets = [...parts.keys()].filter((name) => /worksheets\/[^/]+\.xml$/.test(name));
+    const workbook = Buffer.from(zipSync(Object.fromEntries(parts), { level: 0 }));
+    const count = [...parts.keys()].filter((name) => /worksheets\/[^/]+\.xml$/.test(name)).length;
+    const sheets = [];
+    for (let number = 1; number <= Math.min(count, MOST_SHEETS); number += 1) {
+      const rows = await readSheet(workbook, number);
+      sheets.push(rows.map((row) => row.map((cell) => String(cell ?? ''))));
+    }
+    const index = findList(sheets);
     return {
-      rows: sheet.map((row) => row.map((cell) => String(cell ?? ''))),
-      notes: sheets.length > 1 ? ['Only the first sheet of the workbook was read.'] : [],
+      rows: sheets[index] ?? [],
+      notes: count > 1 ? [`Only sheet ${index + 1} of ${count} was read.`] : [],
     };
   } catch (error) {
     throw error instanceof Refusal ? error : unreadable();
   }
+}
+
+/** The first sheet with a good share of the rows, which passes over a cover or a page of notes. */
+function findList(sheets: string[][][]): number {
+  const sizes = sheets.map((rows) => rows.filter((row) => row.some(Boolean)).length);
+  return sizes.findIndex((size) => size > Math.max(...sizes) / 2);
 }
 
 /** Counts the bytes as they come out, because a zip file can understate its sizes. */

@@ -64,7 +64,7 @@ test('a deleted account leaves "Former member" in its results, and nothing of th
   expect((await ben.call(api.getMatch, { id })).events[0].actorName).toBe('Former member');
   expect((await ben.call(api.getTable, { id: league.id })).rows).toContainEqual(
     expect.objectContaining({
-      members: [{ id: xenia.id, name: 'Former member', photoUrl: null }],
+      members: [{ id: xenia.id, name: 'Former member', photoUrl: null, hasAccount: false }],
       points: 5,
     }),
   );
