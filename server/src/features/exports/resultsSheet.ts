@@ -37,8 +37,9 @@ export async function resultsSheet({ db }: Context, wanted: Expression<boolean>)
     Box: ({ competition, box }) => (competition.type === 'box' && box > 0 ? box : null),
     Winner: ({ result, sideA, sideB }) => nameSide(result.winner === 'A' ? sideA : sideB),
     Loser: ({ result, sideA, sideB }) => nameSide(result.winner === 'A' ? sideB : sideA),
-    Won: ({ competition, result }) => describeMargin(competition, result),
-    Score: ({ result }) => describeGames(result.games, result.winner),
+    Won: ({ competition, result }) =>
+      result.winner ? describeMargin(competition, result) : 'Drawn',
+    Score: ({ result }) => describeGames(result.games, result.winner ?? 'A'),
     Status: ({ status }) => STATUSES[status] ?? null,
   });
 }
