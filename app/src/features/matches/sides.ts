@@ -32,6 +32,7 @@ export function nameMatch({ sideA, sideB }: Meeting): string {
 export function describeVerdict(meeting: Meeting, score: Score): string {
   const { winner } = summarise(meeting.competition, score);
   const margin = describeMargin(meeting.competition, score);
+  if (!winner) return `${meeting.mySide ? 'you' : 'they'} drew ${margin}`;
   if (!meeting.mySide) return `${nameSide(peopleOn(meeting, winner))} won ${margin}`;
   return `you ${winner === meeting.mySide ? 'won' : 'lost'} ${margin}`;
 }
