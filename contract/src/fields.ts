@@ -72,12 +72,15 @@ export const choice = <const Value extends string>(values: readonly Value[]) =>
 
 export const list = <Item>(item: ISchema<Item>) => array(item).required();
 
+/** Of 100 at most, unless it is given another `max`. */
 export const distinctList = <Item>(item: ISchema<Item>) =>
-  list(item).test(
-    'distinct',
-    'Choose each only once',
-    (items?: Item[]) => !items || new Set(items).size === items.length,
-  );
+  list(item)
+    .max(100)
+    .test(
+      'distinct',
+      'Choose each only once',
+      (items?: Item[]) => !items || new Set(items).size === items.length,
+    );
 
 /** Text that the server wrote or has already checked. */
 export const words = () => string().defined();

@@ -50,7 +50,7 @@ test.each([
   ['sports', { name: 'A club', sports: [] }],
   ['sports[0]', { name: 'A club', sports: ['golf'] }],
   ['timeZone', { name: 'A club', sports: ['padel'], timeZone: 'Mars/Olympus' }],
-  ['body', { name: 'A club', sports: ['padel'], subscriptionStatus: 'active' }],
+  ['subscriptionStatus', { name: 'A club', sports: ['padel'], subscriptionStatus: 'active' }],
   ['body', '{"name":'],
 ])('bad input names the field %s and changes nothing', async (field, body) => {
   const reply = await post('/clubs', body).expect(400);

@@ -7,7 +7,7 @@ const IPV4 = /^(?:::ffff:)?(\d+\.\d+\.\d+\.\d+)/i;
 export function networkOf(address: string): string {
   const ipv4 = IPV4.exec(address)?.[1];
   if (ipv4) return ipv4;
-  const ipv6 = address.replace(/^\[|\].*/g, '');
+  const ipv6 = address.replace(/^\[|[\]%].*/g, '');
   if (!isIPv6(ipv6)) return 'unknown';
   const [head = [], tail = []] = ipv6.split('::').map((half) => half.split(':').filter(Boolean));
   const zeros = Array<string>(8 - head.length - tail.length).fill('0');

@@ -9,6 +9,8 @@ import {
 } from '@league/contract';
 import type Koa from 'koa';
 import getRawBody, { type RawBodyError } from 'raw-body';
+import type { AnyObjectSchema } from 'yup';
+import { checkOutline } from './checkOutline.ts';
 
 const NO_SUCH_ID = '00000000-0000-0000-0000-000000000000';
 
@@ -23,12 +25,17 @@ export function readParams(params: Record<string, string>): Record<string, strin
 }
 
 export function readQuery({ query }: Endpoint, http: Koa.Context): unknown {
-  return query && validate<unknown>(query, { ...http.query });
+  return query && checked(query, { ...http.query });
 }
 
 export async function readBody({ body, upload }: Endpoint, http: Koa.Context): Promise<unknown> {
   if (upload) return readBytes(http, upload.maxBytes);
-  return body && validate<unknown>(body, parseJson(await readBytes(http, LIMITS.jsonBytes)));
+  return body && checked(body, parseJson(await readBytes(http, LIMITS.jsonBytes)));
+}
+
+function checked(schema: AnyObjectSchema, sent: unknown): unknown {
+  checkOutline(schema, sent);
+  return validate<unknown>(schema, sent);
 }
 
 async function readBytes(http: Koa.Context, limit: number): Promise<Buffer> {
@@ -39,7 +46,7 @@ async function readBytes(http: Koa.Context, limit: number): Promise<Buffer> {
     http.req.resume();
     throw (error as RawBodyError).type === 'entity.too.large'
       ? new Refusal('tooLarge', `That is too large. The limit is ${describeBytes(limit)}`)
-      : new Refusal('invalid', 'The request did not arrive whole');
+      : Refusal.ofField('body', 'The request did not arrive whole');
   }
 }
 
