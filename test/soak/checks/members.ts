@@ -6,9 +6,12 @@ import { stragglers, type Findings, type LaterFindings } from './check.ts';
 const PATIENCE_SECONDS = 30;
 
 export function* membershipsAreAsAcknowledged({ members }: Club, stored: Stored): Findings {
+  const playable = stored.matches.filter(
+    ({ status, isChallenge }) => status === 'scheduled' || (status === 'void' && !isChallenge),
+  );
   const stillPlaying = [
     ...stored.entrants.flatMap(({ withdrawn, memberIds }) => (withdrawn ? [] : memberIds)),
-    ...stored.matches.flatMap(({ result, players }) => (result ? [] : players)),
+    ...playable.flatMap(({ players }) => players),
   ];
   for (const { id, name, status } of members) {
     if (byId(stored.memberships, id).status !== status) yield ['lost', `${name} is not ${status}`];

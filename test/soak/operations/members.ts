@@ -21,14 +21,15 @@ export const memberOperations: Operation[] = [
   {
     name: 'take a member back',
     weight: 2,
-    refusals: [],
+    // The bottom box may be full.
+    refusals: ['invalid'],
     start(club, chance) {
       // A stream that outlives its membership is left for the check to find.
       const gone = club.members.filter(
         ({ status, stream }) => status === 'removed' && !stream.open,
       );
       const [member] = chance.some(gone, 1);
-      return member && takeBack(club, member);
+      return member && takeBack(club, member).finally(() => (member.status = 'active'));
     },
   },
   {
@@ -58,6 +59,5 @@ async function takeBack(club: Club, member: Member): Promise<void> {
   await admit(club, member);
   void member.stream.follow(club.id);
   const singles = club.competitions.filter(({ format }) => format === 'singles');
-  await Promise.all(singles.map((competition) => addEntries(club, competition, [member])));
-  member.status = 'active';
+  for (const competition of singles) await addEntries(club, competition, [member]);
 }
