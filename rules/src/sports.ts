@@ -24,6 +24,7 @@ const SETS: ScoringRules = {
 };
 const TO_11: ScoringRules = { unit: 'game', bestOf: 5, game: { target: 11 } };
 const TO_15: ScoringRules = { unit: 'game', bestOf: 5, game: { target: 15 } };
+const TO_15_CAPPED: ScoringRules = { unit: 'game', bestOf: 3, game: { target: 15, cap: 21 } };
 const TO_21: ScoringRules = { unit: 'game', bestOf: 3, game: { target: 21, cap: 30 } };
 
 type Variant = readonly [Scoring, ScoringRules];
@@ -41,15 +42,22 @@ const VARIANTS = {
     ['par15', TO_15],
   ],
   tableTennis: [['standard', TO_11]],
-  badminton: [['standard', TO_21]],
+  badminton: [
+    ['standard', TO_21],
+    ['par15', TO_15_CAPPED],
+  ],
 } satisfies Record<string, Variants>;
 
 export type Sport = keyof typeof VARIANTS;
 export const SPORTS = Object.keys(VARIANTS) as readonly Sport[];
 
+export const BEST_OF: readonly number[] = [1, 3, 5];
+
 export interface ScoreFormat {
   sport: Sport;
   scoring: Scoring;
+  /** The sport's usual length, unless given. */
+  bestOf?: number | null;
   /** In place of the sport's games, a match shares out this many points, and can be drawn. */
   pointsTotal?: number | null;
 }
@@ -64,9 +72,10 @@ export function usualScoring(sport: Sport): Scoring {
 }
 
 /** "standard" means the sport's usual scoring, so standard squash is PAR 11. */
-export function scoringRules({ sport, scoring }: ScoreFormat): ScoringRules {
+export function scoringRules({ sport, scoring, bestOf }: ScoreFormat): ScoringRules {
   const variants: Variants = VARIANTS[sport];
-  return (variants.find(([name]) => name === scoring) ?? variants[0])[1];
+  const [, rules] = variants.find(([name]) => name === scoring) ?? variants[0];
+  return bestOf ? { ...rules, bestOf } : rules;
 }
 
 export function gamesToWin(rules: ScoringRules): number {

@@ -28,6 +28,7 @@ import { EntrantsScreen } from '../features/entrants/EntrantsScreen';
 import { ExportScreen } from '../features/exports/ExportScreen';
 import { MyFixturesScreen } from '../features/fixtures/MyFixturesScreen';
 import { ImportScreen } from '../features/imports/ImportScreen';
+import { RulesScreen } from '../features/houseRules/RulesScreen';
 import { InvitesScreen } from '../features/invites/InvitesScreen';
 import { JoinClubScreen } from '../features/invites/JoinClubScreen';
 import { RungScreen } from '../features/ladders/RungScreen';
@@ -82,6 +83,7 @@ export const RootStack = createNativeStackNavigator({
         Competition: CompetitionScreen,
         Match: MatchScreen,
         MyFixtures: MyFixturesScreen,
+        Rules: RulesScreen,
         Rung: RungScreen,
         PhoneNumber: PhoneNumberScreen,
         Player: PlayerScreen,

@@ -1,4 +1,4 @@
-import type { ScoreFormat } from '../sports.ts';
+import type { TableFormat } from './points.ts';
 import { addUp, toMeeting, type Meeting, type Result, type Totals } from './totals.ts';
 
 export const TIE_BREAKS = ['gamesDifference', 'headToHead'] as const;
@@ -15,7 +15,7 @@ export interface Standing extends Totals {
  * Those whom nothing splits share a rank.
  */
 export function standings(
-  format: ScoreFormat,
+  format: TableFormat,
   ids: readonly string[],
   results: readonly Result[],
 ): Standing[] {

@@ -1,7 +1,6 @@
 import type { Score } from '../score/checkScore.ts';
 import { summarise } from '../score/summarise.ts';
-import type { ScoreFormat } from '../sports.ts';
-import { pointsFrom } from './points.ts';
+import { pointsFrom, type TableFormat } from './points.ts';
 
 export interface Result extends Score {
   sideA: readonly string[];
@@ -28,10 +27,10 @@ interface Share {
 
 export type Meeting = readonly [Share, Share];
 
-export function toMeeting(format: ScoreFormat, result: Result): Meeting {
+export function toMeeting(format: TableFormat, result: Result): Meeting {
   const summary = summarise(format, result);
   const { winner, games } = summary;
-  const points = pointsFrom(result, summary);
+  const points = pointsFrom(format, result, summary);
   return [
     { ids: result.sideA, isWinner: winner === 'A', points: points.a, games: games.a },
     { ids: result.sideB, isWinner: winner === 'B', points: points.b, games: games.b },
@@ -53,7 +52,7 @@ export function addUp(ids: readonly string[], meetings: readonly Meeting[]): Tot
 
 /** Totals with no ranking, for a ladder, whose order doesn't come from points. */
 export function totalsOf(
-  format: ScoreFormat,
+  format: TableFormat,
   ids: readonly string[],
   results: readonly Result[],
 ): Totals[] {

@@ -1,12 +1,13 @@
 import { BOX_SIZE, mayHaveReturnLeg } from '@league/contract';
 import type { CompetitionSettings, CompetitionType, Format } from '@league/contract';
-import { scoringsOf, usualScoring } from '@league/rules';
+import { usualScoring } from '@league/rules';
 import type { ReactNode } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { ChoiceField, DateField, Notice, optionsFrom, TextField } from '../../ui';
 import { useClub } from '../clubs/currentClub';
 import { sportOptions } from '../clubs/sportOptions';
-import { FORMAT_LABELS, SCORING_LABELS, TYPE_LABELS } from './labels';
+import { HouseRuleFields } from '../houseRules/HouseRuleFields';
+import { FORMAT_LABELS, isScoredByPar, scoringOptions, TYPE_LABELS } from './labels';
 
 const TYPE_HINTS: Record<CompetitionType, string> = {
   box: 'Small groups by standard. Everyone plays everyone in their box.',
@@ -35,10 +36,10 @@ interface Props {
   hasResults?: boolean;
 }
 
-export function CompetitionFields({ form: { control, setValue }, hasResults }: Props): ReactNode {
+export function CompetitionFields({ form, hasResults }: Props): ReactNode {
+  const { control, setValue } = form;
   const { sports } = useClub();
   const [type, sport, format] = useWatch({ control, name: ['type', 'sport', 'format'] });
-  const scorings = scoringsOf(sport).map((value) => ({ value, label: SCORING_LABELS[value] }));
   const lockable = { control, disabled: hasResults };
 
   return (
@@ -68,8 +69,8 @@ export function CompetitionFields({ form: { control, setValue }, hasResults }: P
         hint={FORMAT_HINTS[format]}
         options={optionsFrom(FORMAT_LABELS)}
       />
-      {scorings.length > 1 && (
-        <ChoiceField {...lockable} name="scoring" label="Scoring" options={scorings} />
+      {isScoredByPar(sport) && (
+        <ChoiceField {...lockable} name="scoring" label="Scoring" options={scoringOptions(sport)} />
       )}
       {type === 'box' && (
         <ChoiceField
@@ -91,6 +92,7 @@ export function CompetitionFields({ form: { control, setValue }, hasResults }: P
         hint="Optional. Matches played after it don't count."
         optional
       />
+      <HouseRuleFields form={form} hasResults={hasResults} />
     </>
   );
 }

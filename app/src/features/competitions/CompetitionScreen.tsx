@@ -5,6 +5,7 @@ import { Loaded, optionsFrom, Screen, Segments } from '../../ui';
 import { DraftEntrants } from '../entrants/DraftEntrants';
 import { FixturesTab } from '../fixtures/FixturesTab';
 import { GenerateFixturesButton } from '../fixtures/GenerateFixturesButton';
+import { RulesButton } from '../houseRules/RulesButton';
 import { LadderTab } from '../ladders/LadderTab';
 import { HistoryTab } from '../matches/HistoryTab';
 import { SponsorStrip } from '../sponsors/SponsorStrip';
@@ -25,7 +26,9 @@ export function CompetitionScreen({ route }: StaticScreenProps<{ id: string }>):
     <Screen
       title={data?.name ?? 'Competition'}
       subtitle={data && describeKind(data)}
-      action={data?.canManage && <ManageButton competition={data} />}
+      action={
+        data?.canManage ? <ManageButton competition={data} /> : <RulesButton id={route.params.id} />
+      }
       fixed
       footer={
         data?.status === 'draft' &&

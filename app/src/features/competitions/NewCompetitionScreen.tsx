@@ -1,5 +1,5 @@
 import { api, BOX_SIZE, competitionSettings } from '@league/contract';
-import { usualScoring } from '@league/rules';
+import { USUAL_CHALLENGE, usualScoring } from '@league/rules';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useCheckedForm, useSend } from '../../api';
@@ -26,6 +26,9 @@ export function NewCompetitionScreen(): ReactNode {
       returnLeg: false,
       startDate,
       endDate: null,
+      bestOf: null,
+      pointsTable: null,
+      ...USUAL_CHALLENGE,
     },
     async (body) => {
       const { id } = await send(api.createCompetition, { id: club.id, body });

@@ -4,8 +4,8 @@ import {
   type CompetitionType,
   type Format,
 } from '@league/contract';
-import type { Scoring } from '@league/rules';
-import { dotted } from '../../ui';
+import { scoringRules, scoringsOf, usualScoring, type Scoring, type Sport } from '@league/rules';
+import { dotted, type Option } from '../../ui';
 
 export const TYPE_LABELS: Record<CompetitionType, string> = {
   box: 'Box league',
@@ -19,11 +19,17 @@ export const FORMAT_LABELS: Record<Format, string> = {
   doublesRotating: 'Rotating pairs',
 };
 
-export const SCORING_LABELS: Record<Scoring, string> = {
-  standard: 'Standard',
-  par11: 'PAR 11',
-  par15: 'PAR 15',
-};
+/** Squash and racketball, whose clubs all have to choose, and call the choices "PAR". */
+export function isScoredByPar(sport: Sport): boolean {
+  return usualScoring(sport) !== 'standard';
+}
+
+export function scoringOptions(sport: Sport): Option<Scoring>[] {
+  return scoringsOf(sport).map((scoring) => ({
+    value: scoring,
+    label: `${isScoredByPar(sport) ? 'PAR' : 'To'} ${scoringRules({ sport, scoring }).game.target}`,
+  }));
+}
 
 /** "Padel · Ladder · Fixed pairs". */
 export function describeKind({ sport, type, format }: CompetitionBrief): string {

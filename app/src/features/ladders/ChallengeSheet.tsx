@@ -1,8 +1,8 @@
 import { api, type Foothold } from '@league/contract';
-import { addDays, CHALLENGE } from '@league/rules';
+import { addDays, describeReach } from '@league/rules';
 import { useState, type ReactNode } from 'react';
 import { newId, useWrite } from '../../api';
-import { Button, nameFullDay, Notice, RowGroup, Sheet, showToast, Text } from '../../ui';
+import { Button, count, nameFullDay, Notice, RowGroup, Sheet, showToast, Text } from '../../ui';
 import { useToday } from '../clubs/currentClub';
 import { describeNoAccount } from '../members/withoutAccount';
 import { RungRow } from './RungRow';
@@ -15,7 +15,7 @@ interface Props {
 }
 
 export function ChallengeSheet({ foothold, opponentId, onClose }: Props): ReactNode {
-  const { competition, mine, inReach } = foothold;
+  const { competition, rules, mine, inReach } = foothold;
   const { id, name, endDate } = competition;
   const today = useToday();
   const [chosenId, choose] = useState(opponentId);
@@ -27,9 +27,9 @@ export function ChallengeSheet({ foothold, opponentId, onClose }: Props): ReactN
     onClose();
   });
   const timeToPlay =
-    endDate && endDate < addDays(today, CHALLENGE.daysToPlay)
+    endDate && endDate < addDays(today, rules.daysToPlay)
       ? `Play by ${nameFullDay(endDate)}, when the ladder ends.`
-      : `You have ${CHALLENGE.daysToPlay} days to play.`;
+      : `You have ${count(rules.daysToPlay, 'day')} to play.`;
 
   return (
     <Sheet title="Challenge" onClose={onClose}>
@@ -56,7 +56,7 @@ export function ChallengeSheet({ foothold, opponentId, onClose }: Props): ReactN
       ) : (
         <>
           <Text colour="muted">
-            Choose someone up to {CHALLENGE.reach} rungs above you in {name}.
+            Choose someone {describeReach(rules.reach)} in {name}.
           </Text>
           <RowGroup>
             {[...inReach, mine].map((rung) => (

@@ -1,5 +1,4 @@
 import { api, type Competition } from '@league/contract';
-import { CHALLENGE } from '@league/rules';
 import { useNavigation } from '@react-navigation/native';
 import Users from 'lucide-react-native/icons/users';
 import { useState, type ReactNode } from 'react';
@@ -19,7 +18,7 @@ export function LadderTab({ competition: { id } }: { competition: Competition })
   };
 
   // Near the top, the list itself opens on the viewer and those in their reach.
-  const aroundMe = foothold && foothold.mine.rung > CHALLENGE.reach + 1 && (
+  const aroundMe = foothold && foothold.mine.rung > foothold.rules.reach + 1 && (
     <>
       <Section title="Within your reach">
         <RowGroup>

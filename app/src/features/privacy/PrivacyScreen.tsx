@@ -2,8 +2,7 @@ import { api } from '@league/contract';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useRead } from '../../api';
-import { Button, Screen, Text } from '../../ui';
-import { Facts } from './Facts';
+import { Button, Facts, Screen, Text } from '../../ui';
 import { POLICY } from './policy';
 
 export function PrivacyScreen(): ReactNode {

@@ -1,5 +1,5 @@
 import { FORMER_MEMBER } from '@league/contract';
-import type { FactsProps } from './Facts';
+import type { FactsProps } from '../../ui';
 
 /** Change this with anything that stores, shows or sends something new about a person. */
 export const POLICY: readonly FactsProps[] = [

@@ -1,8 +1,7 @@
 import { FORMER_MEMBER } from '@league/contract';
 import type { ReactNode } from 'react';
-import { Screen, Text } from '../../ui';
+import { Facts, Screen, Text } from '../../ui';
 import { useAccount } from '../accounts/useAccount';
-import { Facts } from '../privacy/Facts';
 import { ClubsAffected } from './ClubsAffected';
 import { DeleteAccountButton } from './DeleteAccountButton';
 import { SignInToDelete } from './SignInToDelete';

@@ -2,7 +2,7 @@ import { nameSide } from '@league/contract';
 import { nameGame, otherSide, type Side } from '@league/rules';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Card, Input, Row, space, Text, typeface, useTheme } from '../../ui';
+import { Card, Input, readFigure, Row, space, Text, typeface, useTheme } from '../../ui';
 import { CELL_OF, peopleOn, sidesInOrder, type Meeting } from '../matches/sides';
 import type { ScoreForm } from './useScoreForm';
 
@@ -38,7 +38,7 @@ function SideCells({ meeting, form, side }: Props & { side: Side }): ReactNode {
             key={index}
             label={`${nameGame(meeting.competition, index + 1)}, ${nameSide(peopleOn(meeting, side))}`}
             value={String(game[cell] ?? '')}
-            onChangeText={(text) => form.setGame(index, { ...game, [cell]: toScore(text) })}
+            onChangeText={(text) => form.setGame(index, { ...game, [cell]: readFigure(text) })}
             invalid={isFaulty}
             inputMode="numeric"
             maxLength={2}
@@ -54,11 +54,6 @@ function SideCells({ meeting, form, side }: Props & { side: Side }): ReactNode {
       })}
     </Row>
   );
-}
-
-function toScore(text: string): number | null {
-  const digits = text.normalize('NFKC').replace(/\D/g, '');
-  return digits ? Number(digits) : null;
 }
 
 const styles = StyleSheet.create({

@@ -35,7 +35,7 @@ export const editCompetition = endpoint({
   method: 'PUT',
   path: '/competitions/:id',
   access: 'admin',
-  summary: 'Changes the settings. The first result locks sport, type, format and scoring',
+  summary: 'Changes the settings. The first result locks sport, type, format, scoring and bestOf',
   body: competitionSettings,
   reply: competition,
 });

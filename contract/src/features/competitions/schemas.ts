@@ -1,6 +1,7 @@
 import { PLAYERS_IN_DOUBLES, SCORINGS, scoringsOf, SPORTS } from '@league/rules';
 import type { InferType, TestContext } from 'yup';
 import { choice, day, flag, id, line, record, whole, words } from '../../fields.ts';
+import { bestOf, challengeRuleFields, houseRuleFields, pointsTable } from './houseRules.ts';
 
 export const COMPETITION_TYPES = ['box', 'ladder', 'fixtures'] as const;
 export type CompetitionType = (typeof COMPETITION_TYPES)[number];
@@ -16,7 +17,7 @@ export const BOX_SIZE = { min: 4, usual: 5, max: 8 } as const;
 export const MOST_CYCLES = 20;
 
 /** The first result fixes these. */
-export const LOCKED_SETTINGS = ['sport', 'type', 'format', 'scoring'] as const;
+export const LOCKED_SETTINGS = ['sport', 'type', 'format', 'scoring', 'bestOf'] as const;
 
 const siblings = ({ parent }: TestContext): Record<string, unknown> =>
   parent as Record<string, unknown>;
@@ -44,6 +45,7 @@ export const competitionSettings = record({
     }),
   boxSize: whole().min(BOX_SIZE.min).max(BOX_SIZE.max).nullable().optional(),
   returnLeg: flag().optional(),
+  ...houseRuleFields,
 });
 export type CompetitionSettings = InferType<typeof competitionSettings>;
 
@@ -55,6 +57,8 @@ const briefFields = {
   sport: choice(SPORTS),
   format: choice(FORMATS),
   scoring: choice(SCORINGS),
+  /** Optional, because a result that waits on a phone may have been stored without it. */
+  bestOf: bestOf.nullable().optional(),
   endDate: day().nullable(),
 };
 export const competitionBrief = record(briefFields);
@@ -66,6 +70,8 @@ export const competition = record({
   startDate: day(),
   boxSize: whole().nullable(),
   returnLeg: flag(),
+  pointsTable: pointsTable.nullable(),
+  ...challengeRuleFields,
   /** How many cycles of rotating pairs have been drawn. */
   cycleCount: whole(),
   entrantCount: whole(),

@@ -37,7 +37,7 @@ export const sendChallenge = endpoint({
   method: 'POST',
   path: '/competitions/:id/challenges',
   access: 'member',
-  summary: 'Challenges an entrant up to 3 rungs above. The challenger is side A of the match',
+  summary: 'Challenges an entrant within reach above. The challenger is side A of the match',
   body: record({
     opponentId: id(),
     /** Made on the phone. A challenge that arrives again, however late, is not opened twice. */

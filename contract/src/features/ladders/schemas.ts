@@ -1,5 +1,6 @@
 import type { InferType } from 'yup';
 import { id, list, record, whole, words } from '../../fields.ts';
+import { challengeRuleFields } from '../competitions/houseRules.ts';
 import { competitionBrief, type Competition } from '../competitions/schemas.ts';
 import { person } from '../members/schemas.ts';
 
@@ -26,6 +27,7 @@ export type Rung = InferType<typeof rung>;
 /** Where the viewer stands on one ladder, and whom they can challenge from there. */
 export const foothold = record({
   competition: competitionBrief,
+  rules: record(challengeRuleFields),
   mine: rung,
   /** Top first. `whyNot` is null for those who can be challenged now. */
   inReach: list(record({ ...rungFields, whyNot: words().nullable() })),

@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import { LOCKED_SETTINGS, Refusal } from '@league/contract';
 import type { Competition, CompetitionSettings } from '@league/contract';
 import type { ClubContext, Context } from '../../context.ts';
@@ -5,6 +6,7 @@ import { arrangeDraft } from '../entrants/arrange.ts';
 import { refuseTooMany } from '../entrants/limits.ts';
 import { drawFixtures } from '../fixtures/draw.ts';
 import { forgetLadder } from '../ladders/steps.ts';
+import { recomputeStandings } from '../standings/recompute.ts';
 import { lockCompetition } from './lock.ts';
 import { getCompetition } from './queries.ts';
 import { refuseUnplayedSport, withDefaults, type StoredSettings } from './settings.ts';
@@ -19,7 +21,7 @@ export async function editCompetition(
   const before = await getCompetition(ctx, id);
   const settings = withDefaults(sent);
   const changes = (...names: (keyof StoredSettings)[]): boolean =>
-    names.some((name) => settings[name] !== before[name]);
+    names.some((name) => !isDeepStrictEqual(settings[name], before[name]));
 
   if (changes('sport')) refuseUnplayedSport(ctx, settings);
   refuseUnworkableChange(before, settings);
@@ -40,6 +42,7 @@ export async function editCompetition(
     if (changes('startDate', 'endDate')) await forgetRoundDates(ctx, id);
     await drawFixtures(ctx, competition);
   }
+  if (before.hasResults && changes('pointsTable')) await recomputeStandings(ctx, competition);
   return getCompetition(ctx, id);
 }
 

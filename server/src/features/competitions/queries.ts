@@ -20,6 +20,7 @@ function competitions(ctx: ClubContext) {
       join.onRef('mine.id', '=', 'em.entrantId').on('mine.withdrawn', 'is', false),
     )
     .select(['c.id', 'c.name', 'c.type', 'c.sport', 'c.format', 'c.scoring', 'c.status'])
+    .select(['c.bestOf', 'c.pointsTable', 'c.reach', 'c.daysToPlay', 'c.rematchDays'])
     .select([
       'c.startDate',
       'c.endDate',

@@ -1,5 +1,5 @@
 import type { CompetitionStatus, CompetitionType, Format } from '@league/contract';
-import type { Day, Scoring, Sport } from '@league/rules';
+import type { Day, PointsTable, Scoring, Sport } from '@league/rules';
 import type { Generated, Selectable } from 'kysely';
 import type { Timestamp } from '../../db/columns.ts';
 
@@ -12,6 +12,11 @@ export interface CompetitionTables {
     type: CompetitionType;
     format: Format;
     scoring: Scoring;
+    bestOf: number | null;
+    pointsTable: PointsTable | null;
+    reach: Generated<number>;
+    daysToPlay: Generated<number>;
+    rematchDays: Generated<number>;
     startDate: Day;
     endDate: Day | null;
     boxSize: number | null;

@@ -1,8 +1,9 @@
 import { Refusal, type Match, type MatchResult } from '@league/contract';
-import { CHALLENGE, dayIn } from '@league/rules';
+import { dayIn, daysBetween } from '@league/rules';
 import type { ClubContext } from '../../context.ts';
 import type { MatchRow } from '../matches/tables.ts';
 import { sideOf } from '../results/abilities.ts';
+import { inDays } from './deadlines.ts';
 
 type Challenge = Pick<MatchRow, 'sideA' | 'sideB' | 'status' | 'walkoverFrom'>;
 
@@ -12,7 +13,7 @@ export function presentChallenge(ctx: ClubContext, match: Challenge): Match['cha
   return {
     walkoverFrom: match.walkoverFrom,
     canWithdraw: mayWithdraw(ctx, match),
-    canClaimWalkover: sideOf(match, ctx.member.id) === 'A' && !hasTimeLeft(ctx, match),
+    canClaimWalkover: sideOf(match, ctx.member.id) === 'A' && daysUntilWalkover(ctx, match) <= 0,
   };
 }
 
@@ -26,14 +27,15 @@ export function mayWithdraw({ member }: ClubContext, match: Challenge): boolean 
 export function refuseEarlyClaim(ctx: ClubContext, match: Challenge, entry: MatchResult): void {
   const isClaim =
     entry.outcome === 'walkover' && entry.winner === 'A' && sideOf(match, ctx.member.id) === 'A';
-  if (isClaim && hasTimeLeft(ctx, match)) {
+  const wait = daysUntilWalkover(ctx, match);
+  if (isClaim && wait > 0) {
     throw Refusal.ofField(
       'outcome',
-      `You can claim a walkover after ${CHALLENGE.daysToPlay} days. Until then, your opponent or an admin can enter one`,
+      `You can claim a walkover ${inDays(wait)}. Until then, your opponent or an admin can enter one`,
     );
   }
 }
 
-function hasTimeLeft({ club, now }: ClubContext, { walkoverFrom }: Challenge): boolean {
-  return walkoverFrom !== null && dayIn(club.timeZone, now) < walkoverFrom;
+function daysUntilWalkover({ club, now }: ClubContext, { walkoverFrom }: Challenge): number {
+  return walkoverFrom ? daysBetween(dayIn(club.timeZone, now), walkoverFrom) : 0;
 }

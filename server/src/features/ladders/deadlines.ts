@@ -11,6 +11,10 @@ export function lastDayToPlay(
   return sql`least(${walkoverFrom}::date - 1, ${endDate}::date)`;
 }
 
+export function inDays(days: number): string {
+  return days === 1 ? 'tomorrow' : `in ${days} days`;
+}
+
 /** Brings unplayed challenges into line with the ladder's end date. */
 export async function redateChallenges({ db }: Context, ladder: CompetitionRow): Promise<void> {
   await db

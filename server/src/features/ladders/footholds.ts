@@ -1,12 +1,30 @@
 import { CLUB_INACTIVE, isSubscribed, type Foothold, type Rung } from '@league/contract';
-import { CHALLENGE, dayIn } from '@league/rules';
+import {
+  dayIn,
+  daysUntilRematch,
+  MOST_CHALLENGE,
+  type ChallengeRules,
+  type Day,
+} from '@league/rules';
 import { sql } from 'kysely';
 import type { ClubContext } from '../../context.ts';
 import type { CompetitionRow } from '../competitions/tables.ts';
 import { COMPETITION_BRIEF } from '../matches/present.ts';
+import { inDays } from './deadlines.ts';
 import { clubRungs } from './rungs.ts';
 
 type Season = Pick<CompetitionRow, 'startDate' | 'endDate'>;
+
+const RULES = sql<ChallengeRules>`json_build_object(
+  'reach', c.reach, 'daysToPlay', c.days_to_play, 'rematchDays', c.rematch_days
+)`.as('rules');
+
+// Looked up only on a ladder that makes a rematch wait.
+const LAST_MET_ON = sql<Day | null>`case when c.rematch_days > 0 then (
+  select max(m.played_on) from matches m
+  where m.competition_id = c.id and m.confirmed_at is not null
+    and m.players @> (select mine.member_ids || member_ids from entrants where id = near.id)
+) end`.as('metOn');
 
 /** The viewer's place on each live ladder that they are on, or on just one. */
 export async function loadFootholds(ctx: ClubContext, competitionId?: string): Promise<Foothold[]> {
@@ -16,13 +34,14 @@ export async function loadFootholds(ctx: ClubContext, competitionId?: string): P
     .innerJoin('entrants as mine', 'mine.id', 'em.entrantId')
     .crossJoinLateral(
       clubRungs(ctx)
-        .where(sql<boolean>`e.competition_id = c.id and e.rung <= mine.rung`)
-        .orderBy('e.rung', 'desc')
-        .limit(sql.lit(CHALLENGE.reach + 1))
+        .where(sql<boolean>`e.competition_id = c.id`)
+        .where(sql<boolean>`e.rung between mine.rung - c.reach and mine.rung`)
+        // Never reached. It keeps PostgreSQL from reading the whole ladder as a join.
+        .limit(sql.lit(MOST_CHALLENGE.reach + 1))
         .as('near'),
     )
     .selectAll('near')
-    .select(['c.startDate', COMPETITION_BRIEF])
+    .select(['c.startDate', COMPETITION_BRIEF, RULES, LAST_MET_ON])
     .where('em.memberId', '=', ctx.member.id)
     .where('c.clubId', '=', ctx.club.id)
     .where(sql<boolean>`c.type = 'ladder' and c.status = 'live'`)
@@ -30,20 +49,26 @@ export async function loadFootholds(ctx: ClubContext, competitionId?: string): P
     .orderBy('near.rung', 'desc');
   const rows = await (competitionId ? nearby.where('c.id', '=', competitionId) : nearby).execute();
 
-  const rungs = rows.map(({ competition, startDate, ...rung }) => ({
+  const today = dayIn(ctx.club.timeZone, ctx.now);
+  const rungs = rows.map(({ competition, startDate, rules, metOn, ...rung }) => ({
     competition,
     startDate,
+    rules,
+    wait: metOn ? daysUntilRematch(rules, metOn, today) : 0,
     rung,
   }));
   const ladders = Map.groupBy(rungs, ({ competition }) => competition.id);
   return [...ladders.values()].flatMap(([own, ...above]) => {
     if (!own) return [];
-    const { competition, startDate, rung: mine } = own;
+    const { competition, startDate, rules, rung: mine } = own;
     const whyClosed = whyNoChallenges(ctx, { ...competition, startDate });
     const inReach = above
       .reverse()
-      .map(({ rung }) => ({ ...rung, whyNot: whyClosed ?? whyBusy(mine, rung) }));
-    return { competition, mine, inReach };
+      .map(({ rung, wait }) => ({
+        ...rung,
+        whyNot: whyClosed ?? whyBusy(mine, rung) ?? whyTooSoon(wait),
+      }));
+    return { competition, rules, mine, inReach };
   });
 }
 
@@ -60,6 +85,10 @@ function whyNoChallenges(
   const today = dayIn(club.timeZone, now);
   if (today < startDate) return "The ladder hasn't opened yet";
   return endDate && today > endDate ? 'The ladder has ended' : null;
+}
+
+function whyTooSoon(daysToWait: number): string | null {
+  return daysToWait > 0 ? `Rematch ${inDays(daysToWait)}` : null;
 }
 
 function whyBusy(mine: Rung, theirs: Rung): string | null {

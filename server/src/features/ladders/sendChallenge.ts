@@ -1,7 +1,7 @@
 import { hash } from 'node:crypto';
 import { isChallengeLadder, nameSide, Refusal } from '@league/contract';
 import type { api, Body, Match, Rung } from '@league/contract';
-import { CHALLENGE, dayIn, walkoverDay } from '@league/rules';
+import { dayIn, describeReach, walkoverDay } from '@league/rules';
 import type { ClubContext } from '../../context.ts';
 import { lockCompetition, refuseIfFinished } from '../competitions/lock.ts';
 import type { CompetitionRow } from '../competitions/tables.ts';
@@ -27,7 +27,7 @@ export async function sendChallenge(
   const { mine, inReach } = foothold;
   const opponent = inReach.find(({ id }) => id === opponentId);
   if (!opponent)
-    throw Refusal.ofField('opponentId', `Choose someone up to ${CHALLENGE.reach} rungs above you`);
+    throw Refusal.ofField('opponentId', `Choose someone ${describeReach(ladder.reach)}`);
   if (mine.challengeId && mine.challengeId === opponent.challengeId)
     return getMatch(ctx, mine.challengeId);
   if (opponent.whyNot) {
@@ -60,7 +60,7 @@ async function openChallenge(
   opponent: Rung,
   id: string | undefined,
 ): Promise<string> {
-  const walkoverFrom = walkoverDay(dayIn(club.timeZone, now));
+  const walkoverFrom = walkoverDay(ladder, dayIn(club.timeZone, now));
   const { id: matchId } = await db
     .insertInto('matches')
     .values({

@@ -21,7 +21,7 @@ test("after 14 days unplayed in the club's time zone, the challenger may claim a
   expect(match.dueOn).toBe('2027-06-15');
   world.clock.set(new Date('2027-06-15T22:59:00Z'));
   expect((await seenBy(bo)).challenge.canClaimWalkover).toBe(false);
-  await expect(enter(bo, match, '', UNANSWERED)).rejects.toThrow('after 14 days');
+  await expect(enter(bo, match, '', UNANSWERED)).rejects.toThrow('claim a walkover tomorrow');
 
   world.clock.set(new Date('2027-06-15T23:00:00Z'));
   expect((await seenBy(bo)).challenge.canClaimWalkover).toBe(true);

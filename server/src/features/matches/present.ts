@@ -11,7 +11,7 @@ import type { MatchRow } from './tables.ts';
 /** Of the competition aliased `c`. */
 export const COMPETITION_BRIEF = sql<CompetitionBrief>`json_build_object(
   'id', c.id, 'name', c.name, 'type', c.type, 'sport', c.sport,
-  'format', c.format, 'scoring', c.scoring, 'endDate', c.end_date
+  'format', c.format, 'scoring', c.scoring, 'bestOf', c.best_of, 'endDate', c.end_date
 )`.as('competition');
 
 /** The club's matches, as `m` with their competition as `c`, for a caller to narrow and order. */

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import { Card, Section, Text } from '../../ui';
+import { Card, Section } from './Card';
+import { Text } from './Text';
 
 export interface FactsProps {
   title: string;
