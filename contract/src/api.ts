@@ -22,6 +22,7 @@ export * from './features/notifications/endpoints.ts';
 export * from './features/photos/endpoints.ts';
 export * from './features/privacy/endpoints.ts';
 export * from './features/profile/endpoints.ts';
+export * from './features/ratings/endpoints.ts';
 export * from './features/results/endpoints.ts';
 export * from './features/sessions/endpoints.ts';
 export * from './features/sponsors/endpoints.ts';

@@ -1,6 +1,13 @@
 /** The kinds of thing that a club's event stream reports on. */
 export type Topic =
-  'club' | 'members' | 'invites' | 'competitions' | 'announcements' | 'sponsors' | 'photos';
+  | 'club'
+  | 'members'
+  | 'invites'
+  | 'competitions'
+  | 'announcements'
+  | 'sponsors'
+  | 'photos'
+  | 'ratings';
 
 /** Says what changed and nothing of its content. The app fetches that again. */
 export interface Change {

@@ -27,6 +27,7 @@ export * from './features/members/schemas.ts';
 export * from './features/notifications/schemas.ts';
 export * from './features/photos/schemas.ts';
 export * from './features/profile/schemas.ts';
+export * from './features/ratings/schemas.ts';
 export * from './features/results/schemas.ts';
 export * from './features/sessions/schemas.ts';
 export * from './features/sponsors/schemas.ts';

@@ -1,5 +1,5 @@
 import { daysBetween, type Day } from '../days.ts';
-import { MATCH_NOISE, type Tuning } from './tuning.ts';
+import type { Tuning } from './tuning.ts';
 
 /** What is known of one player in one sport: the state of a Kalman filter. */
 export interface Skill {
@@ -18,7 +18,7 @@ export function skillOn(tuning: Tuning, known: Skill | undefined, day: Day): Ski
 }
 
 /** The level that a player has proved. It foretells results better than the level itself does. */
-export function provenLevel(tuning: Tuning, { level, doubt }: Skill): number {
+function provenLevel(tuning: Tuning, { level, doubt }: Skill): number {
   return level - tuning.caution * Math.sqrt(doubt);
 }
 
@@ -26,10 +26,13 @@ export function chanceOfWinning(
   tuning: Tuning,
   side: readonly Skill[],
   opponents: readonly Skill[],
+  noise: number,
 ): number {
   const proven = (skill: Skill): number => provenLevel(tuning, skill);
   const gap = mean(side, proven) - mean(opponents, proven);
-  return 1 / (1 + Math.exp((-tuning.steepness * gap) / Math.sqrt(marginDoubt(side, opponents))));
+  return (
+    1 / (1 + Math.exp((-tuning.steepness * gap) / Math.sqrt(marginDoubt(side, opponents, noise))))
+  );
 }
 
 /** One side's skills after a match that it led by `margin`. The least known player moves most. */
@@ -37,9 +40,10 @@ export function learn<Known extends Skill>(
   side: readonly Known[],
   opponents: readonly Skill[],
   margin: number,
+  noise: number,
 ): Known[] {
   const surprise = margin - (mean(side, levelOf) - mean(opponents, levelOf));
-  const totalDoubt = marginDoubt(side, opponents);
+  const totalDoubt = marginDoubt(side, opponents, noise);
   return side.map((skill) => {
     const gain = skill.doubt / side.length / totalDoubt;
     return {
@@ -51,10 +55,8 @@ export function learn<Known extends Skill>(
 }
 
 /** A pair plays at the mean of its two levels. */
-function marginDoubt(side: readonly Skill[], opponents: readonly Skill[]): number {
-  return (
-    MATCH_NOISE + mean(side, doubtOf) / side.length + mean(opponents, doubtOf) / opponents.length
-  );
+function marginDoubt(side: readonly Skill[], opponents: readonly Skill[], noise: number): number {
+  return noise + mean(side, doubtOf) / side.length + mean(opponents, doubtOf) / opponents.length;
 }
 
 const levelOf = ({ level }: Skill): number => level;

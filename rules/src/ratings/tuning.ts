@@ -1,4 +1,4 @@
-import { scoringRules, type ScoreFormat, type Sport } from '../sports.ts';
+import type { Sport } from '../sports.ts';
 
 /** Levels are in units of margin: a lead in points, over the points that a side took on average. */
 export interface Tuning {
@@ -10,11 +10,9 @@ export interface Tuning {
   caution: number;
   /** How quickly a gap in rating becomes a likely win. */
   steepness: number;
-  /** Brings this sport's margins to the scale of a margin in rallies. */
-  marginScale: number;
 }
 
-/** The variance of one match's margin. Only its ratio to the others matters. */
+/** The variance of a full match's margin. Only its ratio to the others matters. */
 export const MATCH_NOISE = 0.06;
 
 // Squash and badminton are fitted to professional results. The rest borrow from squash.
@@ -23,7 +21,6 @@ const SQUASH: Tuning = {
   yearlyDoubt: 0.015,
   caution: 1.6,
   steepness: 1.7,
-  marginScale: 1,
 };
 
 const FITTED: Partial<Record<Sport, Tuning>> = {
@@ -33,13 +30,9 @@ const FITTED: Partial<Record<Sport, Tuning>> = {
     yearlyDoubt: 0.006,
     caution: 1.25,
     steepness: 1.2,
-    marginScale: 1,
   },
 };
 
-// Winning 55% of rallies wins about 62% of tennis games, so a margin in games is 2.5 times as wide.
-const IN_SETS: Tuning = { ...SQUASH, marginScale: 0.4 };
-
-export function tuningOf(format: ScoreFormat): Tuning {
-  return FITTED[format.sport] ?? (scoringRules(format).unit === 'set' ? IN_SETS : SQUASH);
+export function tuningOf(sport: Sport): Tuning {
+  return FITTED[sport] ?? SQUASH;
 }

@@ -12,6 +12,7 @@ import type { MatchTables } from '../features/matches/tables.ts';
 import type { MemberTables } from '../features/members/tables.ts';
 import type { NotificationTables } from '../features/notifications/tables.ts';
 import type { PhotoTables } from '../features/photos/tables.ts';
+import type { RatingTables } from '../features/ratings/tables.ts';
 import type { SponsorTables } from '../features/sponsors/tables.ts';
 import type { SubscriptionTables } from '../features/subscription/tables.ts';
 
@@ -31,5 +32,6 @@ export interface Tables
     MemberTables,
     NotificationTables,
     PhotoTables,
+    RatingTables,
     SponsorTables,
     SubscriptionTables {}

@@ -28,6 +28,8 @@ import { photoRoutes } from './photos/routes.ts';
 import { pictureJobs } from './pictures/jobs.ts';
 import { privacyRoutes } from './privacy/routes.ts';
 import { profileRoutes } from './profile/routes.ts';
+import { ratingJobs } from './ratings/jobs.ts';
+import { ratingRoutes } from './ratings/routes.ts';
 import { resultJobs } from './results/jobs.ts';
 import { resultRoutes } from './results/routes.ts';
 import { sessionRoutes } from './sessions/routes.ts';
@@ -62,6 +64,7 @@ export const routes: Route[] = [
   ...photoRoutes,
   ...privacyRoutes,
   ...profileRoutes,
+  ...ratingRoutes,
   ...resultRoutes,
   ...sessionRoutes,
   ...sponsorRoutes,
@@ -75,6 +78,7 @@ export const jobs: AnyJob[] = [
   ...chasingJobs,
   ...notificationJobs,
   ...pictureJobs,
+  ...ratingJobs,
   ...resultJobs,
   ...subscriptionJobs,
 ];

@@ -12,6 +12,7 @@ export interface ClubTables {
     /** As last set. `presentClub` gives the status that holds now. */
     subscriptionStatus: Generated<SubscriptionStatus>;
     subscriptionUntil: Timestamp | null;
+    showsRatings: Generated<boolean>;
     ownerId: string | null;
     createdAt: Timestamp;
   };

@@ -1,3 +1,4 @@
+import { Refusal } from '@league/contract';
 import { fillBoxes } from '@league/rules';
 import { sql } from 'kysely';
 import type { Context } from '../../context.ts';
@@ -42,6 +43,11 @@ async function storeSeeding(
     where e.id = place.id and (e.seed, e.box) != (place.seed, place.box)
   `.execute(ctx.db);
   await countEntrants(ctx, competitionId);
+}
+
+export function refuseIfStarted({ status }: CompetitionRow): void {
+  if (status !== 'draft')
+    throw new Refusal('conflict', 'Seeding is fixed once a competition has started');
 }
 
 export async function countEntrants({ db }: Context, competitionId: string): Promise<void> {

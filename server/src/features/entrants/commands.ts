@@ -5,14 +5,13 @@ import { lockCompetition, refuseIfFinished } from '../competitions/lock.ts';
 import type { CompetitionRow } from '../competitions/tables.ts';
 import { drawFixtures } from '../fixtures/draw.ts';
 import { recomputeStandings } from '../standings/recompute.ts';
-import { arrangeDraft, countEntrants } from './arrange.ts';
+import { arrangeDraft, countEntrants, refuseIfStarted } from './arrange.ts';
 import { closeBoxIfEmpty } from './closeBox.ts';
 import type { Placed } from './queries.ts';
 
 export async function seedEntrant(ctx: ClubContext, id: string, seed: number): Promise<void> {
   const { competition, entrant } = await lockEntrant(ctx, ctx.club.id, id);
-  if (competition.status !== 'draft')
-    throw new Refusal('conflict', 'Seeding is fixed once a competition has started');
+  refuseIfStarted(competition);
   await arrangeDraft(ctx, competition, (seeded) =>
     seeded.filter((other) => other.id !== id).toSpliced(seed - 1, 0, entrant),
   );

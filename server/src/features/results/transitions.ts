@@ -11,6 +11,7 @@ import { lockCompetition } from '../competitions/lock.ts';
 import type { CompetitionRow } from '../competitions/tables.ts';
 import { closeChallenge } from '../ladders/closeChallenge.ts';
 import type { MatchRow } from '../matches/tables.ts';
+import { queueRating } from '../ratings/jobs.ts';
 import { recomputeStandings } from '../standings/recompute.ts';
 
 export interface LockedMatch extends MatchRow {
@@ -74,6 +75,7 @@ export async function moveMatch(
     .where('id', '=', match.id)
     .execute();
   await recordDeed(ctx, match, deed);
+  await queueRating(ctx, match, next);
 
   const isApplied = match.isChallenge && (await closeChallenge(ctx, match, next));
   if (status === 'confirmed' || match.status === 'confirmed') {
