@@ -10,6 +10,7 @@ import { seedImports } from './imports.ts';
 import { seedLadders } from './ladders.ts';
 import { seedMembers } from './members.ts';
 import { seedPhotos } from './photos.ts';
+import { seedRatings } from './ratings.ts';
 import { seedSponsors } from './sponsors.ts';
 
 /** A club in mid-season, made through the API as its members would have made it. */
@@ -36,6 +37,7 @@ export async function seedDemoClub(stage: Stage): Promise<Demo> {
   await seedArranging(demo);
   await seedLadders(demo);
   await seedFormats(demo);
+  await seedRatings(demo);
   await seedAnnouncements(demo);
   await seedPhotos(demo);
   await seedSponsors(demo);

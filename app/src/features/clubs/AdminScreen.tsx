@@ -15,6 +15,7 @@ import { ListRow, RowGroup, Screen, Section } from '../../ui';
 import { BehindRow } from '../chasing/BehindRow';
 import { ExportClubRow } from '../exports/ExportClubRow';
 import { ImportRow } from '../imports/ImportRow';
+import { RatingsSwitch } from '../ratings/RatingsSwitch';
 import { useClub } from './currentClub';
 
 export function AdminScreen(): ReactNode {
@@ -82,6 +83,7 @@ export function AdminScreen(): ReactNode {
             title="Subscription"
             onPress={() => navigation.navigate('Subscription')}
           />
+          <RatingsSwitch />
         </RowGroup>
       </Section>
     </Screen>

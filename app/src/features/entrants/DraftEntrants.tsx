@@ -4,6 +4,7 @@ import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import { useState, type ReactNode } from 'react';
 import { useWrite } from '../../api';
 import { IconButton, ListRow, Notice, Row, Text } from '../../ui';
+import { SeedByRatingButton } from '../ratings/SeedByRatingButton';
 import { EntrantList } from './EntrantList';
 import { SeedSheet } from './SeedSheet';
 
@@ -50,10 +51,13 @@ export function DraftEntrants({ competition }: { competition: Competition }): Re
         competition={competition}
         header={
           competition.entrantCount > 0 && (
-            <Notice
-              title="Draft: only admins can see this"
-              detail="Put the strongest at the top. Tap a name to move it further, or to remove it."
-            />
+            <>
+              <Notice
+                title="Draft: only admins can see this"
+                detail="Put the strongest at the top. Tap a name to move it further, or to remove it."
+              />
+              <SeedByRatingButton competition={competition} />
+            </>
           )
         }
         renderRow={renderRow}

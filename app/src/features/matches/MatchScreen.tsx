@@ -5,6 +5,7 @@ import { MatchArrangement } from '../arranging/MatchArrangement';
 import { MatchContacts } from '../contacts/MatchContacts';
 import { ChallengeActions } from '../ladders/ChallengeActions';
 import { MatchPhotos } from '../photos/MatchPhotos';
+import { RatingsInMatch } from '../ratings/RatingsInMatch';
 import { ResultActions } from '../results/ResultActions';
 import { MatchEvents } from './MatchEvents';
 import { MatchSummary } from './MatchSummary';
@@ -22,6 +23,7 @@ export function MatchScreen({ route }: StaticScreenProps<{ id: string }>): React
             <MatchArrangement match={match} />
             <MatchContacts match={match} />
             <ChallengeActions match={match} />
+            <RatingsInMatch match={match} />
             <MatchPhotos matchId={match.id} />
             <MatchEvents match={match} events={events} />
           </>

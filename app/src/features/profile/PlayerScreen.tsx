@@ -21,7 +21,7 @@ export function PlayerScreen({ route }: StaticScreenProps<{ id: string }>): Reac
             header={
               <>
                 <PlayerSummary player={player} photo={<PlayerPhoto player={player} />}>
-                  <PlayerRecord sports={player.sports} />
+                  <PlayerRecord player={player} />
                 </PlayerSummary>
                 <Section title="Match history" />
               </>

@@ -28,7 +28,7 @@ export function ProfileScreen(): ReactNode {
         photo={<ProfilePhoto name={name} />}
         action={<EditNameButton name={name} />}
       >
-        <Loaded read={player}>{({ sports }) => <PlayerRecord sports={sports} />}</Loaded>
+        <Loaded read={player}>{(loaded) => <PlayerRecord player={loaded} />}</Loaded>
       </PlayerSummary>
       {player.data && <RecentMatches memberId={id} />}
       <Section title="Settings">
