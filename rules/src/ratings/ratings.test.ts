@@ -39,8 +39,8 @@ const anyHistory = fc
     return { format, results };
   });
 
-test('which side is called A changes no rating, and the two chances add up to one', () => {
-  fc.assert(
+test('which side is called A changes no rating, and the two chances add up to one', async () => {
+  await fc.assert(
     fc.property(anyHistory, ({ format, results }) => {
       const swapped = results.map((one) => ({
         ...one,
@@ -58,8 +58,8 @@ test('which side is called A changes no rating, and the two chances add up to on
   );
 });
 
-test('going on from any point of a history gives the same as rating all of it', () => {
-  fc.assert(
+test('going on from any point of a history gives the same as rating all of it', async () => {
+  await fc.assert(
     fc.property(anyHistory, fc.nat(10), ({ format, results }, cut) => {
       const { skills } = rateHistory(format, results.slice(0, cut));
       expect(rateHistory(format, results.slice(cut), skills).skills).toEqual(
@@ -69,8 +69,8 @@ test('going on from any point of a history gives the same as rating all of it', 
   );
 });
 
-test("a match's chance doesn't depend on its own score", () => {
-  fc.assert(
+test("a match's chance doesn't depend on its own score", async () => {
+  await fc.assert(
     fc.property(anyHistory, fc.nat().map(seededRandom), ({ format, results }, random) => {
       const replayed = results.with(-1, { ...results.at(-1), games: playMatch(format, random) });
       expect(rateHistory(format, replayed).chances).toEqual(rateHistory(format, results).chances);

@@ -11,6 +11,9 @@ export type LaterFindings = AsyncIterable<Finding>;
 /** Looks at one club while no write is under way, and yields what is amiss. */
 export type Check = (club: Club, stored: Stored, rig: Rig) => Findings | LaterFindings;
 
+// Time for a dead server's job to be taken over, and then to fail and be tried again.
+export const JOB_PATIENCE_SECONDS = 150;
+
 /** Gives `items` time to come right, and resolves to those that didn't. */
 export async function stragglers<Item>(
   items: readonly Item[],

@@ -2,6 +2,7 @@ import { challengesAreKept, challengesCountOnce, oneOpenChallengeEach } from './
 import type { Check } from './check.ts';
 import { membershipsAreAsAcknowledged, streamsFollowMembership } from './members.ts';
 import { everyCodeIsEmailed, nobodyIsAskedTwice } from './messages.ts';
+import { ratingsAreAsIfFresh } from './ratings.ts';
 import {
   confirmedResultsStand,
   entriesAreKept,
@@ -27,4 +28,8 @@ export const CHECKS: readonly Check[] = [
 ];
 
 /** Run only at the end, since they wait on jobs that are being tried again. */
-export const CLOSING_CHECKS: readonly Check[] = [everyCodeIsEmailed, nobodyIsAskedTwice];
+export const CLOSING_CHECKS: readonly Check[] = [
+  ratingsAreAsIfFresh,
+  everyCodeIsEmailed,
+  nobodyIsAskedTwice,
+];

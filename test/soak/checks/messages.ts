@@ -2,17 +2,14 @@ import { api } from '@league/contract';
 import type { Club, Member } from '../club/club.ts';
 import type { Stored } from '../club/stored.ts';
 import type { Rig } from '../rig/rig.ts';
-import { stragglers, type Findings, type LaterFindings } from './check.ts';
-
-// Time for a dead server's job to be taken over, and then to fail and be tried again.
-const PATIENCE_SECONDS = 150;
+import { JOB_PATIENCE_SECONDS, stragglers, type Findings, type LaterFindings } from './check.ts';
 
 export async function* everyCodeIsEmailed(club: Club, _: Stored, rig: Rig): LaterFindings {
   const promised = club.ledger.acknowledged(api.requestCode).map(({ input }) => input.body.email);
   const hasAll = ({ email }: Member): boolean =>
     rig.delivered.filter(({ to }) => to === email).length >=
     promised.filter((to) => to === email).length;
-  for (const { name } of await stragglers(club.members, PATIENCE_SECONDS, hasAll))
+  for (const { name } of await stragglers(club.members, JOB_PATIENCE_SECONDS, hasAll))
     yield ['lost', `${name}'s sign-in code never came`];
 }
 
