@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { api, type Competition } from '@league/contract';
 import { challenge, rungOf, startCompetition } from '@league/dev/actors/index.ts';
 import { accessCase } from '../accessCase.ts';
@@ -25,7 +26,8 @@ export const cases = [
     { ...SUBSCRIBED_MEMBERS, member: 403, admin: 403 },
     async (scene) => {
       const ladder = await startLadder(scene);
-      return { id: ladder.id, body: { opponentId: (await rungOf(ladder, scene.opponent)).id } };
+      const { id: opponentId } = await rungOf(ladder, scene.opponent);
+      return { id: ladder.id, body: { opponentId, draftId: randomUUID() } };
     },
   ),
   accessCase(api.withdrawChallenge, { ...SUBSCRIBED_MEMBERS, member: 403 }, async (scene) => ({

@@ -31,5 +31,8 @@ export const cases = [
     id: confirmed.id,
     body: entryFor(participant, confirmed, '11-9 11-9 11-9'),
   })),
-  accessCase(api.voidResult, SUBSCRIBED_ADMINS, ({ confirmed }) => ({ id: confirmed.id })),
+  accessCase(api.voidResult, SUBSCRIBED_ADMINS, ({ confirmed }) => ({
+    id: confirmed.id,
+    query: { entryId: confirmed.result?.entryId },
+  })),
 ];
