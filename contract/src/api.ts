@@ -29,3 +29,4 @@ export * from './features/sponsors/endpoints.ts';
 export * from './features/standings/endpoints.ts';
 export * from './features/subscription/endpoints.ts';
 export * from './features/system/endpoints.ts';
+export * from './features/wall/endpoints.ts';

@@ -10,3 +10,4 @@ export * from './people.ts';
 export * from './photos.ts';
 export * from './playMatch.ts';
 export * from './seededRandom.ts';
+export * from './wall.ts';

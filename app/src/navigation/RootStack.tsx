@@ -49,6 +49,7 @@ import { EditSponsorScreen } from '../features/sponsors/EditSponsorScreen';
 import { NewSponsorScreen } from '../features/sponsors/NewSponsorScreen';
 import { SponsorsScreen } from '../features/sponsors/SponsorsScreen';
 import { SubscribeScreen } from '../features/subscription/SubscribeScreen';
+import { WallLinkScreen } from '../features/wall/WallLinkScreen';
 import { StackLayout } from './StackLayout';
 import { Tabs } from './Tabs';
 import { during, useHasAdminTools, useIsAdmin } from './useStage';
@@ -113,6 +114,7 @@ export const RootStack = createNativeStackNavigator({
         PhotoModeration: ModerationScreen,
         Sponsors: SponsorsScreen,
         Subscription: SubscribeScreen,
+        WallLink: WallLinkScreen,
       },
     },
     AnyAdmin: { if: useIsAdmin, screens: { Export: ExportScreen } },

@@ -1,4 +1,4 @@
-import type { Person } from '@league/contract';
+import { initialsOf, type Person } from '@league/contract';
 import { use, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Picture, PictureAccessContext } from './Picture';
@@ -54,11 +54,6 @@ export function SideAvatar({
       ))}
     </View>
   );
-}
-
-function initialsOf(name: string): string {
-  const [first = '', ...others] = name.split(' ').map(([initial]) => initial);
-  return (first + (others.at(-1) ?? '')).toUpperCase();
 }
 
 const styles = StyleSheet.create({

@@ -15,6 +15,7 @@ import type { PhotoTables } from '../features/photos/tables.ts';
 import type { RatingTables } from '../features/ratings/tables.ts';
 import type { SponsorTables } from '../features/sponsors/tables.ts';
 import type { SubscriptionTables } from '../features/subscription/tables.ts';
+import type { WallTables } from '../features/wall/tables.ts';
 
 export interface Tables
   extends
@@ -34,4 +35,5 @@ export interface Tables
     PhotoTables,
     RatingTables,
     SponsorTables,
-    SubscriptionTables {}
+    SubscriptionTables,
+    WallTables {}

@@ -38,6 +38,7 @@ import { standingRoutes } from './standings/routes.ts';
 import { subscriptionJobs } from './subscription/jobs.ts';
 import { subscriptionRoutes } from './subscription/routes.ts';
 import { systemRoutes } from './system/routes.ts';
+import { wallRoutes } from './wall/routes.ts';
 
 export const routes: Route[] = [
   ...accountRoutes,
@@ -71,6 +72,7 @@ export const routes: Route[] = [
   ...standingRoutes,
   ...subscriptionRoutes,
   ...systemRoutes,
+  ...wallRoutes,
 ];
 
 export const jobs: AnyJob[] = [

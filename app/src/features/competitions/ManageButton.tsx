@@ -4,6 +4,7 @@ import Flag from 'lucide-react-native/icons/flag';
 import Repeat from 'lucide-react-native/icons/repeat';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Trash from 'lucide-react-native/icons/trash';
+import Tv from 'lucide-react-native/icons/tv';
 import Users from 'lucide-react-native/icons/users';
 import { useState, type ReactNode } from 'react';
 import { useWrite } from '../../api';
@@ -23,9 +24,9 @@ export function ManageButton({ competition }: { competition: Competition }): Rea
   const { id, type, format, status, hasResults } = competition;
   const isLive = status === 'live';
 
-  function openEntrants(): void {
+  function open(screen: 'Entrants' | 'WallLink'): void {
     close();
-    navigation.navigate('Entrants', { id });
+    navigation.navigate(screen, { id });
   }
 
   return (
@@ -34,11 +35,17 @@ export function ManageButton({ competition }: { competition: Competition }): Rea
       {sheet === 'menu' && (
         <Sheet title="Manage competition" onClose={close}>
           <RowGroup>
+            <ListRow
+              glyph={Tv}
+              title="On the wall"
+              detail="For a TV, or to print"
+              onPress={() => open('WallLink')}
+            />
             {isLive && (
               <ListRow
                 glyph={Users}
                 title={type === 'box' ? 'Move or withdraw players' : 'Withdraw players'}
-                onPress={openEntrants}
+                onPress={() => open('Entrants')}
               />
             )}
             {isLive && format === 'doublesRotating' && (

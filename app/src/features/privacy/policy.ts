@@ -26,6 +26,7 @@ export const POLICY: readonly FactsProps[] = [
       "Other members don't see your email address, and other clubs see nothing.",
       "Admins can export their club's names, results and tables. If they import a list with your email address on it, they see that it is yours.",
       'You can download your own data at any time.',
+      'If an admin puts a competition on the wall, anyone with its link sees the names, fixtures and confirmed scores in it.',
       'Whoever runs this server can reach all that it stores.',
     ],
   },

@@ -63,3 +63,8 @@ export type ApplicantLink = InferType<typeof applicantLink>;
 export function nameSide(people: readonly Pick<Person, 'name'>[]): string {
   return people.map(({ name }) => name).join(' & ');
 }
+
+export function initialsOf(name: string): string {
+  const [first = '', ...others] = name.split(' ').map(([initial]) => initial);
+  return (first + (others.at(-1) ?? '')).toUpperCase();
+}

@@ -11,7 +11,7 @@ export function publishChange(ctx: Context, clubId: string, change: Change): Pro
   return send(ctx, { clubId, change });
 }
 
-/** Ends the open event streams of a membership, a session or a user, by its id. */
+/** Ends the open event streams of a membership, a session, a user or a wall link, by its id. */
 export function endStreamsOf(ctx: Context, id: string): Promise<void> {
   return send(ctx, { endStreamsOf: id });
 }

@@ -1,13 +1,15 @@
 import type { ServerResponse } from 'node:http';
-import { HEARTBEAT_MS } from '@league/contract';
+import { HEARTBEAT_MS, type Change } from '@league/contract';
 import type { Logger } from 'pino';
 import { listen } from '../../db/listen.ts';
 import { CHANNEL, type Signal } from './signals.ts';
 
 interface Stream {
   response: ServerResponse;
-  /** The membership, session and user whose end is also the stream's. */
+  /** The membership, session, user or wall link whose end is also the stream's. */
   ownerIds: readonly string[];
+  /** For someone outside the club: they hear of these changes alone, and not what they were. */
+  watches?: (change: Change) => boolean;
 }
 
 /** The event streams that are open to this process. */
@@ -22,8 +24,7 @@ export async function openStreams(databaseUrl: string, log: Logger): Promise<Str
   const all = (): Stream[] => [...byClub.values()].flatMap((streams) => [...streams]);
 
   function deliver(signal: Signal): void {
-    if ('change' in signal)
-      write(byClub.get(signal.clubId) ?? [], `data: ${JSON.stringify(signal.change)}`);
+    if ('change' in signal) tell([...(byClub.get(signal.clubId) ?? [])], signal.change);
     else end(all().filter(({ ownerIds }) => ownerIds.includes(signal.endStreamsOf)));
   }
 
@@ -60,6 +61,13 @@ export async function openStreams(databaseUrl: string, log: Logger): Promise<Str
       await stopListening();
     },
   };
+}
+
+function tell(streams: readonly Stream[], change: Change): void {
+  const members = streams.filter(({ watches }) => !watches);
+  const onlookers = streams.filter(({ watches }) => watches?.(change));
+  write(members, `data: ${JSON.stringify(change)}`);
+  write(onlookers, 'data: changed');
 }
 
 function write(streams: Iterable<Stream>, line: string): void {

@@ -1,0 +1,120 @@
+/* Sized from the screen, so that any TV shows the same two columns at the same size. */
+@media screen and (min-width: 900px) and (min-height: 480px) and (min-aspect-ratio: 4/3) {
+  html {
+    font-size: 1.6vw;
+  }
+  @media (min-aspect-ratio: 16/9) {
+    html {
+      font-size: 2.84vh;
+    }
+  }
+
+  body {
+    max-width: none;
+    height: 100vh;
+    padding: 0.8rem 1rem 0;
+    overflow: hidden;
+  }
+  main {
+    display: flex;
+    flex-direction: column;
+    height: calc(100vh - 2.6rem);
+  }
+  header {
+    display: flex;
+    align-items: baseline;
+    justify-content: space-between;
+    margin: 0 0.5rem 0.3rem;
+    white-space: nowrap;
+  }
+  header > * {
+    overflow: hidden;
+    text-overflow: ellipsis;
+  }
+  header h1 {
+    margin-right: 1.5rem;
+    font-size: 1.9rem;
+  }
+
+  #panels {
+    display: grid;
+    flex: 1;
+    grid-auto-flow: column;
+    grid-auto-columns: minmax(50%, 1fr);
+    grid-template-rows: repeat(2, minmax(0, 1fr));
+    overflow: hidden;
+  }
+  section {
+    margin: 0.4rem;
+    overflow: hidden;
+    border-radius: 0.6rem;
+  }
+  .tall,
+  section:only-child,
+  section:first-child:nth-last-child(2),
+  section:nth-child(2):last-child {
+    grid-row: span 2;
+  }
+  table {
+    font-size: 1rem;
+  }
+  tr {
+    height: 1.9rem;
+  }
+  .tall tr {
+    height: 2.14rem;
+  }
+  .standings.tall table {
+    font-size: 1.15rem;
+  }
+  .grid table {
+    height: 100%;
+  }
+  .grid.tall table {
+    font-size: 0.85rem;
+  }
+  .grid tbody tr {
+    height: auto;
+  }
+  .names {
+    display: -webkit-box;
+    overflow: hidden;
+    -webkit-box-orient: vertical;
+    -webkit-line-clamp: 1;
+  }
+  .long,
+  .grid.tall .names {
+    -webkit-line-clamp: 2;
+  }
+  .long {
+    font-size: 0.78rem;
+    line-height: 1.15;
+  }
+  .standings .long {
+    font-size: 0.9em;
+    -webkit-line-clamp: 1;
+  }
+
+  nav {
+    display: none;
+  }
+  footer {
+    height: 1.6rem;
+    margin-left: 0.5rem;
+    font-size: 0.65rem;
+  }
+  #connection {
+    font-size: 1rem;
+  }
+  #position {
+    margin-right: 1rem;
+  }
+  button {
+    min-height: 1.6rem;
+    padding: 0 0.5rem;
+    color: var(--muted);
+  }
+  .turns .turning {
+    display: block;
+  }
+}

@@ -1,0 +1,50 @@
+import { isChallengeLadder } from '@league/contract';
+import { h, type ComponentChild } from 'preact';
+import type { Wall } from '../findWall.ts';
+import type { WallContent, WallRow } from '../queries.ts';
+import { gridColumns } from './gridColumns.ts';
+import { names, panel, ROWS_A_PANEL } from './panel.ts';
+
+/** What goes between an entrant's name and their points. */
+export interface Columns {
+  kind: 'grid' | 'standings';
+  headings: ComponentChild;
+  cellsOf: (row: WallRow) => ComponentChild;
+}
+
+const RECORD: Columns = {
+  kind: 'standings',
+  headings: ['Played', 'Won'].map((heading) => h('th', { scope: 'col' }, heading)),
+  cellsOf: ({ played, won }) => [h('td', null, played), h('td', null, won)],
+};
+
+/** A grid for each box. Any other table, and a ladder, is cut into lengths that fit a TV. */
+export function standingsPanels({ competition }: Wall, content: WallContent): ComponentChild {
+  const hasBoxes = competition.type === 'box';
+  const hasGrids = hasBoxes && competition.format !== 'doublesRotating';
+  const onlyTitle = isChallengeLadder(competition) ? 'Ladder' : 'Table';
+  const playedIn = Map.groupBy(content.played, ({ box }) => box);
+
+  return [...Map.groupBy(content.rows, ({ box }) => box)].flatMap(([box, rows]) => {
+    const columns = hasGrids ? gridColumns(competition, rows, playedIn.get(box) ?? []) : RECORD;
+    const lengths = Map.groupBy(rows, (_row, index) => Math.floor(index / ROWS_A_PANEL));
+    return [...lengths.values()].map((some) =>
+      standingsPanel(hasBoxes ? `Box ${box}` : onlyTitle, some, columns),
+    );
+  });
+}
+
+function standingsPanel(title: string, rows: WallRow[], columns: Columns): ComponentChild {
+  return panel({
+    kind: columns.kind,
+    title,
+    titleSpan: 2,
+    headings: [columns.headings, h('th', { scope: 'col' }, 'Pts')],
+    rows: rows.map((row) => [
+      h('td', { class: 'rank' }, row.rank),
+      h('th', { scope: 'row' }, names(row.members, row.withdrawn ? ' (withdrawn)' : '')),
+      columns.cellsOf(row),
+      h('td', { class: 'points' }, row.points),
+    ]),
+  });
+}
