@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { api, type Competition } from '@league/contract';
-import { admit, foundClub, registerPhone, startCompetition } from '@league/dev/actors/index.ts';
+import { foundClub, registerPhone, startCompetition } from '@league/dev/actors/index.ts';
 import type { Player, StagedClub } from '@league/dev/actors/index.ts';
 import { newToken } from '@league/server/features/accounts/secrets.ts';
 import { emailOfAccount, insertAccounts } from '../../support/accounts.ts';
@@ -30,7 +30,7 @@ export interface Club extends StagedClub {
   ledger: Ledger;
 }
 
-/** Accounts go straight into the database. All else goes through the API. */
+/** People go straight into the database, since so many from one address would be throttled. */
 export async function stageClub(rig: Rig, number: number): Promise<Club> {
   const name = `Club ${number}`;
   const records = { board: createBoard(), ledger: createLedger() };
@@ -42,9 +42,17 @@ export async function stageClub(rig: Rig, number: number): Promise<Club> {
 
   const club = await foundClub(founder, { name });
   const referee = { ...founder, id: club.admin.id };
-  const players = await Promise.all(
-    others.map(async (person) => ({ ...person, id: (await admit(club, person)).id })),
-  );
+  const players = others.map((person) => ({ ...person, id: randomUUID() }));
+  const joined = {
+    clubId: club.id,
+    role: 'member',
+    status: 'active',
+    joinedAt: new Date(),
+  } as const;
+  await rig.db
+    .insertInto('memberships')
+    .values(players.map(({ id, userId, name }) => ({ id, userId, name, ...joined })))
+    .execute();
   const captain = rig.chance.pick(players);
   await referee.call(api.setRole, { id: captain.id, body: { role: 'admin' } });
 
