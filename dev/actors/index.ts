@@ -7,6 +7,7 @@ export * from './games.ts';
 export * from './imports.ts';
 export * from './ladders.ts';
 export * from './people.ts';
+export * from './periods.ts';
 export * from './photos.ts';
 export * from './playMatch.ts';
 export * from './seededRandom.ts';

@@ -9,6 +9,7 @@ import { seedFormats } from './formats.ts';
 import { seedImports } from './imports.ts';
 import { seedLadders } from './ladders.ts';
 import { seedMembers } from './members.ts';
+import { seedPeriods } from './periods.ts';
 import { seedPhotos } from './photos.ts';
 import { seedRatings } from './ratings.ts';
 import { seedSponsors } from './sponsors.ts';
@@ -37,6 +38,7 @@ export async function seedDemoClub(stage: Stage): Promise<Demo> {
   await seedArranging(demo);
   await seedLadders(demo);
   await seedFormats(demo);
+  await seedPeriods(demo);
   await seedRatings(demo);
   await seedAnnouncements(demo);
   await seedPhotos(demo);

@@ -25,6 +25,8 @@ import { PhoneNumberScreen } from '../features/contacts/PhoneNumberScreen';
 import { ScreenBoundary } from '../features/crashes/ScreenBoundary';
 import { AddPlayersScreen } from '../features/entrants/AddPlayersScreen';
 import { EntrantsScreen } from '../features/entrants/EntrantsScreen';
+import { ChoosePartnerScreen } from '../features/entryRequests/ChoosePartnerScreen';
+import { EntryRequestsScreen } from '../features/entryRequests/EntryRequestsScreen';
 import { ExportScreen } from '../features/exports/ExportScreen';
 import { MyFixturesScreen } from '../features/fixtures/MyFixturesScreen';
 import { ImportScreen } from '../features/imports/ImportScreen';
@@ -38,6 +40,8 @@ import { ApprovalsScreen } from '../features/members/ApprovalsScreen';
 import { HandOverScreen } from '../features/members/HandOverScreen';
 import { JoinPendingScreen } from '../features/members/JoinPendingScreen';
 import { MembersScreen } from '../features/members/MembersScreen';
+import { BoxWinnersScreen } from '../features/periods/BoxWinnersScreen';
+import { PastPeriodsScreen } from '../features/periods/PastPeriodsScreen';
 import { ClubPhotosScreen } from '../features/photos/ClubPhotosScreen';
 import { ModerationScreen } from '../features/photos/ModerationScreen';
 import { PrivacyScreen } from '../features/privacy/PrivacyScreen';
@@ -80,11 +84,14 @@ export const RootStack = createNativeStackNavigator({
         Tabs,
         Announcement: AnnouncementScreen,
         Announcements: AnnouncementsScreen,
+        BoxWinners: BoxWinnersScreen,
+        ChoosePartner: ChoosePartnerScreen,
         ClubPhotos: ClubPhotosScreen,
         Competition: CompetitionScreen,
         Match: MatchScreen,
         MyFixtures: MyFixturesScreen,
         Rules: RulesScreen,
+        PastPeriods: PastPeriodsScreen,
         Rung: RungScreen,
         PhoneNumber: PhoneNumberScreen,
         Player: PlayerScreen,
@@ -103,6 +110,7 @@ export const RootStack = createNativeStackNavigator({
         EditClub: EditClubScreen,
         EditCompetition: EditCompetitionScreen,
         Entrants: EntrantsScreen,
+        EntryRequests: EntryRequestsScreen,
         EditSponsor: EditSponsorScreen,
         Import: ImportScreen,
         Invites: InvitesScreen,

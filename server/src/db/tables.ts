@@ -6,11 +6,13 @@ import type { ClubTables } from '../features/clubs/tables.ts';
 import type { CompetitionTables } from '../features/competitions/tables.ts';
 import type { ContactTables } from '../features/contacts/tables.ts';
 import type { EntrantTables } from '../features/entrants/tables.ts';
+import type { EntryRequestTables } from '../features/entryRequests/tables.ts';
 import type { InviteTables } from '../features/invites/tables.ts';
 import type { LadderTables } from '../features/ladders/tables.ts';
 import type { MatchTables } from '../features/matches/tables.ts';
 import type { MemberTables } from '../features/members/tables.ts';
 import type { NotificationTables } from '../features/notifications/tables.ts';
+import type { PeriodTables } from '../features/periods/tables.ts';
 import type { PhotoTables } from '../features/photos/tables.ts';
 import type { RatingTables } from '../features/ratings/tables.ts';
 import type { SponsorTables } from '../features/sponsors/tables.ts';
@@ -27,11 +29,13 @@ export interface Tables
     CompetitionTables,
     ContactTables,
     EntrantTables,
+    EntryRequestTables,
     InviteTables,
     LadderTables,
     MatchTables,
     MemberTables,
     NotificationTables,
+    PeriodTables,
     PhotoTables,
     RatingTables,
     SponsorTables,

@@ -5,6 +5,7 @@ import { accountRoutes } from './accounts/routes.ts';
 import { announcementRoutes } from './announcements/routes.ts';
 import { appLinkRoutes } from './appLinks/routes.ts';
 import { arrangingRoutes } from './arranging/routes.ts';
+import { awayRoutes } from './away/routes.ts';
 import { calendarRoutes } from './calendar/routes.ts';
 import { chasingJobs } from './chasing/jobs.ts';
 import { chasingRoutes } from './chasing/routes.ts';
@@ -12,6 +13,7 @@ import { clubRoutes } from './clubs/routes.ts';
 import { competitionRoutes } from './competitions/routes.ts';
 import { contactRoutes } from './contacts/routes.ts';
 import { entrantRoutes } from './entrants/routes.ts';
+import { entryRequestRoutes } from './entryRequests/routes.ts';
 import { exportRoutes } from './exports/routes.ts';
 import { fixtureRoutes } from './fixtures/routes.ts';
 import { homeRoutes } from './home/routes.ts';
@@ -24,6 +26,8 @@ import { matchRoutes } from './matches/routes.ts';
 import { memberRoutes } from './members/routes.ts';
 import { notificationJobs } from './notifications/jobs.ts';
 import { notificationRoutes } from './notifications/routes.ts';
+import { periodJobs } from './periods/jobs.ts';
+import { periodRoutes } from './periods/routes.ts';
 import { photoRoutes } from './photos/routes.ts';
 import { pictureJobs } from './pictures/jobs.ts';
 import { privacyRoutes } from './privacy/routes.ts';
@@ -45,12 +49,14 @@ export const routes: Route[] = [
   ...announcementRoutes,
   ...appLinkRoutes,
   ...arrangingRoutes,
+  ...awayRoutes,
   ...calendarRoutes,
   ...chasingRoutes,
   ...clubRoutes,
   ...competitionRoutes,
   ...contactRoutes,
   ...entrantRoutes,
+  ...entryRequestRoutes,
   ...exportRoutes,
   ...fixtureRoutes,
   ...homeRoutes,
@@ -62,6 +68,7 @@ export const routes: Route[] = [
   ...matchRoutes,
   ...memberRoutes,
   ...notificationRoutes,
+  ...periodRoutes,
   ...photoRoutes,
   ...privacyRoutes,
   ...profileRoutes,
@@ -79,6 +86,7 @@ export const jobs: AnyJob[] = [
   ...accountJobs,
   ...chasingJobs,
   ...notificationJobs,
+  ...periodJobs,
   ...pictureJobs,
   ...ratingJobs,
   ...resultJobs,

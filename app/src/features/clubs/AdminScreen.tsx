@@ -1,5 +1,6 @@
 import { api } from '@league/contract';
 import { useNavigation } from '@react-navigation/native';
+import ClipboardPen from 'lucide-react-native/icons/clipboard-pen';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import Handshake from 'lucide-react-native/icons/handshake';
 import Images from 'lucide-react-native/icons/images';
@@ -37,6 +38,12 @@ export function AdminScreen(): ReactNode {
             title="Approvals"
             count={waiting?.applicants}
             onPress={() => navigation.navigate('Approvals')}
+          />
+          <ListRow
+            glyph={ClipboardPen}
+            title="Entry requests"
+            count={waiting?.entryRequests}
+            onPress={() => navigation.navigate('EntryRequests')}
           />
           <ListRow
             glyph={Scale}

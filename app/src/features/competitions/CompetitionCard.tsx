@@ -15,6 +15,7 @@ import {
   Touchable,
 } from '../../ui';
 import { useToday } from '../clubs/currentClub';
+import { namePeriod } from '../periods/wording';
 import { describeKind } from './labels';
 
 export function CompetitionCard({ competition }: { competition: Competition }): ReactNode {
@@ -45,7 +46,11 @@ export function CompetitionCard({ competition }: { competition: Competition }): 
           {status === 'finished' && <Badge label="Finished" />}
           {place && <Badge tone="good" label={place} />}
           <Text variant="small" colour="muted">
-            {dotted(count(entrantCount, entrantNoun(competition)), timeLeft)}
+            {dotted(
+              namePeriod(competition),
+              count(entrantCount, entrantNoun(competition)),
+              timeLeft,
+            )}
           </Text>
         </Row>
       </Card>

@@ -1,13 +1,15 @@
 import { isChallengeLadder, type Competition } from '@league/contract';
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
-import { Loaded, optionsFrom, Screen, Segments } from '../../ui';
+import { dotted, Loaded, optionsFrom, Screen, Segments } from '../../ui';
 import { DraftEntrants } from '../entrants/DraftEntrants';
+import { EntryPrompt } from '../entryRequests/EntryPrompt';
 import { FixturesTab } from '../fixtures/FixturesTab';
 import { GenerateFixturesButton } from '../fixtures/GenerateFixturesButton';
 import { RulesButton } from '../houseRules/RulesButton';
 import { LadderTab } from '../ladders/LadderTab';
 import { HistoryTab } from '../matches/HistoryTab';
+import { namePeriod } from '../periods/wording';
 import { SponsorStrip } from '../sponsors/SponsorStrip';
 import { StandingsTab } from '../standings/StandingsTab';
 import { BoxPicker } from './BoxPicker';
@@ -25,7 +27,7 @@ export function CompetitionScreen({ route }: StaticScreenProps<{ id: string }>):
   return (
     <Screen
       title={data?.name ?? 'Competition'}
-      subtitle={data && describeKind(data)}
+      subtitle={data && dotted(describeKind(data), namePeriod(data))}
       action={
         data?.canManage ? <ManageButton competition={data} /> : <RulesButton id={route.params.id} />
       }
@@ -60,6 +62,7 @@ function Tabs({ competition }: { competition: Competition }): ReactNode {
 
   return (
     <>
+      {!competition.myPlace && <EntryPrompt competition={competition} />}
       <Segments label="Competition" options={optionsFrom(TABS)} value={tab} onChange={setTab} />
       {tab !== 'history' && competition.boxCount > 1 && (
         <BoxPicker competition={competition} box={box} onChange={setBox} />

@@ -1,5 +1,7 @@
 import { api, type Competition } from '@league/contract';
 import { useNavigation } from '@react-navigation/native';
+import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
+import CalendarSync from 'lucide-react-native/icons/calendar-sync';
 import Flag from 'lucide-react-native/icons/flag';
 import Repeat from 'lucide-react-native/icons/repeat';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
@@ -10,12 +12,16 @@ import { useState, type ReactNode } from 'react';
 import { useWrite } from '../../api';
 import { Button, ListRow, RowGroup, Sheet, showToast } from '../../ui';
 import { DrawCycleSheet } from '../fixtures/DrawCycleSheet';
+import { ClosePeriodSheet } from '../periods/ClosePeriodSheet';
+import { PeriodRulesSheet } from '../periods/PeriodRulesSheet';
 import { DeleteCompetitionSheet, FinishCompetitionSheet } from './endingSheets';
 
 /** What an admin does to a competition now and then, kept out of the table's way. */
 export function ManageButton({ competition }: { competition: Competition }): ReactNode {
   const navigation = useNavigation();
-  const [sheet, setSheet] = useState<'menu' | 'cycle' | 'finish' | 'delete' | null>(null);
+  const [sheet, setSheet] = useState<
+    'menu' | 'cycle' | 'period' | 'periodRules' | 'finish' | 'delete' | null
+  >(null);
   const close = (): void => setSheet(null);
   const reopen = useWrite(api.setCompetitionStatus, () => {
     close();
@@ -23,6 +29,7 @@ export function ManageButton({ competition }: { competition: Competition }): Rea
   });
   const { id, type, format, status, hasResults } = competition;
   const isLive = status === 'live';
+  const isLatestPeriod = type === 'box' && !competition.nextPeriodId;
 
   function open(screen: 'Entrants' | 'WallLink'): void {
     close();
@@ -55,6 +62,20 @@ export function ManageButton({ competition }: { competition: Competition }): Rea
                 onPress={() => setSheet('cycle')}
               />
             )}
+            {isLatestPeriod && status !== 'draft' && (
+              <ListRow
+                glyph={CalendarSync}
+                title="Close period and propose the next"
+                onPress={() => setSheet('period')}
+              />
+            )}
+            {isLatestPeriod && status !== 'finished' && (
+              <ListRow
+                glyph={ArrowUpDown}
+                title="Promotion and roll-over"
+                onPress={() => setSheet('periodRules')}
+              />
+            )}
             {isLive && (
               <ListRow glyph={Flag} title="Finish competition" onPress={() => setSheet('finish')} />
             )}
@@ -77,6 +98,8 @@ export function ManageButton({ competition }: { competition: Competition }): Rea
         </Sheet>
       )}
       {sheet === 'cycle' && <DrawCycleSheet competition={competition} onClose={close} />}
+      {sheet === 'period' && <ClosePeriodSheet competition={competition} onClose={close} />}
+      {sheet === 'periodRules' && <PeriodRulesSheet competition={competition} onClose={close} />}
       {sheet === 'finish' && <FinishCompetitionSheet competition={competition} onClose={close} />}
       {sheet === 'delete' && <DeleteCompetitionSheet competition={competition} onClose={close} />}
     </>

@@ -4,6 +4,8 @@ import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import { useState, type ReactNode } from 'react';
 import { useWrite } from '../../api';
 import { IconButton, ListRow, Notice, Row, Text } from '../../ui';
+import { ProposalHeader } from '../periods/ProposalHeader';
+import { describePlacing } from '../periods/wording';
 import { SeedByRatingButton } from '../ratings/SeedByRatingButton';
 import { EntrantList } from './EntrantList';
 import { SeedSheet } from './SeedSheet';
@@ -24,6 +26,7 @@ export function DraftEntrants({ competition }: { competition: Competition }): Re
           </Text>
         }
         title={name}
+        detail={describePlacing(entrant)}
         onPress={() => setChosen(entrant)}
         actions={
           <Row gap="none">
@@ -50,14 +53,18 @@ export function DraftEntrants({ competition }: { competition: Competition }): Re
       <EntrantList
         competition={competition}
         header={
-          competition.entrantCount > 0 && (
-            <>
-              <Notice
-                title="Draft: only admins can see this"
-                detail="Put the strongest at the top. Tap a name to move it further, or to remove it."
-              />
-              <SeedByRatingButton competition={competition} />
-            </>
+          competition.period > 1 ? (
+            <ProposalHeader competition={competition} />
+          ) : (
+            competition.entrantCount > 0 && (
+              <>
+                <Notice
+                  title="Draft: only admins can see this"
+                  detail="Put the strongest at the top. Tap a name to move it further, or to remove it."
+                />
+                <SeedByRatingButton competition={competition} />
+              </>
+            )
           )
         }
         renderRow={renderRow}

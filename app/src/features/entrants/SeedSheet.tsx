@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useSend, useWrite } from '../../api';
 import { Button, Sheet } from '../../ui';
 import { PositionForm } from '../competitions/PositionForm';
+import { SitOutButton } from '../periods/SitOutButton';
 
 interface Props {
   competition: Competition;
@@ -27,6 +28,9 @@ export function SeedSheet({ competition, entrant, onClose }: Props): ReactNode {
           onClose();
         }}
       />
+      {competition.type === 'box' && competition.period > 1 && (
+        <SitOutButton id={id} onDone={onClose} />
+      )}
       <Button
         kind="danger"
         label="Remove from competition"

@@ -1,10 +1,12 @@
 import type { api, Reply } from '@league/contract';
 import { useNavigation } from '@react-navigation/native';
+import ClipboardPen from 'lucide-react-native/icons/clipboard-pen';
 import Images from 'lucide-react-native/icons/images';
 import Scale from 'lucide-react-native/icons/scale';
 import UserCheck from 'lucide-react-native/icons/user-check';
 import type { ReactNode } from 'react';
 import { Button, Card, count, ListRow, RowGroup, Text } from '../../ui';
+import { PeriodTasks } from '../periods/PeriodTasks';
 
 type Summary = NonNullable<Reply<typeof api.getHome>['admin']>;
 
@@ -23,7 +25,7 @@ const FIRST_STEPS = {
 
 /** A new club's next step, and whatever is waiting for an admin. */
 export function AdminPrompts({
-  summary: { applicants, disputes, photos, hasPlayers, hasCompetition },
+  summary: { applicants, entryRequests, periods, disputes, photos, hasPlayers, hasCompetition },
 }: {
   summary: Summary;
 }): ReactNode {
@@ -32,13 +34,21 @@ export function AdminPrompts({
 
   return (
     <>
-      {applicants + disputes + photos > 0 && (
+      <PeriodTasks tasks={periods} />
+      {applicants + entryRequests + disputes + photos > 0 && (
         <RowGroup>
           {applicants > 0 && (
             <ListRow
               glyph={UserCheck}
               title={`${count(applicants, 'person', 'people')} waiting to join`}
               onPress={() => navigation.navigate('Approvals')}
+            />
+          )}
+          {entryRequests > 0 && (
+            <ListRow
+              glyph={ClipboardPen}
+              title={`${count(entryRequests, 'request')} to enter`}
+              onPress={() => navigation.navigate('EntryRequests')}
             />
           )}
           {disputes > 0 && (

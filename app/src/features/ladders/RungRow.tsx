@@ -1,4 +1,4 @@
-import { nameSide, type Rung } from '@league/contract';
+import { describeAway, nameSide, type Rung } from '@league/contract';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button, dotted, Row, SideAvatar, space, Stack, Text, Touchable, useTheme } from '../../ui';
@@ -22,7 +22,8 @@ export function RungRow({ rung, onOpen, onChallenge }: Props): ReactNode {
   const { id, members, whyNot } = rung;
   const isMine = members.some((member) => member.id === me.id);
   const name = nameSide(members) + (isMine ? ' (you)' : '');
-  const note = whyNot ?? (rung.challengeId && 'In a challenge');
+  const away = rung.awayUntil && describeAway(rung.awayUntil);
+  const note = whyNot ?? away ?? (rung.challengeId && 'In a challenge');
   const form = describeForm(rung);
   const label = dotted(`Rung ${rung.rung}`, name, form, describeMovement(rung.movement), note);
   const main = [styles.main, name.length > SHORT_NAME && styles.wide];

@@ -5,6 +5,7 @@ import { Loaded, RowGroup, Screen, Section } from '../../ui';
 import { AccountRows } from '../accounts/AccountRows';
 import { useAccount } from '../accounts/useAccount';
 import { ArrangingRows } from '../arranging/ArrangingRows';
+import { AwayRow } from '../away/AwayRow';
 import { useMembership } from '../clubs/currentClub';
 import { SwitchClubRow } from '../clubs/SwitchClubRow';
 import { LockToggle } from '../lock/LockToggle';
@@ -35,6 +36,7 @@ export function ProfileScreen(): ReactNode {
         <RowGroup>
           <SwitchClubRow />
         </RowGroup>
+        <AwayRow />
         <LockToggle />
         <NotificationsSetting />
         <ArrangingRows />

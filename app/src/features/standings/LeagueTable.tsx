@@ -1,5 +1,5 @@
-import { nameSide, type TableRow } from '@league/contract';
-import { gamesDifference, type TieBreak } from '@league/rules';
+import { nameSide, type Competition, type TableRow } from '@league/contract';
+import { gamesDifference, movesIn, type Move, type TieBreak } from '@league/rules';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import {
@@ -14,6 +14,7 @@ import {
   Text,
   useTheme,
 } from '../../ui';
+import { MOVE_MARKS, MoveMark } from '../periods/MoveMark';
 import { PlayerLink } from '../profile/PlayerLink';
 
 const TIE_BREAK_LABELS: Record<TieBreak, string> = {
@@ -23,17 +24,27 @@ const TIE_BREAK_LABELS: Record<TieBreak, string> = {
 
 export function LeagueTable({
   rows,
-  myEntrantId,
+  competition,
+  box,
 }: {
   rows: TableRow[];
-  myEntrantId?: string;
+  competition: Competition;
+  box: number;
 }): ReactNode {
+  const current = rows.filter(({ withdrawn }) => !withdrawn);
+  const moves = movesIn(current, { ...competition, box });
+
   return (
     <Stack gap="sm">
       <Stack role="list" aria-label="Table">
         <RowGroup>
           {rows.map((row) => (
-            <Standing key={row.id} row={row} isMine={row.id === myEntrantId} />
+            <Standing
+              key={row.id}
+              row={row}
+              move={moves[current.indexOf(row)] ?? null}
+              isMine={row.id === competition.myPlace?.entrantId}
+            />
           ))}
         </RowGroup>
       </Stack>
@@ -50,11 +61,18 @@ export function LeagueTable({
   );
 }
 
-function Standing({ row, isMine }: { row: TableRow; isMine: boolean }): ReactNode {
+interface StandingProps {
+  row: TableRow;
+  move: Move | null;
+  isMine: boolean;
+}
+
+function Standing({ row, move, isMine }: StandingProps): ReactNode {
   const { accentSoft } = useTheme();
   const name = nameSide(row.members) + (isMine ? ' (you)' : '');
   const record = describeRecord(row);
-  const label = `${ordinal(row.rank)}, ${name}, ${count(row.points, 'point')}. ${record}`;
+  const notes = dotted(record, move && MOVE_MARKS[move].label);
+  const label = `${ordinal(row.rank)}, ${name}, ${count(row.points, 'point')}. ${notes}`;
 
   return (
     <Stack role="listitem" aria-label={label}>
@@ -69,6 +87,7 @@ function Standing({ row, isMine }: { row: TableRow; isMine: boolean }): ReactNod
             <Text variant="small" colour="muted">
               {record}
             </Text>
+            {move && <MoveMark move={move} />}
           </Stack>
           <Text variant="title" colour="accent" figures style={styles.figure}>
             {row.points}

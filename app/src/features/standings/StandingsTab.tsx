@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { RefreshControl, ScrollView } from 'react-native';
 import { useRead } from '../../api';
 import { Chips, Loaded, optionsFrom, space, usePullToRefresh } from '../../ui';
+import { PeriodRows } from '../periods/PeriodRows';
 import { BoxGrid } from './BoxGrid';
 import { LeagueTable } from './LeagueTable';
 
@@ -29,7 +30,7 @@ export function StandingsTab({
           view === 'grid' ? (
             <BoxGrid competition={competition} box={box} rows={rows} />
           ) : (
-            <LeagueTable rows={rows} myEntrantId={competition.myPlace?.entrantId} />
+            <LeagueTable rows={rows} competition={competition} box={box} />
           )
         }
       </Loaded>
@@ -41,6 +42,7 @@ export function StandingsTab({
           onChange={setView}
         />
       )}
+      {competition.type === 'box' && <PeriodRows competition={competition} />}
     </ScrollView>
   );
 }

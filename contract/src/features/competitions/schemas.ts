@@ -74,6 +74,12 @@ export const competition = record({
   ...challengeRuleFields,
   /** How many cycles of rotating pairs have been drawn. */
   cycleCount: whole(),
+  /** Each period of a box league is a competition of its own. They are counted from 1. */
+  period: whole(),
+  nextPeriodId: id().nullable(),
+  /** How many go up from each box when the period closes, and how many down. */
+  placesMoved: whole(),
+  rollsOver: flag(),
   entrantCount: whole(),
   boxCount: whole(),
   hasResults: flag(),

@@ -2,6 +2,7 @@ import { number, type InferType } from 'yup';
 import { flag, id, list, record, whole } from '../../fields.ts';
 import { LIMITS } from '../../limits.ts';
 import { person } from '../members/schemas.ts';
+import { proposal } from '../periods/schemas.ts';
 
 export const entrantFields = {
   id: id(),
@@ -12,7 +13,7 @@ export const entrantFields = {
   withdrawn: flag(),
 };
 
-export const entrant = record({ ...entrantFields, seed: whole() });
+export const entrant = record({ ...entrantFields, seed: whole(), proposal: proposal.nullable() });
 export type Entrant = InferType<typeof entrant>;
 
 /** Without `box`, a read is of the viewer's own box, or of the first. */

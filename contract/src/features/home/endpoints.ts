@@ -3,6 +3,7 @@ import { flag, list, record, whole } from '../../fields.ts';
 import { latestAnnouncements } from '../announcements/schemas.ts';
 import { foothold } from '../ladders/schemas.ts';
 import { match } from '../matches/schemas.ts';
+import { periodTask } from '../periods/schemas.ts';
 
 export const getHome = endpoint({
   method: 'GET',
@@ -21,6 +22,8 @@ export const getHome = endpoint({
     /** What needs an admin. Null for other members. */
     admin: record({
       applicants: whole(),
+      entryRequests: whole(),
+      periods: list(periodTask),
       disputes: whole(),
       photos: whole(),
       hasPlayers: flag(),

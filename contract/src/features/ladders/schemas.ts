@@ -1,5 +1,5 @@
 import type { InferType } from 'yup';
-import { id, list, record, whole, words } from '../../fields.ts';
+import { day, id, list, record, whole, words } from '../../fields.ts';
 import { challengeRuleFields } from '../competitions/houseRules.ts';
 import { competitionBrief, type Competition } from '../competitions/schemas.ts';
 import { person } from '../members/schemas.ts';
@@ -19,6 +19,8 @@ const rungFields = {
   won: whole(),
   /** The match of their open challenge, sent or received. */
   challengeId: id().nullable(),
+  /** Until the end of this day, they can't challenge or be challenged. */
+  awayUntil: day().nullable(),
 };
 
 export const rung = record(rungFields);

@@ -1,4 +1,4 @@
-/** What a notification is about. `id` is that of the match, announcement or club that it opens. */
+/** What a notification is about. `id` is that of whatever it opens, such as a match. */
 export type NotificationType =
   | 'announcement'
   | 'confirmationRequest'
@@ -8,6 +8,8 @@ export type NotificationType =
   | 'reminders'
   | 'dispute'
   | 'joinRequest'
+  | 'entryRequest'
+  | 'competition'
   | 'approval'
   | 'subscription'
   | 'decline';

@@ -1,5 +1,6 @@
 import { Refusal, type Competition, type CompetitionSettings } from '@league/contract';
 import type { ClubContext } from '../../context.ts';
+import { refuseIfFollowed } from '../periods/series.ts';
 import { lockCompetition } from './lock.ts';
 import { getCompetition } from './queries.ts';
 import { refuseUnplayedSport, withDefaults } from './settings.ts';
@@ -25,6 +26,7 @@ export async function setCompetitionStatus(
   const competition = await lockCompetition(ctx, ctx.club.id, id);
   if (competition.status === 'draft')
     throw new Refusal('conflict', "This competition hasn't started yet");
+  if (status === 'live') await refuseIfFollowed(ctx, competition);
   const finishedAt = status === 'finished' ? (competition.finishedAt ?? ctx.now) : null;
   await ctx.db
     .updateTable('competitions')
@@ -35,9 +37,12 @@ export async function setCompetitionStatus(
 }
 
 export async function deleteCompetition(ctx: ClubContext, id: string): Promise<void> {
-  await lockCompetition(ctx, ctx.club.id, id);
+  const competition = await lockCompetition(ctx, ctx.club.id, id);
+  await refuseIfFollowed(ctx, competition);
   if ((await getCompetition(ctx, id)).hasResults) {
     throw new Refusal('conflict', 'A competition with results can be finished, but not deleted');
   }
   await ctx.db.deleteFrom('competitions').where('id', '=', id).execute();
+  if (competition.period === 1)
+    await ctx.db.deleteFrom('entryRequests').where('seriesId', '=', competition.seriesId).execute();
 }

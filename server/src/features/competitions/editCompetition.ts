@@ -6,6 +6,7 @@ import { arrangeDraft } from '../entrants/arrange.ts';
 import { refuseTooMany } from '../entrants/limits.ts';
 import { drawFixtures } from '../fixtures/draw.ts';
 import { forgetLadder } from '../ladders/steps.ts';
+import { refuseIfFollowed } from '../periods/series.ts';
 import { recomputeStandings } from '../standings/recompute.ts';
 import { lockCompetition } from './lock.ts';
 import { getCompetition } from './queries.ts';
@@ -17,7 +18,7 @@ export async function editCompetition(
   id: string,
   sent: CompetitionSettings,
 ): Promise<Competition> {
-  await lockCompetition(ctx, ctx.club.id, id);
+  const stored = await lockCompetition(ctx, ctx.club.id, id);
   const before = await getCompetition(ctx, id);
   const settings = withDefaults(sent);
   const changes = (...names: (keyof StoredSettings)[]): boolean =>
@@ -28,6 +29,7 @@ export async function editCompetition(
   if (changes('returnLeg')) await refuseIfReturnLegBegun(ctx, id);
 
   const startsAgain = !before.hasResults && changes('type', 'format', 'boxSize');
+  if (startsAgain) await refuseIfFollowed(ctx, stored);
   const competition = await ctx.db
     .updateTable('competitions')
     .set({ ...settings, ...(startsAgain && { status: 'draft', finishedAt: null, cycleCount: 1 }) })

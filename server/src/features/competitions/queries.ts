@@ -10,6 +10,14 @@ export function isVisibleTo({ club, member }: ClubContext): RawBuilder<boolean> 
     : sql`c.club_id = ${club.id} and c.status != 'draft'`;
 }
 
+function nextPeriodFor({ member }: ClubContext): RawBuilder<string | null> {
+  return sql`(
+    select later.id from competitions later
+    where later.series_id = c.series_id and later.period = c.period + 1
+      and (${sql.lit(member.role === 'admin')} or later.status != 'draft')
+  )`;
+}
+
 function competitions(ctx: ClubContext) {
   return ctx.db
     .selectFrom('competitions as c')
@@ -39,6 +47,7 @@ function competitions(ctx: ClubContext) {
       ) is not null`.as('hasResults'),
       sql.lit(ctx.member.role === 'admin').as('canManage'),
     ])
+    .select(['c.period', 'c.placesMoved', 'c.rollsOver', nextPeriodFor(ctx).as('nextPeriodId')])
     .where(isVisibleTo(ctx));
 }
 
@@ -51,6 +60,7 @@ export function listCompetitions(
   query: Query<typeof api.listCompetitions>,
 ): Promise<Page<Competition>> {
   const ordered = competitions(ctx)
+    .where(nextPeriodFor(ctx), 'is', null)
     .orderBy(sql`c.status = 'finished'`)
     .orderBy(sql`mine.id is null`)
     .orderBy('c.startDate', 'desc')

@@ -20,10 +20,15 @@ export interface CompetitionTables {
     startDate: Day;
     endDate: Day | null;
     boxSize: number | null;
-    /** The draft's boxes came from a list, and keep their sizes instead of being filled evenly. */
+    /** The draft's boxes came from a list or from the last period, and are not filled afresh. */
     boxesGiven: Generated<boolean>;
     returnLeg: Generated<boolean>;
     cycleCount: Generated<number>;
+    /** Shared by the periods of one box league. */
+    seriesId: Generated<string>;
+    period: Generated<number>;
+    placesMoved: Generated<number>;
+    rollsOver: Generated<boolean>;
     status: Generated<CompetitionStatus>;
     /** Kept by `countEntrants`, so that a list of competitions counts nothing. */
     entrantCount: Generated<number>;

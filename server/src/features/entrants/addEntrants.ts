@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { Refusal } from '@league/contract';
+import { Refusal, type Proposal } from '@league/contract';
 import { sql } from 'kysely';
 import type { ClubContext, Context } from '../../context.ts';
 import { anyOf, recordSet } from '../../db/expressions.ts';
@@ -35,7 +35,10 @@ export async function addEntrants(
 }
 
 /** Names by member id. The lock keeps a removal from slipping in before we commit. */
-async function holdMembers({ db, club }: ClubContext, ids: string[]): Promise<Map<string, string>> {
+export async function holdMembers(
+  { db, club }: ClubContext,
+  ids: string[],
+): Promise<Map<string, string>> {
   const members = await db
     .selectFrom('memberships')
     .select(['id', 'name'])
@@ -87,16 +90,17 @@ function admit(
   return newcomers;
 }
 
-async function insertEntrants(
+export async function insertEntrants(
   { db }: Context,
   { id, clubId }: CompetitionRow,
-  placed: Omit<Placed, 'withdrawn'>[],
+  placed: (Omit<Placed, 'withdrawn'> & { proposal?: Proposal })[],
 ): Promise<void> {
   await sql`
     with entered as (
-      insert into entrants (id, club_id, competition_id, member_ids, seed, box)
-      select id, ${clubId}, ${id}, "memberIds", seed, box
-      from ${recordSet(placed)} as placed (id uuid, "memberIds" uuid[], seed integer, box integer)
+      insert into entrants (id, club_id, competition_id, member_ids, seed, box, proposal)
+      select id, ${clubId}, ${id}, "memberIds", seed, box, proposal
+      from ${recordSet(placed)} as placed
+        (id uuid, "memberIds" uuid[], seed integer, box integer, proposal jsonb)
       on conflict (id) do update set withdrawn = false, seed = excluded.seed
       returning *
     )

@@ -32,6 +32,18 @@ export function isCurrent({ withdrawn }: Placed): boolean {
   return !withdrawn;
 }
 
+/** Whether anyone in an array column of member ids has a place in a competition. */
+export function isAnyEntered(
+  membersColumn: string,
+  competitionColumn: string,
+): RawBuilder<boolean> {
+  return sql`exists (
+    select from entrant_members em join entrants e on e.id = em.entrant_id
+    where em.member_id = any(${sql.ref(membersColumn)})
+      and em.competition_id = ${sql.ref(competitionColumn)} and not e.withdrawn
+  )`;
+}
+
 export function listEntrants(
   { db, club }: ClubContext,
   competitionId: string,
@@ -39,7 +51,8 @@ export function listEntrants(
 ): Promise<Page<Entrant>> {
   const entrants = db
     .selectFrom('entrants as e')
-    .select(['e.id', 'e.box', 'e.seed', 'e.withdrawn', peopleIn('e.memberIds').as('members')])
+    .select(['e.id', 'e.box', 'e.seed', 'e.withdrawn', 'e.proposal'])
+    .select(peopleIn('e.memberIds').as('members'))
     .where('e.clubId', '=', club.id)
     .where('e.competitionId', '=', competitionId)
     .where('e.withdrawn', 'is', false)

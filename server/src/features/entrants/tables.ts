@@ -1,6 +1,7 @@
+import type { Proposal } from '@league/contract';
 import type { TieBreak } from '@league/rules';
 import type { Generated } from 'kysely';
-import type { Timestamp } from '../../db/columns.ts';
+import type { Json, Timestamp } from '../../db/columns.ts';
 
 export interface EntrantTables {
   entrants: {
@@ -11,6 +12,8 @@ export interface EntrantTables {
     seed: number;
     box: Generated<number>;
     withdrawn: Generated<boolean>;
+    proposal: Json<Proposal> | null;
+    sitsOutNext: Generated<boolean>;
     // From here on, worked out from confirmed matches.
     /** Only on a challenge ladder that has started, where it is the rank too. */
     rung: number | null;

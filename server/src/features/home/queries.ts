@@ -2,9 +2,11 @@ import { LIMITS, type api, type Reply } from '@league/contract';
 import { sql } from 'kysely';
 import type { ClubContext } from '../../context.ts';
 import { getLatestAnnouncements } from '../announcements/queries.ts';
+import { waitingRequests } from '../entryRequests/queries.ts';
 import { listOpenFootholds } from '../ladders/footholds.ts';
 import { myOpenMatches } from '../fixtures/myFixtures.ts';
 import { presentMatch } from '../matches/present.ts';
+import { periodTasks } from '../periods/queries.ts';
 
 type Home = Reply<typeof api.getHome>;
 
@@ -21,10 +23,13 @@ export async function getHome(ctx: ClubContext): Promise<Home> {
   };
 }
 
-function getAdminSummary({ db, club, member }: ClubContext): Promise<Home['admin']> {
+function getAdminSummary(ctx: ClubContext): Promise<Home['admin']> {
+  const { db, club, member } = ctx;
   const inClub = sql`club_id = ${club.id}`;
   return db
     .selectNoFrom([
+      sql<number>`${waitingRequests(ctx).select(sql`count(*)`.as('count'))}`.as('entryRequests'),
+      periodTasks(ctx).as('periods'),
       sql<number>`(select count(*) from memberships where ${inClub} and status = 'pending')`.as(
         'applicants',
       ),

@@ -1,4 +1,10 @@
-import { CLUB_INACTIVE, isSubscribed, type Foothold, type Rung } from '@league/contract';
+import {
+  CLUB_INACTIVE,
+  describeAway,
+  isSubscribed,
+  type Foothold,
+  type Rung,
+} from '@league/contract';
 import {
   dayIn,
   daysUntilRematch,
@@ -62,12 +68,10 @@ export async function loadFootholds(ctx: ClubContext, competitionId?: string): P
     if (!own) return [];
     const { competition, startDate, rules, rung: mine } = own;
     const whyClosed = whyNoChallenges(ctx, { ...competition, startDate });
-    const inReach = above
-      .reverse()
-      .map(({ rung, wait }) => ({
-        ...rung,
-        whyNot: whyClosed ?? whyBusy(mine, rung) ?? whyTooSoon(wait),
-      }));
+    const inReach = above.reverse().map(({ rung, wait }) => ({
+      ...rung,
+      whyNot: whyClosed ?? whyAway(mine, rung) ?? whyBusy(mine, rung) ?? whyTooSoon(wait),
+    }));
     return { competition, rules, mine, inReach };
   });
 }
@@ -89,6 +93,11 @@ function whyNoChallenges(
 
 function whyTooSoon(daysToWait: number): string | null {
   return daysToWait > 0 ? `Rematch ${inDays(daysToWait)}` : null;
+}
+
+function whyAway(mine: Rung, theirs: Rung): string | null {
+  if (theirs.awayUntil) return describeAway(theirs.awayUntil);
+  return mine.awayUntil && 'Not while you are marked as away';
 }
 
 function whyBusy(mine: Rung, theirs: Rung): string | null {

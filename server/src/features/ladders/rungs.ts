@@ -2,16 +2,19 @@ import { MOVEMENT_DAYS } from '@league/contract';
 import { DAY_MS, later } from '@league/rules';
 import { sql, type NotNull } from 'kysely';
 import type { ClubContext } from '../../context.ts';
+import { lastDayAway } from '../away/away.ts';
 import { peopleIn } from '../members/people.ts';
 
 /** The rungs of the club's ladders, as `e`, for a caller to narrow and order. A draft has none. */
-export function clubRungs({ db, club, now }: ClubContext) {
+export function clubRungs(ctx: ClubContext) {
+  const { db, club, now } = ctx;
   const recently = later(now, -MOVEMENT_DAYS * DAY_MS);
   return db
     .selectFrom('entrants as e')
     .select(['e.id', 'e.rung', 'e.points', 'e.played', 'e.won'])
     .select((row) => [
       peopleIn('e.memberIds').as('members'),
+      lastDayAway(ctx, row.ref('e.memberIds')).as('awayUntil'),
       sql<number>`case when e.moved_at > ${recently} then e.movement else 0 end`.as('movement'),
       row
         .selectFrom('openChallenges')

@@ -3,6 +3,7 @@ import type { ClubContext, Context } from '../../context.ts';
 import { lockCompetition } from '../competitions/lock.ts';
 import { forgetNumber } from '../contacts/commands.ts';
 import { withdrawEntrant } from '../entrants/commands.ts';
+import { forgetPlansToPlay } from '../entryRequests/forgetPlans.ts';
 import { endStreamsOf, publishChange } from '../live/signals.ts';
 import { lockAsAdmin, lockOwnPlace, lockPlace, refuseIfLastAdmin } from './lastAdmin.ts';
 import type { Place } from './lastAdmin.ts';
@@ -28,9 +29,10 @@ export async function endMembership(ctx: Context, place: Place): Promise<void> {
   // First, so that anyone entering them in a competition has either finished or will be refused.
   await ctx.db
     .updateTable('memberships')
-    .set({ status: 'removed', role: 'member', listedEmail: null })
+    .set({ status: 'removed', role: 'member', awayUntil: null, listedEmail: null })
     .where('id', '=', place.id)
     .execute();
+  await forgetPlansToPlay(ctx, place);
   await withdrawEverywhere(ctx, place);
   await forgetNumber(ctx, place.id);
   // In this order, so that the last thing their app hears makes it look at its clubs again.

@@ -1,4 +1,5 @@
 import type { MembershipStatus, Role } from '@league/contract';
+import type { Day } from '@league/rules';
 import type { Generated } from 'kysely';
 import type { Derived, Timestamp } from '../../db/columns.ts';
 
@@ -21,6 +22,7 @@ export interface MemberTables {
     listedEmail: string | null;
     /** Set only once the club has approved the photo. */
     photoUrl: string | null;
+    awayUntil: Day | null;
     role: Generated<Role>;
     status: MembershipStatus;
     joinedAt: Timestamp;
