@@ -6,6 +6,7 @@ import { seedArranging } from './arranging.ts';
 import { seedBoxLeague } from './boxLeague.ts';
 import { DEMO_ADMIN, DEMO_PLAYERS, type Demo } from './cast.ts';
 import { seedFormats } from './formats.ts';
+import { seedHouseRules } from './houseRules.ts';
 import { seedImports } from './imports.ts';
 import { seedLadders } from './ladders.ts';
 import { seedMembers } from './members.ts';
@@ -38,6 +39,7 @@ export async function seedDemoClub(stage: Stage): Promise<Demo> {
   await seedArranging(demo);
   await seedLadders(demo);
   await seedFormats(demo);
+  await seedHouseRules(demo);
   await seedPeriods(demo);
   await seedRatings(demo);
   await seedAnnouncements(demo);

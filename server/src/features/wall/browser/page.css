@@ -119,6 +119,7 @@ tbody th {
   text-align: left;
 }
 .names {
+  font-variant-numeric: normal;
   word-break: break-word;
 }
 .rank {
@@ -133,10 +134,16 @@ tbody th {
   font-weight: 700;
 }
 .standings th ~ td {
-  width: 3.8em;
+  width: 3em;
 }
 .grid th ~ * {
   border-left: 1px solid var(--line);
+}
+/* A wide grid scrolls under its points. */
+.grid tr > :last-child {
+  position: sticky;
+  right: 0;
+  background: var(--card) padding-box;
 }
 .grid .points {
   color: var(--text);

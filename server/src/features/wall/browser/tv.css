@@ -49,7 +49,9 @@
     overflow: hidden;
     border-radius: 0.6rem;
   }
+  /* A few panels share out the whole height. */
   .tall,
+  .standings:first-child:nth-last-child(3),
   section:only-child,
   section:first-child:nth-last-child(2),
   section:nth-child(2):last-child {
@@ -73,8 +75,11 @@
   .grid.tall table {
     font-size: 0.85rem;
   }
-  .grid tbody tr {
-    height: auto;
+  .standings th ~ td {
+    width: 3.6em;
+  }
+  .standings .rank {
+    width: 2.5em;
   }
   .names {
     display: -webkit-box;
@@ -91,6 +96,7 @@
     line-height: 1.15;
   }
   .standings .long {
+    word-break: break-all;
     font-size: 0.9em;
     -webkit-line-clamp: 1;
   }

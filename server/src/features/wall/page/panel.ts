@@ -32,5 +32,6 @@ export function panel({ kind, title, titleSpan, headings, rows }: Panel): Compon
 /** A player's name or a pair's, in smaller type if it is likely to need two lines. */
 export function names(people: Person[], suffix = ''): ComponentChild {
   const text = nameSide(people) + suffix;
-  return h('span', { class: text.length > LONG_NAME ? 'names long' : 'names' }, text);
+  const isLong = people.length > 1 || text.length > LONG_NAME;
+  return h('span', { class: isLong ? 'names long' : 'names' }, text);
 }
