@@ -1,7 +1,7 @@
 import { readdir, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { Context } from '@league/server/context.ts';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 
 /** All that the server holds: each table's rows as JSON, its held jobs, and its files' names. */
 export type Snapshot = Record<string, string[]>;
@@ -14,7 +14,9 @@ export interface StoredData {
 }
 
 const A_YEAR = { delaySeconds: 365 * 24 * 60 * 60 };
-const HELD_JOBS = "pgboss.job where start_after > now() + interval '300 days'";
+const HELD_JOBS = sql`pgboss.job where start_after > now() + interval '300 days'`;
+// JSON escapes control characters, so no row holds this one.
+const ROW_END = '\x1e';
 
 /** From here on jobs are queued and never run, so nothing changes but by a request. */
 export async function watchStoredData({ db, jobs, settings }: Context): Promise<StoredData> {
@@ -30,11 +32,11 @@ export async function watchStoredData({ db, jobs, settings }: Context): Promise<
       and table_name !~ '^(kysely_|throttles$)'
     group by table_name
   `.execute(db);
-  const everyRow = sql.raw<{ name: string; lines: string | null }>(`
+  const everyRow = sql<{ name: string; lines: string | null }>`
     with forgotten as (delete from throttles)
-    select 'jobs' as name, string_agg(id::text, chr(30)) as lines from ${HELD_JOBS}
-    ${tables.map(({ name }) => `union all select '${name}', string_agg(to_json(t)::text, chr(30)) from "${name}" t`).join('\n')}
-  `);
+    select 'jobs' as name, string_agg(id::text, ${ROW_END}) as lines from ${HELD_JOBS}
+    ${sql.join(tables.map(andRowsOf), sql` `)}
+  `;
 
   async function read(): Promise<Snapshot> {
     const [{ rows }, files] = await Promise.all([
@@ -42,7 +44,7 @@ export async function watchStoredData({ db, jobs, settings }: Context): Promise<
       readdir(settings.PHOTO_DIR, { recursive: true }),
     ]);
     const stored = rows.map(
-      ({ name, lines }) => [name, lines?.split('\x1e').sort() ?? []] as const,
+      ({ name, lines }) => [name, lines?.split(ROW_END).sort() ?? []] as const,
     );
     return { ...Object.fromEntries(stored), files: files.sort() };
   }
@@ -56,7 +58,7 @@ export async function watchStoredData({ db, jobs, settings }: Context): Promise<
         select ${sql.raw(columns)}
         from json_populate_recordset(null::${sql.table(name)}, ${`[${String(snapshot[name])}]`})`,
     );
-    const newJobs = sql`delete from ${sql.raw(HELD_JOBS)} and id <> all(${snapshot.jobs})`;
+    const newJobs = sql`delete from ${HELD_JOBS} and id <> all(${snapshot.jobs})`;
     for (const writes of [[...deletes, newJobs], inserts]) {
       const steps = writes.map((write, at) => sql`${sql.raw(`step${at}`)} as (${write})`);
       await sql`with ${sql.join(steps)} select`.execute(db);
@@ -73,6 +75,11 @@ export async function watchStoredData({ db, jobs, settings }: Context): Promise<
       return found;
     },
   };
+}
+
+function andRowsOf({ name }: { name: string }): RawBuilder<unknown> {
+  return sql`
+    union all select ${sql.lit(name)}, string_agg(to_json(t)::text, ${ROW_END}) from ${sql.table(name)} t`;
 }
 
 /** The names of the tables that differ, and `jobs` or `files` if those do. */
