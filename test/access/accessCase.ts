@@ -8,7 +8,7 @@ export interface AccessCase {
   name: string;
   endpoint: Endpoint;
   answers: Answers;
-  stage: (scene: Scene) => Promise<Call>;
+  stage: (scene: Scene) => Call | Promise<Call>;
 }
 
 type Frozen<Value> = Value extends Blob | Uint8Array
@@ -31,7 +31,7 @@ export function accessCase<E extends Endpoint, const Valid extends ValidCall<E>>
     name: [name, about].filter(Boolean).join(', '),
     endpoint,
     answers,
-    stage: async (scene) => stage(scene) as Call,
+    stage,
   };
 }
 

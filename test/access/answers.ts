@@ -24,7 +24,7 @@ export type Answers = Record<Caller, Answer>;
 
 export const NOBODY: Answers = { ...always(404), signedOut: 401 };
 
-export const ANYONE: Answers = always(200);
+export const ANYONE = always(200);
 
 export const SIGNED_IN: Answers = { ...ANYONE, signedOut: 401 };
 
