@@ -51,7 +51,7 @@ test('an admin mends a pasted list, imports it, and adds and renames a player by
   await admin.fill('Or paste rows', 'Name\tEmail\nAsha Patel\t\nSam Lee\tsam at home');
   await admin.tap('Check these rows');
   await expect(admin.text(`"sam at home" isn't an email address`)).toBeVisible();
-  await admin.tap('Try a corrected list');
+  await admin.tap('Back');
   await expect(admin.find('textbox', 'Or paste rows')).toHaveValue(/sam at home/);
   await admin.fill('Or paste rows', 'Asha Patel\nSam Lee');
   await admin.tap('Check these rows');

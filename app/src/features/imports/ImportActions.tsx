@@ -1,3 +1,4 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { Button, showFailure } from '../../ui';
@@ -15,6 +16,13 @@ export function ImportActions({ list, onChange }: Props): ReactNode {
   const membersOnly = useMutation({ mutationFn: () => importList(), onError: showFailure });
   const [isNaming, setNaming] = useState(false);
   const { layout, rows } = list;
+
+  // Going back leads to the rows that were pasted, and doesn't lose them.
+  const navigation = useNavigation();
+  usePreventRemove(true, ({ data: { action } }) => {
+    if (['GO_BACK', 'POP'].includes(action.type)) onChange();
+    else navigation.dispatch(action);
+  });
 
   if (rows.some(({ fate }) => fate === 'fault'))
     return <Button label="Try a corrected list" onPress={onChange} />;

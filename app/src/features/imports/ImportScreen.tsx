@@ -28,7 +28,6 @@ export function ImportScreen(): ReactNode {
       <Screen
         title="Check the list"
         fixed
-        action={<Button compact kind="plain" label="Change" onPress={check.reset} />}
         footer={<ImportActions list={check.data} onChange={check.reset} />}
       >
         <PreviewList preview={check.data} />

@@ -72,7 +72,8 @@ function PreviewRow({
         <Badge {...BADGES[fate]} />
       </Row>
       <Text variant="small" colour="muted">
-        {dotted(`Row ${line}`, isPlaced && where, email)}
+        {dotted(`Row ${line}`, isPlaced && where)}
+        {email ? `\n${email}` : null}
       </Text>
       {remark ? (
         <Text variant="label" colour={fate === 'fault' ? 'danger' : 'text'}>
