@@ -27,7 +27,7 @@ test('a volunteer goes from a spreadsheet of 80 to fixtures in the same boxes @i
   const file = { name: 'boxes.csv', mimeType: 'text/csv', buffer: Buffer.from(text, 'latin1') };
   await (await choosing).setFiles(file);
   await expect(admin.text('80 new members')).toBeVisible();
-  await expect(admin.text('Row 3 · Box 1 · zoe@example.com')).toBeVisible();
+  await expect(admin.text('Row 3 · Box 1 zoe@example.com')).toBeVisible();
   await admin.tap('Import as a box league');
   await admin.tap('Import and create draft');
   await expect(admin.find('button', 'Zoë Müller')).toBeVisible();

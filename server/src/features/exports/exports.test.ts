@@ -71,6 +71,7 @@ test("a person's own data outlasts their removal, and holds no secret and nobody
   const competition = await startCompetition(club, club.players);
   await play(competition, asha, ben, SCORE);
   await play(competition, cara, ben, SCORE);
+  await world.finishJobs();
   await club.admin.call(api.removeMember, { id: asha.id });
 
   const file = await (await asha.call(api.exportMyData, {})).text();
@@ -81,6 +82,7 @@ test("a person's own data outlasts their removal, and holds no secret and nobody
         status: 'removed',
         results: [{ Winner: 'Asha', Won: '3–1' }],
         competitions: [{ Points: 5 }],
+        ratings: [{ sport: 'squash', rating: expect.any(Number) }],
       },
     ],
   });

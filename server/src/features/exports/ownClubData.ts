@@ -1,3 +1,4 @@
+import { ratingOf } from '@league/rules';
 import { sql } from 'kysely';
 import type { Context } from '../../context.ts';
 import { resultsSheet } from './resultsSheet.ts';
@@ -10,9 +11,33 @@ export async function ownClubData(ctx: Context, clubId: string, memberId: string
   const isTheirEntrant = sql<boolean>`e.id in (
     select entrant_id from entrant_members where member_id = ${memberId}
   )`;
+  const namesThem = sql<boolean>`member_ids && ${[memberId]}`;
+  const ratingSteps = await db
+    .selectFrom('ratingSteps')
+    .select(['sport', 'playedOn', 'level'])
+    .where('memberId', '=', memberId)
+    .orderBy('playedOn')
+    .orderBy('entryOrder')
+    .execute();
+
   return {
     competitions: recordsOf(await tablesSheet(ctx, isTheirEntrant)),
     results: recordsOf(await resultsSheet(ctx, sql`m.players && ${[memberId]}`)),
+    ratings: ratingSteps.map(({ level, ...step }) => ({ ...step, rating: ratingOf({ level }) })),
+    entryRequests: await db
+      .selectFrom('entryRequests')
+      .select(['askedAt', 'isApproved'])
+      .where('clubId', '=', clubId)
+      .where(namesThem)
+      .execute(),
+    periodsMissed: await db
+      .selectFrom('absentees as a')
+      .innerJoin('competitions as c', 'c.id', 'a.competitionId')
+      .select(['c.name as competition', 'c.period', 'a.reason'])
+      .where('c.clubId', '=', clubId)
+      .where('c.status', '!=', 'draft')
+      .where(namesThem)
+      .execute(),
     sharedNumber: await db
       .selectFrom('sharedNumbers')
       .select(['number', 'ways'])

@@ -30,7 +30,7 @@ export async function ownData(ctx: UserContext): Promise<object> {
     .selectFrom('memberships as m')
     .innerJoin('clubs', 'clubs.id', 'm.clubId')
     .select(['m.id', 'm.clubId', 'clubs.name as club', 'm.name', 'm.listedName'])
-    .select(['m.role', 'm.status', 'm.joinedAt'])
+    .select(['m.role', 'm.status', 'm.joinedAt', 'm.awayUntil'])
     .where('m.userId', '=', userId)
     .orderBy('m.joinedAt')
     .execute();

@@ -12,7 +12,7 @@ export interface Listed extends Omit<ImportRow, 'place'> {
 }
 
 const NAME = displayName();
-const EMAIL = fields.email();
+const EMAIL = fields.email().nullable();
 
 const NOTHING = /^([-–—?]*|n\/?a|none|null|tb[acd]|no e-?mail)$/i;
 const NUMBERING = /^(\d{1,4})(?:[.)] ?| )/;
@@ -75,7 +75,8 @@ function fullName(name: string, first: string, last: string): string {
 
 function faultIn({ name, email }: Pick<Listed, 'name' | 'email'>): string | undefined {
   if (!name) return 'The name is missing';
-  if (email && !EMAIL.isValidSync(email)) return `"${email}" isn't an email address`;
+  const isEmailSound: boolean = EMAIL.isValidSync(email);
+  if (email && !isEmailSound) return `"${email}" isn't an email address`;
   try {
     NAME.validateSync(name);
     return undefined;
