@@ -13,8 +13,8 @@ const anyFormat = fc.constantFrom(...variants);
 const anyRandom = fc.nat().map(seededRandom);
 const anyAward = fc.record({ winner: fc.nat(99), loser: fc.nat(99) });
 
-test('a match of any length ends at the deciding game, no sooner and no later', () => {
-  fc.assert(
+test('a match of any length ends at the deciding game, no sooner and no later', async () => {
+  await fc.assert(
     fc.property(anyFormat, anyRandom, (format, random) => {
       const played = playMatch(format, random);
       const { won } = summarise(format, { games: played });
@@ -54,10 +54,10 @@ test('the usual points are 3 for a win and 1 for a loss, plus 1 a game up to 2',
   expect(BEST_OF.map(read)).toEqual(['4-1', '5-1 5-2', '5-1 5-2 5-3']);
 });
 
-test("everyone's points are the sum of what the points table gives for their scores", () => {
+test("everyone's points are the sum of what the points table gives for their scores", async () => {
   const ids = ['A', 'B', 'C', 'D'];
   const awards = fc.tuple(anyAward, anyAward, anyAward);
-  fc.assert(
+  await fc.assert(
     fc.property(anyFormat, awards, anyAward, anyRandom, (format, played, walkover, random) => {
       const expected = { A: 0, B: 0, C: 0, D: 0 };
       const results = roundRobin(ids)
@@ -78,8 +78,8 @@ test("everyone's points are the sum of what the points table gives for their sco
   );
 });
 
-test('the wait for a rematch runs down a day at a time, and then stays over', () => {
-  fc.assert(
+test('the wait for a rematch runs down a day at a time, and then stays over', async () => {
+  await fc.assert(
     fc.property(fc.nat(90), fc.nat(400), (rematchDays, daysSince) => {
       const wait = daysUntilRematch(
         { rematchDays },

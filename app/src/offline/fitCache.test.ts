@@ -12,8 +12,8 @@ const read = ({ path }, size, age) => ({
 const store = (queries) => fitCache({ timestamp: NOW, buster: '', clientState: { queries } });
 const kept = (queries) => JSON.parse(store(queries)).clientState.queries;
 
-test('however much has been read, the stored cache fits and still has Home', () => {
-  fc.assert(
+test('however much has been read, the stored cache fits and still has Home', async () => {
+  await fc.assert(
     fc.property(fc.array(fc.nat(CACHE_CHARACTERS)), (sizes) => {
       const json = store([
         ...sizes.map((size) => read(api.listHistory, size, 0)),

@@ -2,8 +2,8 @@ import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { fillBoxes } from './boxes.ts';
 
-test('boxes are as few as fit, keep seeding order, and differ in size by one at most', () => {
-  fc.assert(
+test('boxes are as few as fit, keep seeding order, and differ in size by one at most', async () => {
+  await fc.assert(
     fc.property(fc.integer({ min: 1, max: 300 }), fc.integer({ min: 4, max: 8 }), (count, size) => {
       const seeded = Array.from({ length: count }, (_, index) => index);
       const boxes = fillBoxes(seeded, size);

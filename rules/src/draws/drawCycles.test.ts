@@ -21,7 +21,7 @@ function afterAnyChange(method, holds) {
     leaving: fc.nat(2),
     joining: fc.nat(3),
   });
-  fc.assert(
+  return fc.assert(
     fc.property(change, fc.gen(), ({ size, leaving, joining }, pick) => {
       const before = drawCycles(method, idsOf(size), 1);
       const played = pick(fc.subarray, before, { minLength: 1 });
@@ -35,8 +35,8 @@ describe.each([
   ['a round robin', ALL_PLAY_ALL],
   ['rotating pairs', ROTATING_PAIRS],
 ])('when the players of %s change', (_, method) => {
-  test('played matches stay, and leavers have no others', () => {
-    afterAnyChange(method, ({ ids, played, after }) => {
+  test('played matches stay, and leavers have no others', async () => {
+    await afterAnyChange(method, ({ ids, played, after }) => {
       const keys = played.map(keyOfMeeting);
       const unplayed = after.filter((match) => !keys.includes(keyOfMeeting(match)));
       expect(after.length - unplayed.length).toBe(played.length);
@@ -44,15 +44,15 @@ describe.each([
     });
   });
 
-  test('nobody plays twice in a round', () => {
-    afterAnyChange(method, ({ after }) => {
+  test('nobody plays twice in a round', async () => {
+    await afterAnyChange(method, ({ after }) => {
       const turns = after.flatMap((match) => playersIn(match).map((id) => `${match.round} ${id}`));
       expect(new Set(turns).size).toBe(turns.length);
     });
   });
 
-  test('drawing again changes nothing', () => {
-    afterAnyChange(method, ({ ids, played, after }) => {
+  test('drawing again changes nothing', async () => {
+    await afterAnyChange(method, ({ ids, played, after }) => {
       expect(drawCycles(method, ids, 1, asEarlier(after, played))).toEqual(after);
     });
   });
@@ -65,16 +65,16 @@ describe.each([
   });
 });
 
-test('after a change to a round robin, everyone still meets everyone once', () => {
-  afterAnyChange(ALL_PLAY_ALL, ({ ids, after }) => {
+test('after a change to a round robin, everyone still meets everyone once', async () => {
+  await afterAnyChange(ALL_PLAY_ALL, ({ ids, after }) => {
     const among = after.filter((match) => playersIn(match).every((id) => ids.includes(id)));
     expect(among).toHaveLength((ids.length * (ids.length - 1)) / 2);
     expect(new Set(among.map(keyOfMeeting)).size).toBe(among.length);
   });
 });
 
-test('after a change to rotating pairs, no partnership repeats', () => {
-  afterAnyChange(ROTATING_PAIRS, ({ after }) => {
+test('after a change to rotating pairs, no partnership repeats', async () => {
+  await afterAnyChange(ROTATING_PAIRS, ({ after }) => {
     expect(new Set(partnersIn(after)).size).toBe(after.length * 2);
   });
 });

@@ -37,8 +37,8 @@ test('a move down lifts everyone who is passed', () => {
   expect(ladder.map(({ movement }) => movement)).toEqual([1, 1, -2, 0, 0]);
 });
 
-test('rungs are always 1 to n, held by those who joined and have not left', () => {
-  fc.assert(
+test('rungs are always 1 to n, held by those who joined and have not left', async () => {
+  await fc.assert(
     fc.property(anySteps, (steps) => {
       const present = new Set('ABCDE');
       for (const { kind, id } of steps) {
@@ -52,8 +52,8 @@ test('rungs are always 1 to n, held by those who joined and have not left', () =
   );
 });
 
-test('a challenge applied to the rungs between its two sides agrees with a whole replay', () => {
-  fc.assert(
+test('a challenge applied to the rungs between its two sides agrees with a whole replay', async () => {
+  await fc.assert(
     fc.property(anySteps, anyone, anyone, (steps, id, opponentId) => {
       const before = after(...steps);
       const ends = [id, opponentId].map((each) => orderOf(before).indexOf(each));

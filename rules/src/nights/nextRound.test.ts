@@ -41,7 +41,7 @@ function onAnyNight(holds) {
       maxLength: 12,
     }),
   });
-  fc.assert(
+  return fc.assert(
     fc.property(night, (settings) => {
       const rounds = playNight(settings);
       rounds.forEach((round, index) => holds(round, rounds.slice(0, index + 1)));
@@ -49,15 +49,15 @@ function onAnyNight(holds) {
   );
 }
 
-test('whoever comes and goes, the rests of those here throughout differ by one at most', () => {
-  onAnyNight((round, soFar) => {
+test('whoever comes and goes, the rests of those here throughout differ by one at most', async () => {
+  await onAnyNight((round, soFar) => {
     const stayers = hereIn(round).filter((id) => soFar.every((one) => hereIn(one).includes(id)));
     expect(spread(stayers.map((id) => restsOf(soFar, id)))).toBeLessThanOrEqual(1);
   });
 });
 
-test('an arrival is neither made to catch up on rests nor let off them', () => {
-  onAnyNight((round, soFar) => {
+test('an arrival is neither made to catch up on rests nor let off them', async () => {
+  await onAnyNight((round, soFar) => {
     for (const id of hereIn(round)) {
       const since = soFar.slice(soFar.findLastIndex((one) => !hereIn(one).includes(id)) + 1);
       const company = hereIn(round).filter((who) =>
@@ -69,9 +69,9 @@ test('an arrival is neither made to catch up on rests nor let off them', () => {
   });
 });
 
-test('14 on 3 courts never repeat a partner and rest evenly, whenever one comes and one goes', () => {
+test('14 on 3 courts never repeat a partner and rest evenly, whenever one comes and one goes', async () => {
   const round = fc.integer({ min: 1, max: 7 });
-  fc.assert(
+  await fc.assert(
     fc.property(round, round, fc.constantFrom(...idsOf(13)), (comes, goes, leaver) => {
       const moves = steady(8);
       moves[comes].push('late');
@@ -98,8 +98,8 @@ test.each([4, 5, 8, 11])('a full singles americano of %i has every match once', 
   expect(new Set(matchesOf(rounds).map(keyOfMeeting)).size).toBe((size * (size - 1)) / 2);
 });
 
-test('nobody has a partner twice before they could have had half of the room', () => {
-  fc.assert(
+test('nobody has a partner twice before they could have had half of the room', async () => {
+  await fc.assert(
     fc.property(fc.integer({ min: 6, max: 24 }), fc.integer({ min: 1, max: 6 }), (size, courts) => {
       const partners = partnersIn(playNight({ size, courts, moves: steady(Math.floor(size / 2)) }));
       expect(new Set(partners).size).toBe(partners.length);

@@ -11,9 +11,9 @@ const result = (one, other, points) => ({
 const times = (count, one) => Array.from({ length: count }, () => one);
 const points = fc.integer({ min: 0, max: 24 });
 
-test('a score is any two whole numbers that add up to the total, and may be level', () => {
+test('a score is any two whole numbers that add up to the total, and may be level', async () => {
   const figure = fc.integer({ min: -2, max: 26 });
-  fc.assert(
+  await fc.assert(
     fc.property(figure, fc.integer({ min: -1, max: 1 }), (a, slip) => {
       const isLegal = slip === 0 && a >= 0 && a <= 24;
       expect(checkScore(TO_24, [{ a, b: 24 - a + slip }]).ok).toBe(isLegal);
@@ -24,8 +24,8 @@ test('a score is any two whole numbers that add up to the total, and may be leve
   expect(checkOutcome(TO_24, { games: [], outcome: 'walkover', concededBy: 'A' }).ok).toBe(false);
 });
 
-test('the same scores earn the same rank in fewer rounds, down to half as many', () => {
-  fc.assert(
+test('the same scores earn the same rank in fewer rounds, down to half as many', async () => {
+  await fc.assert(
     fc.property(points, fc.integer({ min: 4, max: 8 }), (scored, played) => {
       const table = nightStandings(
         TO_24,
@@ -54,12 +54,12 @@ test('a draw is neither won nor lost, and level players are split by their share
   ]);
 });
 
-test('every point is counted once, in whatever order the scores come', () => {
+test('every point is counted once, in whatever order the scores come', async () => {
   const ids = [...'abcde'];
   const anyResult = fc
     .tuple(fc.shuffledSubarray(ids, { minLength: 2, maxLength: 2 }), points)
     .map(([[one, other], scored]) => result(one, other, scored));
-  fc.assert(
+  await fc.assert(
     fc.property(fc.array(anyResult), (results) => {
       const table = nightStandings(TO_24, ids, results);
       expect(table.reduce((sum, row) => sum + row.points, 0)).toBe(24 * results.length);

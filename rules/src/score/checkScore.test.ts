@@ -57,8 +57,8 @@ describe('a played match', () => {
     expect(checkScore(squash, [{ a: 11, b }])).toMatchObject({ ok: false, game: 1 });
   });
 
-  test('a game is legal exactly when play, rally by rally, can stop there', () => {
-    fc.assert(
+  test('a game is legal exactly when play, rally by rally, can stop there', async () => {
+    await fc.assert(
       fc.property(
         fc.integer({ min: 4, max: 21 }),
         fc.option(fc.integer({ min: 1, max: 9 })),

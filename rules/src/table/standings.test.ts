@@ -70,8 +70,8 @@ test('each player of a pair gets the points of their side', () => {
   expect(table.map(({ points }) => points)).toEqual([5, 5, 2, 2]);
 });
 
-test('the order in which results came in never changes a table', () => {
-  fc.assert(
+test('the order in which results came in never changes a table', async () => {
+  await fc.assert(
     fc.property(
       fc.constantFrom(...SPORTS),
       fc.integer({ min: 2, max: 9 }),
