@@ -20,6 +20,7 @@ export * from './features/live/endpoints.ts';
 export * from './features/lock/endpoints.ts';
 export * from './features/matches/endpoints.ts';
 export * from './features/members/endpoints.ts';
+export * from './features/nights/endpoints.ts';
 export * from './features/notifications/endpoints.ts';
 export * from './features/periods/endpoints.ts';
 export * from './features/photos/endpoints.ts';

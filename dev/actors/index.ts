@@ -6,6 +6,7 @@ export * from './entrants.ts';
 export * from './games.ts';
 export * from './imports.ts';
 export * from './ladders.ts';
+export * from './nights.ts';
 export * from './people.ts';
 export * from './periods.ts';
 export * from './photos.ts';

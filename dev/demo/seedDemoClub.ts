@@ -10,6 +10,7 @@ import { seedHouseRules } from './houseRules.ts';
 import { seedImports } from './imports.ts';
 import { seedLadders } from './ladders.ts';
 import { seedMembers } from './members.ts';
+import { seedNights } from './nights.ts';
 import { seedPeriods } from './periods.ts';
 import { seedPhotos } from './photos.ts';
 import { seedRatings } from './ratings.ts';
@@ -42,6 +43,7 @@ export async function seedDemoClub(stage: Stage): Promise<Demo> {
   await seedHouseRules(demo);
   await seedPeriods(demo);
   await seedRatings(demo);
+  await seedNights(demo);
   await seedAnnouncements(demo);
   await seedPhotos(demo);
   await seedSponsors(demo);

@@ -40,6 +40,8 @@ import { ApprovalsScreen } from '../features/members/ApprovalsScreen';
 import { HandOverScreen } from '../features/members/HandOverScreen';
 import { JoinPendingScreen } from '../features/members/JoinPendingScreen';
 import { MembersScreen } from '../features/members/MembersScreen';
+import { AttendanceScreen } from '../features/nights/AttendanceScreen';
+import { NewNightScreen } from '../features/nights/NewNightScreen';
 import { BoxWinnersScreen } from '../features/periods/BoxWinnersScreen';
 import { PastPeriodsScreen } from '../features/periods/PastPeriodsScreen';
 import { ClubPhotosScreen } from '../features/photos/ClubPhotosScreen';
@@ -105,6 +107,7 @@ export const RootStack = createNativeStackNavigator({
         AddPlayers: AddPlayersScreen,
         Approvals: ApprovalsScreen,
         Behind: BehindScreen,
+        Attendance: AttendanceScreen,
         Disputes: DisputesScreen,
         EditAnnouncement: EditAnnouncementScreen,
         EditClub: EditClubScreen,
@@ -118,6 +121,7 @@ export const RootStack = createNativeStackNavigator({
         NewAnnouncement: NewAnnouncementScreen,
         Members: MembersScreen,
         NewCompetition: NewCompetitionScreen,
+        NewNight: NewNightScreen,
         NewSponsor: NewSponsorScreen,
         PhotoModeration: ModerationScreen,
         Sponsors: SponsorsScreen,

@@ -1,4 +1,4 @@
-import { api, isChallengeLadder, LIMITS } from '@league/contract';
+import { api, isChallengeLadder, isNight, LIMITS } from '@league/contract';
 import type { Client, Competition, Endpoint, Input, Page, Reply } from '@league/contract';
 import { MINUTE_MS } from '@league/rules';
 import type { InfiniteData, QueryClient } from '@tanstack/react-query';
@@ -43,7 +43,8 @@ export async function saveClub(
 
   async function saveIfMine(competition: Competition): Promise<void> {
     const { id, type, status, myPlace } = competition;
-    if (status !== 'live' || !myPlace) return;
+    // Home holds the whole of a club night.
+    if (status !== 'live' || !myPlace || isNight(competition)) return;
     const myBox = { id, query: { box: myPlace.box } };
     await Promise.allSettled([
       save(api.getCompetition, { id }),

@@ -12,6 +12,7 @@ export * from './fields/DayPicker';
 export * from './fields/Field';
 export * from './fields/Input';
 export * from './fields/readFigure';
+export * from './fields/StepperField';
 export * from './fields/SubmitButton';
 export * from './fields/TextField';
 export { useGoBack } from './Header';

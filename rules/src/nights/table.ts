@@ -32,8 +32,7 @@ export function nightStandings(
   ids: readonly string[],
   results: readonly Result[],
 ): (Standing & Average)[] {
-  const totals = totalsOf(format, ids, results).map((row) => ({ ...row, points: row.gamesFor }));
-  const rows = withAverages(format.pointsTotal, totals).sort(compare);
+  const rows = withAverages(format.pointsTotal, totalsOf(format, ids, results)).sort(compare);
   return rows.map((row) => ({
     ...row,
     rank: rows.findIndex((other) => compare(row, other) === 0) + 1,

@@ -49,6 +49,7 @@ export function awardFor(table: PointsTable, dropped: number | null): Award {
 
 /** The league points that each side takes from a match. */
 export function pointsFrom(format: TableFormat, score: Score, summary: Summary): Tally {
+  if (format.pointsTotal) return summary.won;
   const dropped = score.outcome === 'walkover' ? null : Math.min(summary.won.a, summary.won.b);
   const { winner, loser } = awardFor(pointsTableOf(format), dropped);
   return summary.winner === 'A' ? { a: winner, b: loser } : { a: loser, b: winner };

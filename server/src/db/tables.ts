@@ -11,6 +11,7 @@ import type { InviteTables } from '../features/invites/tables.ts';
 import type { LadderTables } from '../features/ladders/tables.ts';
 import type { MatchTables } from '../features/matches/tables.ts';
 import type { MemberTables } from '../features/members/tables.ts';
+import type { NightTables } from '../features/nights/tables.ts';
 import type { NotificationTables } from '../features/notifications/tables.ts';
 import type { PeriodTables } from '../features/periods/tables.ts';
 import type { PhotoTables } from '../features/photos/tables.ts';
@@ -34,6 +35,7 @@ export interface Tables
     LadderTables,
     MatchTables,
     MemberTables,
+    NightTables,
     NotificationTables,
     PeriodTables,
     PhotoTables,

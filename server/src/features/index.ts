@@ -24,6 +24,8 @@ import { liveRoutes } from './live/routes.ts';
 import { lockRoutes } from './lock/routes.ts';
 import { matchRoutes } from './matches/routes.ts';
 import { memberRoutes } from './members/routes.ts';
+import { nightJobs } from './nights/jobs.ts';
+import { nightRoutes } from './nights/routes.ts';
 import { notificationJobs } from './notifications/jobs.ts';
 import { notificationRoutes } from './notifications/routes.ts';
 import { periodJobs } from './periods/jobs.ts';
@@ -67,6 +69,7 @@ export const routes: Route[] = [
   ...lockRoutes,
   ...matchRoutes,
   ...memberRoutes,
+  ...nightRoutes,
   ...notificationRoutes,
   ...periodRoutes,
   ...photoRoutes,
@@ -85,6 +88,7 @@ export const routes: Route[] = [
 export const jobs: AnyJob[] = [
   ...accountJobs,
   ...chasingJobs,
+  ...nightJobs,
   ...notificationJobs,
   ...periodJobs,
   ...pictureJobs,

@@ -1,5 +1,5 @@
 import { BOX_SIZE, mayHaveReturnLeg } from '@league/contract';
-import type { CompetitionSettings, CompetitionType, Format } from '@league/contract';
+import type { CompetitionSettings, Format, LeagueType } from '@league/contract';
 import { usualScoring } from '@league/rules';
 import type { ReactNode } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
@@ -9,7 +9,7 @@ import { sportOptions } from '../clubs/sportOptions';
 import { HouseRuleFields } from '../houseRules/HouseRuleFields';
 import { FORMAT_LABELS, isScoredByPar, scoringOptions, TYPE_LABELS } from './labels';
 
-const TYPE_HINTS: Record<CompetitionType, string> = {
+const TYPE_HINTS: Record<LeagueType, string> = {
   box: 'Small groups by standard. Everyone plays everyone in their box.',
   ladder: 'Players challenge those just above them to climb.',
   fixtures: 'One table. Everyone plays everyone, round by round.',

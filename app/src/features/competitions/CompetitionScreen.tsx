@@ -1,4 +1,4 @@
-import { isChallengeLadder, type Competition } from '@league/contract';
+import { isChallengeLadder, isNight, type Competition } from '@league/contract';
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { dotted, Loaded, optionsFrom, Screen, Segments } from '../../ui';
@@ -9,6 +9,7 @@ import { GenerateFixturesButton } from '../fixtures/GenerateFixturesButton';
 import { RulesButton } from '../houseRules/RulesButton';
 import { LadderTab } from '../ladders/LadderTab';
 import { HistoryTab } from '../matches/HistoryTab';
+import { NightScreen } from '../nights/NightScreen';
 import { namePeriod } from '../periods/wording';
 import { SponsorStrip } from '../sponsors/SponsorStrip';
 import { StandingsTab } from '../standings/StandingsTab';
@@ -23,6 +24,7 @@ const TABS = { standings: 'Standings', fixtures: 'Fixtures', history: 'History' 
 export function CompetitionScreen({ route }: StaticScreenProps<{ id: string }>): ReactNode {
   const read = useCompetition(route.params.id);
   const { data } = read;
+  if (data && isNight(data)) return <NightScreen competition={data} />;
 
   return (
     <Screen

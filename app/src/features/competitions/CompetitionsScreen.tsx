@@ -9,6 +9,7 @@ import { usePagedRead } from '../../api';
 import { Button, Chips, PagedList, Screen, space } from '../../ui';
 import { useMembership } from '../clubs/currentClub';
 import { sportOptions } from '../clubs/sportOptions';
+import { NewNightRow } from '../nights/NewNightRow';
 import { CompetitionCard } from './CompetitionCard';
 
 export function CompetitionsScreen(): ReactNode {
@@ -52,6 +53,7 @@ export function CompetitionsScreen(): ReactNode {
       )}
       <PagedList
         read={competitions}
+        header={isAdmin && <NewNightRow />}
         renderItem={(competition) => <CompetitionCard competition={competition} />}
         empty={{
           glyph: Trophy,

@@ -1,13 +1,8 @@
-import {
-  nameSport,
-  type CompetitionBrief,
-  type CompetitionType,
-  type Format,
-} from '@league/contract';
+import { nameSport, type CompetitionBrief, type Format, type LeagueType } from '@league/contract';
 import { scoringRules, scoringsOf, usualScoring, type Scoring, type Sport } from '@league/rules';
 import { dotted, type Option } from '../../ui';
 
-export const TYPE_LABELS: Record<CompetitionType, string> = {
+export const TYPE_LABELS: Record<LeagueType, string> = {
   box: 'Box league',
   ladder: 'Ladder',
   fixtures: 'Fixtures',
@@ -33,5 +28,6 @@ export function scoringOptions(sport: Sport): Option<Scoring>[] {
 
 /** "Padel · Ladder · Fixed pairs". */
 export function describeKind({ sport, type, format }: CompetitionBrief): string {
+  if (type === 'night') return dotted(nameSport(sport), 'Club night');
   return dotted(nameSport(sport), TYPE_LABELS[type], format !== 'singles' && FORMAT_LABELS[format]);
 }

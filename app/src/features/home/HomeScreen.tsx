@@ -9,6 +9,7 @@ import { useClub } from '../clubs/currentClub';
 import { LadderPrompts } from '../ladders/LadderPrompts';
 import { NotificationsOffer } from '../notifications/NotificationsOffer';
 import { ScanInviteButton } from '../invites/ScanInviteButton';
+import { HomeNights } from '../nights/HomeNights';
 import { QueuedPhotos } from '../photos/QueuedPhotos';
 import { QueuedResults } from '../results/QueuedResults';
 import { SponsorStrip } from '../sponsors/SponsorStrip';
@@ -36,8 +37,9 @@ export function HomeScreen(): ReactNode {
       <QueuedResults />
       <QueuedPhotos />
       <Loaded read={home}>
-        {({ admin, announcements, fixtures, ladders, unsettled }) => (
+        {({ admin, announcements, fixtures, ladders, nights, unsettled }) => (
           <>
+            <HomeNights nights={nights} />
             {admin && <AdminPrompts summary={admin} />}
             <HomeAnnouncements {...announcements} />
             <TimesToAgree fixtures={fixtures} />

@@ -2,7 +2,7 @@ import { api, nameSide, type Match } from '@league/contract';
 import { useState, type ReactNode } from 'react';
 import { useWrite } from '../../api';
 import { usePendingResult } from '../../offline/useResultQueue';
-import { Button, ConfirmSheet, nameFullDay, showFailure, Text } from '../../ui';
+import { Button, ConfirmSheet, nameFullDay, showFailure, Text, useGoBack } from '../../ui';
 import { useToday } from '../clubs/currentClub';
 import { addressSide } from '../matches/sides';
 import { useSubmitScore } from '../results/useSubmitScore';
@@ -13,7 +13,7 @@ export function ChallengeActions({ match }: { match: Match }): ReactNode {
   const [sheet, setSheet] = useState<'claim' | 'withdraw' | null>(null);
   const close = (): void => setSheet(null);
   const withdraw = useWrite(api.withdrawChallenge, close);
-  const claim = useSubmitScore(match, false, null);
+  const claim = useSubmitScore(match, { isCorrection: false, onDone: useGoBack() });
   const { id, challenge } = match;
   if (usePendingResult(id) || !challenge) return null;
 

@@ -58,7 +58,7 @@ export function Scoreline({ meeting, score, linked }: Props): ReactNode {
         );
       })}
       <Text variant="small" colour="muted" figures>
-        {dotted(describeGames(score.games, sides[0]), concession)}
+        {dotted(describeGames(score.games, sides[0]), concession, !winner && 'Draw')}
       </Text>
     </Stack>
   );

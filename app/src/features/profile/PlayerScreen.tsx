@@ -5,6 +5,7 @@ import { usePagedRead, useRead } from '../../api';
 import { Loaded, PagedList, Screen, Section } from '../../ui';
 import { MatchCard } from '../matches/MatchCard';
 import { NO_RESULTS } from '../matches/noResults';
+import { RemoveGuestButton } from '../nights/RemoveGuestButton';
 import { PlayerPhoto } from '../photos/PlayerPhoto';
 import { PlayerRecord } from './PlayerRecord';
 import { PlayerSummary } from './PlayerSummary';
@@ -23,6 +24,7 @@ export function PlayerScreen({ route }: StaticScreenProps<{ id: string }>): Reac
                 <PlayerSummary player={player} photo={<PlayerPhoto player={player} />}>
                   <PlayerRecord player={player} />
                 </PlayerSummary>
+                <RemoveGuestButton player={player} />
                 <Section title="Match history" />
               </>
             }

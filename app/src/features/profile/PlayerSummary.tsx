@@ -6,6 +6,7 @@ import { useClub } from '../clubs/currentClub';
 const STANDINGS: Record<PlayerProfile['standing'], string> = {
   admin: 'Admin of',
   member: 'Member of',
+  guest: 'Guest at',
   left: 'No longer at',
   deleted: 'Once played at',
 };

@@ -6,7 +6,13 @@ import { Row, Stack, Text } from '../../ui';
 export function Totals({ sports }: { sports: SportRecord[] }): ReactNode {
   const played = sports.reduce((sum, sport) => sum + sport.played, 0);
   const won = sports.reduce((sum, sport) => sum + sport.won, 0);
-  const figures = { Played: played, Won: won, Lost: played - won };
+  const drawn = sports.reduce((sum, sport) => sum + sport.drawn, 0);
+  const figures = {
+    Played: played,
+    Won: won,
+    ...(drawn > 0 && { Drawn: drawn }),
+    Lost: played - won - drawn,
+  };
 
   return (
     <Row wrap role="list" aria-label="Totals">

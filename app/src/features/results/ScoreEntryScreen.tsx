@@ -5,7 +5,7 @@ import Undo from 'lucide-react-native/icons/undo-2';
 import { useState, type ReactNode } from 'react';
 import { usePendingResult } from '../../offline/useResultQueue';
 import type { PickedPicture } from '../../ports/photoPicker';
-import { Button, FailureNotice, Notice, NotLoaded, Screen } from '../../ui';
+import { Button, FailureNotice, Notice, NotLoaded, Screen, useGoBack } from '../../ui';
 import { useClub, useToday } from '../clubs/currentClub';
 import { describeVerdict } from '../matches/sides';
 import { useMatch } from '../matches/useMatch';
@@ -14,6 +14,7 @@ import { InactiveNotice } from '../subscription/InactiveNotice';
 import { OutcomeFields } from './OutcomeFields';
 import { ScoreCells } from './ScoreCells';
 import { ScorePad } from './ScorePad';
+import { ShareEntry } from './ShareEntry';
 import { useScoreForm } from './useScoreForm';
 import { useSubmitScore } from './useSubmitScore';
 
@@ -22,8 +23,10 @@ export function ScoreEntryScreen({
 }: StaticScreenProps<{ id: string; as?: 'admin' }>): ReactNode {
   const read = useMatch(params.id);
   const isOpen = isSubscribed(useClub());
-  if (isOpen && read.data)
-    return <ScoreEntry match={read.data.match} isCorrection={params.as === 'admin'} />;
+  const match = isOpen ? read.data?.match : undefined;
+  const total = match?.competition.pointsTotal;
+  if (total) return <ShareEntry match={match} total={total} />;
+  if (match) return <ScoreEntry match={match} isCorrection={params.as === 'admin'} />;
   return (
     <Screen title="Enter score">{isOpen ? <NotLoaded read={read} /> : <InactiveNotice />}</Screen>
   );
@@ -33,7 +36,7 @@ function ScoreEntry({ match, isCorrection }: { match: Match; isCorrection: boole
   const earlier = usePendingResult(match.id)?.entry ?? match.result;
   const form = useScoreForm(match.competition, useToday(), earlier);
   const [picture, setPicture] = useState<PickedPicture | null>(null);
-  const submit = useSubmitScore(match, isCorrection, picture);
+  const submit = useSubmitScore(match, { isCorrection, picture, onDone: useGoBack() });
   const { finished, fault, next, rows } = form;
   const hasGames = form.outcome !== 'walkover';
 

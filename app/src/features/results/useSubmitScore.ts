@@ -3,16 +3,21 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { newId, useSend } from '../../api';
 import { useResultQueue } from '../../offline/useResultQueue';
 import type { PickedPicture } from '../../ports/photoPicker';
-import { showFailure, useGoBack } from '../../ui';
+import { showFailure } from '../../ui';
 import { useClub } from '../clubs/currentClub';
 import { useAddPhoto } from '../photos/queue/usePhotoQueue';
 import type { FinishedScore } from './useScoreForm';
 
+interface Submission {
+  isCorrection: boolean;
+  picture?: PickedPicture | null;
+  onDone: () => void;
+}
+
 /** A result always goes by the queue, online or not. An admin's correction needs a connection. */
 export function useSubmitScore(
   match: Match,
-  isCorrection: boolean,
-  picture: PickedPicture | null,
+  { isCorrection, picture, onDone }: Submission,
 ): UseMutationResult<void, Error, FinishedScore> {
   const clubId = useClub().id;
   const send = useSend();
@@ -36,6 +41,6 @@ export function useSubmitScore(
       // The result is safe by now, whatever becomes of its photo.
       if (picture) await addPhoto(picture).catch(showFailure);
     },
-    onSuccess: useGoBack(),
+    onSuccess: onDone,
   });
 }

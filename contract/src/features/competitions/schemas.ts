@@ -3,7 +3,11 @@ import type { InferType, TestContext } from 'yup';
 import { choice, day, flag, id, line, record, whole, words } from '../../fields.ts';
 import { bestOf, challengeRuleFields, houseRuleFields, pointsTable } from './houseRules.ts';
 
-export const COMPETITION_TYPES = ['box', 'ladder', 'fixtures'] as const;
+/** Those that run over weeks. A club night is set up in a way of its own. */
+export const LEAGUE_TYPES = ['box', 'ladder', 'fixtures'] as const;
+export type LeagueType = (typeof LEAGUE_TYPES)[number];
+
+export const COMPETITION_TYPES = [...LEAGUE_TYPES, 'night'] as const;
 export type CompetitionType = (typeof COMPETITION_TYPES)[number];
 
 export const FORMATS = ['singles', 'doublesFixed', 'doublesRotating'] as const;
@@ -24,7 +28,7 @@ const siblings = ({ parent }: TestContext): Record<string, unknown> =>
 
 export const competitionSettings = record({
   name: line(60).required('Give the competition a name'),
-  type: choice(COMPETITION_TYPES),
+  type: choice(LEAGUE_TYPES),
   sport: choice(SPORTS),
   format: choice(FORMATS),
   scoring: choice(SCORINGS).test(
@@ -57,6 +61,8 @@ const briefFields = {
   sport: choice(SPORTS),
   format: choice(FORMATS),
   scoring: choice(SCORINGS),
+  /** What a match shares out, on a club night. */
+  pointsTotal: whole().nullable(),
   /** Optional, because a result that waits on a phone may have been stored without it. */
   bestOf: bestOf.nullable().optional(),
   endDate: day().nullable(),

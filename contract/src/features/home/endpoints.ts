@@ -3,6 +3,7 @@ import { flag, list, record, whole } from '../../fields.ts';
 import { latestAnnouncements } from '../announcements/schemas.ts';
 import { foothold } from '../ladders/schemas.ts';
 import { match } from '../matches/schemas.ts';
+import { night } from '../nights/schemas.ts';
 import { periodTask } from '../periods/schemas.ts';
 
 export const getHome = endpoint({
@@ -17,6 +18,8 @@ export const getHome = endpoint({
     fixtures: list(match),
     /** Your results that are awaiting confirmation or disputed. */
     unsettled: list(match),
+    /** Club nights that are on or just over: yours, or all of them for an admin. */
+    nights: list(night),
     /** The ladders on which you are free to challenge someone. */
     ladders: list(foothold),
     /** What needs an admin. Null for other members. */

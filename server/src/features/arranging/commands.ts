@@ -3,6 +3,7 @@ import { Refusal, type api, type Body } from '@league/contract';
 import type { ClubContext } from '../../context.ts';
 import { refuseIfFinished } from '../competitions/lock.ts';
 import type { StoredProposal } from '../matches/tables.ts';
+import { refuseIfNight } from '../nights/lock.ts';
 import { countAudience } from '../notifications/audience.ts';
 import { isPlayable, sideOf } from '../results/abilities.ts';
 import { opponentsOf } from '../results/notifications.ts';
@@ -72,6 +73,7 @@ async function lockOwnFixture(ctx: ClubContext, matchId: string): Promise<Locked
   if (!sideOf(match, ctx.member.id))
     throw new Refusal('forbidden', 'Only its players can arrange a match');
   refuseIfFinished(match.competition);
+  refuseIfNight(match.competition);
   if (!isPlayable(match)) throw new Refusal('conflict', 'This match is no longer to be played');
   return match;
 }

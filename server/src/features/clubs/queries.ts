@@ -10,6 +10,7 @@ export async function listMemberships({ db, now }: Context, userId: string): Pro
     .select(['m.id as memberId', 'm.role', 'm.status', DEPARTURE, ...CLUB_COLUMNS])
     .where('m.userId', '=', userId)
     .where('m.status', '!=', 'removed')
+    .$narrowType<Pick<Membership, 'status'>>()
     .orderBy('m.joinedAt')
     .execute();
   return rows.map(({ memberId, role, status, departure, ...club }) => ({

@@ -1,4 +1,4 @@
-import { api, COMPETITION_TYPES, FORMATS, isChallengeLadder, nameSide } from '@league/contract';
+import { api, FORMATS, isChallengeLadder, LEAGUE_TYPES, nameSide } from '@league/contract';
 import {
   challenge,
   confirm,
@@ -70,7 +70,7 @@ async function playOut(match, score) {
   await confirm(loser, await enter(winner, match, score));
 }
 
-describe.each(COMPETITION_TYPES.flatMap((type) => FORMATS.map((format) => [type, format])))(
+describe.each(LEAGUE_TYPES.flatMap((type) => FORMATS.map((format) => [type, format])))(
   '%s, %s',
   (type, format) => {
     const entries = [al, bo, cy, di].map((player, seed) =>

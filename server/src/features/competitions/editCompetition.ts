@@ -6,6 +6,7 @@ import { arrangeDraft } from '../entrants/arrange.ts';
 import { refuseTooMany } from '../entrants/limits.ts';
 import { drawFixtures } from '../fixtures/draw.ts';
 import { forgetLadder } from '../ladders/steps.ts';
+import { refuseIfNight } from '../nights/lock.ts';
 import { refuseIfFollowed } from '../periods/series.ts';
 import { recomputeStandings } from '../standings/recompute.ts';
 import { lockCompetition } from './lock.ts';
@@ -19,6 +20,7 @@ export async function editCompetition(
   sent: CompetitionSettings,
 ): Promise<Competition> {
   const stored = await lockCompetition(ctx, ctx.club.id, id);
+  refuseIfNight(stored);
   const before = await getCompetition(ctx, id);
   const settings = withDefaults(sent);
   const changes = (...names: (keyof StoredSettings)[]): boolean =>

@@ -35,6 +35,7 @@ function competitions(ctx: ClubContext) {
       'c.boxSize',
       'c.returnLeg',
       'c.cycleCount',
+      'c.pointsTotal',
       'c.entrantCount',
       'c.boxCount',
     ])

@@ -49,7 +49,10 @@ function challengeRulesOf({
   return { reach, daysToPlay, rematchDays };
 }
 
-export function refuseUnplayedSport({ club }: ClubContext, { sport }: CompetitionSettings): void {
+export function refuseUnplayedSport(
+  { club }: ClubContext,
+  { sport }: Pick<CompetitionSettings, 'sport'>,
+): void {
   if (!club.sports.includes(sport)) {
     throw Refusal.ofField('sport', `${nameSport(sport)} isn't one of your club's sports`);
   }

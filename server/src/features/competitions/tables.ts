@@ -1,5 +1,5 @@
 import type { CompetitionStatus, CompetitionType, Format } from '@league/contract';
-import type { Day, PointsTable, Scoring, Sport } from '@league/rules';
+import type { Day, Pairing, PointsTable, Scoring, Sport } from '@league/rules';
 import type { Generated, Selectable } from 'kysely';
 import type { Timestamp } from '../../db/columns.ts';
 
@@ -24,6 +24,9 @@ export interface CompetitionTables {
     boxesGiven: Generated<boolean>;
     returnLeg: Generated<boolean>;
     cycleCount: Generated<number>;
+    pairing: Pairing | null;
+    courts: number | null;
+    pointsTotal: number | null;
     /** Shared by the periods of one box league. */
     seriesId: Generated<string>;
     period: Generated<number>;

@@ -6,6 +6,7 @@ import { anyOf, recordSet } from '../../db/expressions.ts';
 import { lockCompetition, refuseIfFinished } from '../competitions/lock.ts';
 import type { CompetitionRow } from '../competitions/tables.ts';
 import { drawFixtures } from '../fixtures/draw.ts';
+import type { StoredStatus } from '../members/tables.ts';
 import { recomputeStandings } from '../standings/recompute.ts';
 import { arrangeDraft, countEntrants } from './arrange.ts';
 import { refuseTooMany } from './limits.ts';
@@ -16,8 +17,9 @@ export async function addEntrants(
   ctx: ClubContext,
   competitionId: string,
   entries: string[][],
+  welcome?: StoredStatus[],
 ): Promise<void> {
-  const names = await holdMembers(ctx, entries.flat());
+  const names = await holdMembers(ctx, entries.flat(), welcome);
   const competition = await lockCompetition(ctx, ctx.club.id, competitionId);
   refuseIfFinished(competition);
   const existing = await loadEntrants(ctx, competitionId);
@@ -38,12 +40,13 @@ export async function addEntrants(
 export async function holdMembers(
   { db, club }: ClubContext,
   ids: string[],
+  welcome: StoredStatus[] = ['active'],
 ): Promise<Map<string, string>> {
   const members = await db
     .selectFrom('memberships')
     .select(['id', 'name'])
     .where('clubId', '=', club.id)
-    .where('status', '=', 'active')
+    .where('status', '=', anyOf(welcome))
     .where('id', '=', anyOf(ids))
     .forShare()
     .execute();

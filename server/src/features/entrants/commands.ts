@@ -1,4 +1,4 @@
-import { Refusal } from '@league/contract';
+import { conductOf, Refusal } from '@league/contract';
 import { sql } from 'kysely';
 import type { ClubContext, Context } from '../../context.ts';
 import { lockCompetition, refuseIfFinished } from '../competitions/lock.ts';
@@ -23,7 +23,8 @@ export async function withdrawEntrant(ctx: Context, clubId: string, id: string):
   const { competition, entrant } = await lockEntrant(ctx, clubId, id);
   const isTheirs = sql<boolean>`competition_id = ${competition.id} and players && ${entrant.memberIds}`;
 
-  await db.deleteFrom('matches').where(isTheirs).where('result', 'is', null).execute();
+  if (conductOf(competition).isDrawnAhead)
+    await db.deleteFrom('matches').where(isTheirs).where('result', 'is', null).execute();
   const played = await db
     .selectFrom('matches')
     .select('id')

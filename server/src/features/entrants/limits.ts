@@ -1,11 +1,11 @@
-import { entrantNoun, fewestEntrants, LIMITS, Refusal } from '@league/contract';
+import { entrantNoun, fewestEntrants, isChallengeLadder, LIMITS, Refusal } from '@league/contract';
 import type { CompetitionRow } from '../competitions/tables.ts';
 import type { Placed } from './queries.ts';
 
 type Shape = Pick<CompetitionRow, 'type' | 'format'>;
 
 export function refuseTooMany({ type, format }: Shape, count: number, field: string): void {
-  const isOneDraw = type === 'fixtures' || (type === 'ladder' && format === 'doublesRotating');
+  const isOneDraw = type !== 'box' && !isChallengeLadder({ type, format });
   const limit = isOneDraw ? LIMITS.entrantsInOneDraw : LIMITS.entrants;
   if (count > limit) {
     throw Refusal.ofField(

@@ -6,6 +6,7 @@ import { waitingRequests } from '../entryRequests/queries.ts';
 import { listOpenFootholds } from '../ladders/footholds.ts';
 import { myOpenMatches } from '../fixtures/myFixtures.ts';
 import { presentMatch } from '../matches/present.ts';
+import { listCurrentNights } from '../nights/queries.ts';
 import { periodTasks } from '../periods/queries.ts';
 
 type Home = Reply<typeof api.getHome>;
@@ -18,6 +19,7 @@ export async function getHome(ctx: ClubContext): Promise<Home> {
     announcements: await getLatestAnnouncements(ctx),
     fixtures: matches.filter(({ result }) => !result),
     unsettled: matches.filter(({ result }) => result),
+    nights: await listCurrentNights(ctx),
     ladders: await listOpenFootholds(ctx),
     admin: ctx.member.role === 'admin' ? await getAdminSummary(ctx) : null,
   };

@@ -1,3 +1,4 @@
+import { isNight } from '@league/contract';
 import type { CompetitionBrief, CompetitionStatus, Match, Page } from '@league/contract';
 import { sql } from 'kysely';
 import type { ClubContext } from '../../context.ts';
@@ -11,7 +12,7 @@ import type { MatchRow } from './tables.ts';
 /** Of the competition aliased `c`. */
 export const COMPETITION_BRIEF = sql<CompetitionBrief>`json_build_object(
   'id', c.id, 'name', c.name, 'type', c.type, 'sport', c.sport,
-  'format', c.format, 'scoring', c.scoring, 'bestOf', c.best_of, 'endDate', c.end_date
+  'format', c.format, 'scoring', c.scoring, 'pointsTotal', c.points_total, 'bestOf', c.best_of, 'endDate', c.end_date
 )`.as('competition');
 
 /** The club's matches, as `m` with their competition as `c`, for a caller to narrow and order. */
@@ -48,10 +49,12 @@ export function presentMatch(
     disputeReason: isInvolved ? row.disputeReason : null,
     mySide,
     can: abilities(state, member),
-    arrangement: presentArrangement(ctx, { ...state, proposal, competitionStatus }, [
-      ...row.sideA,
-      ...row.sideB,
-    ]),
+    arrangement: isNight(row.competition)
+      ? null
+      : presentArrangement(ctx, { ...state, proposal, competitionStatus }, [
+          ...row.sideA,
+          ...row.sideB,
+        ]),
     challenge: presentChallenge(ctx, { ...state, walkoverFrom }),
   };
 }

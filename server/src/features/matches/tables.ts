@@ -19,6 +19,8 @@ export interface MatchTables {
     /** Which time through the draw this is: 2 for a return leg. */
     cycle: Generated<number>;
     round: number | null;
+    /** On a club night. */
+    courtNumber: number | null;
     dueOn: Day | null;
     scheduledAt: Timestamp | null;
     proposal: Json<StoredProposal> | null;

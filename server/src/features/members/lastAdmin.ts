@@ -1,8 +1,9 @@
-import { Refusal, type Departure, type MembershipStatus, type Role } from '@league/contract';
+import { Refusal, type Departure, type Role } from '@league/contract';
 import type { ClubContext, Context } from '../../context.ts';
 import { adminsOnly } from '../../http/authorise.ts';
 import { lockClub } from '../clubs/queries.ts';
 import { DEPARTURE } from './departure.ts';
+import type { StoredStatus } from './tables.ts';
 
 /** Someone's place in a club, which holds for as long as the club is locked. */
 export interface Place {
@@ -11,7 +12,7 @@ export interface Place {
   clubName: string;
   userId: string | null;
   role: Role;
-  status: MembershipStatus;
+  status: StoredStatus;
   departure: Departure;
 }
 

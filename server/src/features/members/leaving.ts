@@ -13,7 +13,7 @@ export async function removeMember(ctx: ClubContext, memberId: string): Promise<
   await lockAsAdmin(ctx);
   const place = await lockPlace(ctx, ctx.club.id, memberId);
   if (place.status === 'removed') return;
-  if (place.status !== 'active') throw Refusal.notFound();
+  if (place.status !== 'active' && place.status !== 'guest') throw Refusal.notFound();
   await endMembership(ctx, place);
 }
 

@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 import type { ClubContext } from '../../context.ts';
 import { pageThrough, type PageQuery } from '../../db/page.ts';
 import { HAS_HISTORY, SUGGESTION } from './linking.ts';
+import { isNamedLike } from './search.ts';
 
 function membersWith({ db, club }: ClubContext, status: MembershipStatus) {
   return db
@@ -24,10 +25,10 @@ export function listMembers(
   ctx: ClubContext,
   query: Query<typeof api.listMembers>,
 ): Promise<Page<Member>> {
-  let members = membersWith(ctx, 'active').orderBy('m.searchName').orderBy('m.id');
-  // Each word may be anywhere in the name. `searchable` also strips the wildcards of `like`.
-  for (const word of query.search?.match(/[^ -]+/g) ?? [])
-    members = members.where('m.searchName', 'like', sql<string>`'%' || searchable(${word}) || '%'`);
+  let members = membersWith(ctx, 'active')
+    .where(isNamedLike(query.search))
+    .orderBy('m.searchName')
+    .orderBy('m.id');
   if (query.account) members = members.where('m.userId', 'is', null);
   if (query.notInCompetition) {
     members = members.where(sql<boolean>`not exists (

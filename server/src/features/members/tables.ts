@@ -3,6 +3,9 @@ import type { Day } from '@league/rules';
 import type { Generated } from 'kysely';
 import type { Derived, Timestamp } from '../../db/columns.ts';
 
+/** A guest plays on club nights only. They have no account, so no reply carries this status. */
+export type StoredStatus = MembershipStatus | 'guest';
+
 export interface MemberTables {
   /** Matches and entrants point here, so a row that has played is never deleted. */
   memberships: {
@@ -24,7 +27,7 @@ export interface MemberTables {
     photoUrl: string | null;
     awayUntil: Day | null;
     role: Generated<Role>;
-    status: MembershipStatus;
+    status: StoredStatus;
     joinedAt: Timestamp;
   };
 }

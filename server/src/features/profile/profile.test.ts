@@ -26,14 +26,14 @@ test("totals and history hold confirmed results only, and a voided one leaves bo
   await enter(asha, await fixtureBetween(league, asha, dev), WIN);
 
   expect(await sportsOf(asha)).toEqual([
-    { sport: 'squash', played: 2, won: 1 },
-    { sport: 'tennis', played: 0, won: 0 },
+    { sport: 'squash', played: 2, won: 1, drawn: 0 },
+    { sport: 'tennis', played: 0, won: 0, drawn: 0 },
   ]);
   expect(await historyOf(asha)).toEqual([lost.id, won.id]);
 
   await club.admin.call(api.voidResult, { id: won.id });
-  expect((await sportsOf(asha))[0]).toEqual({ sport: 'squash', played: 1, won: 0 });
-  expect(await sportsOf(ben)).toEqual([{ sport: 'squash', played: 0, won: 0 }]);
+  expect((await sportsOf(asha))[0]).toEqual({ sport: 'squash', played: 1, won: 0, drawn: 0 });
+  expect(await sportsOf(ben)).toEqual([{ sport: 'squash', played: 0, won: 0, drawn: 0 }]);
   expect(await historyOf(ben)).toEqual([]);
 });
 

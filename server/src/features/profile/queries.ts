@@ -7,7 +7,8 @@ import { pageOfMatches } from '../matches/present.ts';
 import { confirmedLatestFirst } from '../matches/queries.ts';
 
 const STANDING = sql<PlayerProfile['standing']>`case
-  when p.account_deleted then 'deleted' when p.status = 'active' then p.role else 'left'
+  when p.account_deleted then 'deleted' when p.status = 'active' then p.role
+  when p.status = 'guest' then 'guest' else 'left'
 end`;
 
 /** Of the match aliased `m`. */
@@ -17,17 +18,21 @@ function isPlayedBy(memberId: string): RawBuilder<boolean> {
 
 function sportsOf(memberId: string): RawBuilder<SportRecord[]> {
   return sql`to_json(array(
-    select json_build_object('sport', sport, 'played', count(has_won), 'won', count(*) filter (where has_won))
+    select json_build_object(
+      'sport', sport, 'played', count(match_id),
+      'won', count(*) filter (where has_won), 'drawn', count(match_id) - count(has_won)
+    )
     from (
-      select c.sport, (m.result ->> 'winner' = 'A') = (${memberId} = any(m.side_a)) as has_won
+      select c.sport, m.id as match_id,
+        (m.result ->> 'winner' = 'A') = (${memberId} = any(m.side_a)) as has_won
       from matches m join competitions c on c.id = m.competition_id
       where ${isPlayedBy(memberId)} and m.confirmed_at is not null
       union all
-      select c.sport, null
+      select c.sport, null, null
       from entrant_members em join competitions c on c.id = em.competition_id
       where em.member_id = ${memberId} and c.status = 'live'
     ) as appearances
-    group by sport order by count(has_won) desc, sport
+    group by sport order by count(match_id) desc, sport
   ))`;
 }
 

@@ -1,4 +1,10 @@
-import { Refusal, type MatchEventKind, type MatchResult, type ResultEntry } from '@league/contract';
+import {
+  conductOf,
+  Refusal,
+  type MatchEventKind,
+  type MatchResult,
+  type ResultEntry,
+} from '@league/contract';
 import { isSameScore } from '@league/rules';
 import type { ClubContext } from '../../context.ts';
 import { refuseEarlyClaim } from '../ladders/abilities.ts';
@@ -65,7 +71,8 @@ async function putResult(
   kind: MatchEventKind,
 ): Promise<void> {
   refuseEarlyClaim(ctx, match, result);
-  const isFinal = partOf(match, ctx.member) === 'referee';
+  const isFinal =
+    partOf(match, ctx.member) === 'referee' || !conductOf(match.competition).needsConfirming;
   const status = isFinal ? 'confirmed' : 'awaitingConfirmation';
   await moveMatch(ctx, match, { status, result }, { kind, actorId: ctx.member.id, entry: result });
   if (!isFinal) await askForConfirmation(ctx, match, result);

@@ -1,10 +1,11 @@
 import { isChallengeLadder } from '@league/contract';
-import { standings } from '@league/rules';
+import { nightStandings, standings } from '@league/rules';
 import type { Context } from '../../context.ts';
 import { anyOf } from '../../db/expressions.ts';
 import type { CompetitionRow } from '../competitions/tables.ts';
 import { loadEntrants } from '../entrants/queries.ts';
 import { rebuildLadder } from '../ladders/rebuildLadder.ts';
+import { isNightCompetition } from '../nights/tables.ts';
 import { confirmedMatches, resultsOf } from './confirmed.ts';
 import { storeStandings } from './store.ts';
 
@@ -22,7 +23,10 @@ export async function recomputeStandings(
 
   const rows = [...entrants].flatMap(([box, inBox]) => {
     const ids = inBox.map(({ id }) => id);
-    return standings(competition, ids, resultsOf(inBox, matches.get(box) ?? []));
+    const results = resultsOf(inBox, matches.get(box) ?? []);
+    return isNightCompetition(competition)
+      ? nightStandings(competition, ids, results)
+      : standings(competition, ids, results);
   });
   await storeStandings(ctx, rows);
 }

@@ -1,0 +1,73 @@
+import { api, type NightPlayer, type Person } from '@league/contract';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import Users from 'lucide-react-native/icons/users';
+import { useDeferredValue, useState, type ReactNode } from 'react';
+import { usePagedRead } from '../../api';
+import { Avatar, Button, CheckRow, Input, PagedList, RowGroup } from '../../ui';
+import { useClub } from '../clubs/currentClub';
+
+type Candidate = Person & Partial<NightPlayer>;
+
+interface Props {
+  /** The likeliest, who are listed ahead of the rest of the club. */
+  first: Candidate[];
+  tickedIds: readonly string[];
+  onToggle: (id: string) => void;
+  onAddGuest: (name: string) => void;
+  header?: ReactNode;
+}
+
+/** Members and guests to tick. Put it in a `Screen` that is `fixed`. */
+export function PlayerPicker({ first, tickedIds, onToggle, onAddGuest, header }: Props): ReactNode {
+  const [typed, setTyped] = useState('');
+  const name = typed.trim();
+  const search = useDeferredValue(name);
+  const everyone = usePagedRead(api.listNightPlayers, { id: useClub().id, query: { search } });
+  const ahead = { items: search ? [] : first, next: null };
+
+  function addGuest(): void {
+    onAddGuest(name);
+    setTyped('');
+  }
+
+  return (
+    <PagedList<Candidate>
+      read={{ ...everyone, data: everyone.data && { pages: [ahead, ...everyone.data.pages] } }}
+      header={
+        <>
+          {header}
+          <Input
+            label="Find a member or name a guest"
+            placeholder="Find a member or name a guest"
+            value={typed}
+            onChangeText={setTyped}
+            maxLength={40}
+            autoCapitalize="words"
+            autoCorrect={false}
+          />
+          {name.length > 1 && (
+            <Button
+              compact
+              kind="secondary"
+              glyph={UserPlus}
+              label={`Add ${name} as a guest`}
+              onPress={addGuest}
+            />
+          )}
+        </>
+      }
+      empty={{ glyph: Users, title: 'Nobody of that name', detail: 'Add them as a guest.' }}
+      renderItem={(person) => (
+        <RowGroup>
+          <CheckRow
+            label={person.name}
+            detail={person.isGuest ? 'Guest' : undefined}
+            leading={<Avatar person={person} size={32} />}
+            checked={tickedIds.includes(person.id)}
+            onPress={() => onToggle(person.id)}
+          />
+        </RowGroup>
+      )}
+    />
+  );
+}
