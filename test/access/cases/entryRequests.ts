@@ -1,5 +1,5 @@
 import { api } from '@league/contract';
-import { askToEnter } from '@league/dev/actors/index.ts';
+import { admit, askToEnter, startCompetition } from '@league/dev/actors/index.ts';
 import { accessCase } from '../accessCase.ts';
 import { ADMINS, MEMBERS, SUBSCRIBED_ADMINS, SUBSCRIBED_MEMBERS } from '../answers.ts';
 import { ofBox, ofClub } from '../scene.ts';
@@ -8,10 +8,16 @@ export const cases = [
   accessCase(api.getMyEntry, MEMBERS, ofBox),
   accessCase(api.listPartners, MEMBERS, ofBox),
   accessCase(api.listEntryRequests, ADMINS, ofClub),
-  accessCase(api.askToEnter, { ...SUBSCRIBED_MEMBERS, participant: 409 }, ({ box }) => ({
-    id: box.id,
-    body: {},
-  })),
+  accessCase(
+    api.askToEnter,
+    { ...SUBSCRIBED_MEMBERS, participant: 409 },
+    async ({ world, club, players }) => {
+      const pairs = [players.slice(0, 2), players.slice(2)];
+      const { id } = await startCompetition(club, pairs, { format: 'doublesFixed' });
+      const partner = await admit(club, await world.person('Pip Marsh'));
+      return { id, body: { partnerId: partner.id } };
+    },
+  ),
   accessCase(
     api.cancelEntryRequest,
     { ...SUBSCRIBED_MEMBERS, participant: 'ignored', admin: 'ignored' },
