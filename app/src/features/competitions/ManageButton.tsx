@@ -27,9 +27,9 @@ export function ManageButton({ competition }: { competition: Competition }): Rea
     close();
     showToast('Competition reopened');
   });
-  const { id, type, format, status, hasResults } = competition;
+  const { id, type, format, status, hasResults, nextPeriodId } = competition;
   const isLive = status === 'live';
-  const isLatestPeriod = type === 'box' && !competition.nextPeriodId;
+  const isLatestPeriod = type === 'box' && !nextPeriodId;
 
   function open(screen: 'Entrants' | 'WallLink'): void {
     close();
@@ -79,14 +79,14 @@ export function ManageButton({ competition }: { competition: Competition }): Rea
             {isLive && (
               <ListRow glyph={Flag} title="Finish competition" onPress={() => setSheet('finish')} />
             )}
-            {status === 'finished' && (
+            {status === 'finished' && !nextPeriodId && (
               <ListRow
                 glyph={RotateCcw}
                 title="Reopen competition"
                 onPress={() => reopen.mutate({ id, body: { status: 'live' } })}
               />
             )}
-            {!hasResults && (
+            {!hasResults && !nextPeriodId && (
               <ListRow
                 danger
                 glyph={Trash}
