@@ -24,7 +24,11 @@ function Attendance({ night: { id, table, courts, competition } }: { night: Nigh
   const arrive = useWrite(api.addArrivals);
   const leave = useWrite(api.withdrawEntrant);
   const here = table.filter(({ withdrawn }) => !withdrawn);
-  const present = here.flatMap(({ members }) => members.map((person) => person.id));
+  // A tick shows at once, and goes back if it is refused.
+  const staying = here.filter((row) => !(leave.isPending && leave.variables.id === row.id));
+  const arriving = arrive.isPending ? arrive.variables.body.memberIds : [];
+  const stayingIds = staying.flatMap(({ members }) => members.map((person) => person.id));
+  const present = [...new Set([...stayingIds, ...arriving])];
   // Fixed on opening, so that no row moves under a thumb.
   const [first] = useState(() =>
     table

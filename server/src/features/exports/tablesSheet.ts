@@ -1,4 +1,4 @@
-import { nameSide, nameSport } from '@league/contract';
+import { isNight, nameSide, nameSport } from '@league/contract';
 import type { Expression } from 'kysely';
 import type { Context } from '../../context.ts';
 import { peopleIn } from '../members/people.ts';
@@ -35,5 +35,7 @@ export async function tablesSheet({ db }: Context, wanted: Expression<boolean>):
     'Games against': ({ gamesAgainst }) => gamesAgainst,
     Points: ({ points }) => points,
     Withdrawn: ({ withdrawn }) => (withdrawn ? 'Yes' : null),
+    'Points a match': (row) =>
+      isNight(row) && row.played > 0 ? Number((row.points / row.played).toFixed(1)) : null,
   });
 }

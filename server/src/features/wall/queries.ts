@@ -1,15 +1,17 @@
-import { isChallengeLadder, LIMITS, type MatchResult } from '@league/contract';
+import { isChallengeLadder, isNight, LIMITS, type MatchResult } from '@league/contract';
+import { withAverages, type Average } from '@league/rules';
 import { sql, type InferResult } from 'kysely';
 import type { Context } from '../../context.ts';
 import { peopleIn } from '../members/people.ts';
 import { confirmedMatches, type ConfirmedMatch } from '../standings/confirmed.ts';
 import type { Wall } from './findWall.ts';
+import { loadLatestRound, type WallRound } from './nightRound.ts';
 
 const BOXES_A_PAGE = LIMITS.pageSize;
 const RUNGS_A_PAGE = 120;
 const MATCHES_LISTED = 6;
 
-export type WallRow = InferResult<ReturnType<typeof rowsOf>>[number];
+export type WallRow = InferResult<ReturnType<typeof rowsOf>>[number] & Partial<Average>;
 export type Pairing = InferResult<ReturnType<typeof pairingsOf>>[number];
 
 export interface WallContent {
@@ -20,6 +22,8 @@ export interface WallContent {
   played: ConfirmedMatch[];
   latest: (Pairing & { result: MatchResult })[];
   toPlay: Pairing[];
+  /** While a club night is on, this is shown in place of those two. */
+  round: WallRound | null;
 }
 
 /** A page past the end is the first, so that a TV carries on when a competition shrinks. */
@@ -36,14 +40,16 @@ export async function loadWallContent(
   const page = wantedPage >= 1 && wantedPage <= pageCount ? wantedPage : 1;
   const isOnPage = sql<boolean>`${sql.ref(column)} between ${(page - 1) * size + 1} and ${page * size}`;
   const hasBoxes = competition.type === 'box';
+  const rows = await rowsOf(ctx, wall).where(isOnPage).execute();
 
   return {
     page,
     pageCount,
-    rows: await rowsOf(ctx, wall).where(isOnPage).execute(),
+    rows: competition.pointsTotal ? withAverages(competition.pointsTotal, rows) : rows,
     played: hasBoxes ? await confirmedMatches(ctx, competition.id).where(isOnPage).execute() : [],
     latest: await listLatest(ctx, wall),
     toPlay: hasBoxes || wall.status === 'finished' ? [] : await listToPlay(ctx, wall),
+    round: isNight(competition) && wall.status === 'live' ? await loadLatestRound(ctx, wall) : null,
   };
 }
 

@@ -1,7 +1,7 @@
 import { api } from '@league/contract';
 import { challenge, confirm, draftCompetition, enter } from '@league/dev/actors/index.ts';
 import { fixtureBetween, fixturesOf, play } from '@league/dev/actors/index.ts';
-import { putOnWall, startCompetition } from '@league/dev/actors/index.ts';
+import { enterPoints, putOnWall, startCompetition, startNight } from '@league/dev/actors/index.ts';
 import { worldForFile } from '@league/test/support/worldForFile.ts';
 import { expect, test } from 'vitest';
 
@@ -42,6 +42,14 @@ test('a grid has confirmed scores, and no id, email or unconfirmed score', async
     'referrer-policy': 'no-referrer',
     'cache-control': 'no-store',
   });
+});
+
+test('a club night shows its averages, its courts and who rests', async () => {
+  const night = await startNight(club, [al, bo, cy], { format: 'singles', pairing: 'mexicano' });
+  await enterPoints(al, night.round.matches[0], 9);
+  expect(await textAt((await putOnWall(club, night)).path)).toContain(
+    'Avg 1 Bo 1 1 15.0 2 Al 1 0 9.0 3 Cy 0 0 0.0 Round 1 Court 1 Al 9–15 Bo Resting Cy',
+  );
 });
 
 test('names stay text', async () => {

@@ -165,6 +165,25 @@ tbody th {
   text-align: center;
   white-space: nowrap;
 }
+.courts tbody th {
+  width: 4.8em;
+  min-width: 4.8em;
+  padding-left: 0.75em;
+  white-space: nowrap;
+}
+.courts td {
+  width: 36%;
+  padding: 0.25em 0.3em;
+  color: var(--text);
+  text-align: left;
+}
+.courts .between {
+  width: 3.6em;
+  color: var(--accent);
+  font-weight: 700;
+  text-align: center;
+  white-space: nowrap;
+}
 
 nav,
 footer {

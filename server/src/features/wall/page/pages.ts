@@ -6,6 +6,7 @@ import { FILES_VERSION } from '../files.ts';
 import type { Wall } from '../findWall.ts';
 import type { WallContent } from '../queries.ts';
 import { matchPanels } from './matchPanels.ts';
+import { roundPanels } from './roundPanels.ts';
 import { standingsPanels } from './standingsPanels.ts';
 
 type Paging = Pick<WallContent, 'page' | 'pageCount'>;
@@ -13,12 +14,13 @@ type Paging = Pick<WallContent, 'page' | 'pageCount'>;
 const ONE_PAGE: Paging = { page: 1, pageCount: 1 };
 
 export function wallPage(wall: Wall, content: WallContent, now: Date): string {
-  const { page, pageCount } = content;
+  const { page, pageCount, round } = content;
+  const matches = round ? roundPanels(round) : matchPanels(wall, content);
   const linkTo = (other: number, label: string): ComponentChild =>
     h('a', { href: pathTo(api.getWallPage, { code: wall.code, page: String(other) }) }, label);
   return toHtml(wall.competition.name, content, [
     heading(wall),
-    h('div', { id: 'panels' }, standingsPanels(wall, content), matchPanels(wall, content)),
+    h('div', { id: 'panels' }, standingsPanels(wall, content), matches),
     h('p', { class: 'printed' }, `Results to ${nameWeekday(dayIn(wall.club.timeZone, now))}`),
     pageCount > 1 &&
       h(

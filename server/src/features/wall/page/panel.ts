@@ -2,12 +2,12 @@ import { nameSide, type Person } from '@league/contract';
 import { h, type ComponentChild } from 'preact';
 
 /** What fits on a TV, under the heading row. Half as many take half its height. */
-export const ROWS_A_PANEL = 12;
+const ROWS_A_PANEL = 12;
 
 const LONG_NAME = 20;
 
 interface Panel {
-  kind: 'grid' | 'standings' | 'matches';
+  kind: 'grid' | 'standings' | 'matches' | 'courts';
   title: string;
   /** How many columns the title runs across. */
   titleSpan: number;
@@ -27,6 +27,11 @@ export function panel({ kind, title, titleSpan, headings, rows }: Panel): Compon
       h('tbody', null, ...rows.map((cells) => h('tr', null, cells))),
     ),
   );
+}
+
+/** Cuts a long table into lengths that fit a TV. */
+export function inLengths<Row>(rows: Row[]): Row[][] {
+  return [...Map.groupBy(rows, (_row, index) => Math.floor(index / ROWS_A_PANEL)).values()];
 }
 
 /** A player's name or a pair's, in smaller type if it is likely to need two lines. */

@@ -3,7 +3,7 @@ import { h, type ComponentChild } from 'preact';
 import type { Wall } from '../findWall.ts';
 import type { WallContent, WallRow } from '../queries.ts';
 import { gridColumns } from './gridColumns.ts';
-import { names, panel, ROWS_A_PANEL } from './panel.ts';
+import { inLengths, names, panel } from './panel.ts';
 
 /** What goes between an entrant's name and their points. */
 export interface Columns {
@@ -27,24 +27,24 @@ export function standingsPanels({ competition }: Wall, content: WallContent): Co
 
   return [...Map.groupBy(content.rows, ({ box }) => box)].flatMap(([box, rows]) => {
     const columns = hasGrids ? gridColumns(competition, rows, playedIn.get(box) ?? []) : RECORD;
-    const lengths = Map.groupBy(rows, (_row, index) => Math.floor(index / ROWS_A_PANEL));
-    return [...lengths.values()].map((some) =>
+    return inLengths(rows).map((some) =>
       standingsPanel(hasBoxes ? `Box ${box}` : onlyTitle, some, columns),
     );
   });
 }
 
 function standingsPanel(title: string, rows: WallRow[], columns: Columns): ComponentChild {
+  const measure = rows[0]?.average === undefined ? 'Pts' : 'Avg';
   return panel({
     kind: columns.kind,
     title,
     titleSpan: 2,
-    headings: [columns.headings, h('th', { scope: 'col' }, 'Pts')],
+    headings: [columns.headings, h('th', { scope: 'col' }, measure)],
     rows: rows.map((row) => [
       h('td', { class: 'rank' }, row.rank),
       h('th', { scope: 'row' }, names(row.members, row.withdrawn ? ' (withdrawn)' : '')),
       columns.cellsOf(row),
-      h('td', { class: 'points' }, row.points),
+      h('td', { class: 'points' }, row.average?.toFixed(1) ?? row.points),
     ]),
   });
 }
