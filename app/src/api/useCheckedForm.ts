@@ -6,7 +6,11 @@ import type { DefaultValues, FieldValues, Path, Resolver, UseFormReturn } from '
 import type { AnyObjectSchema } from 'yup';
 import type { Submittable } from '../ui';
 
-export type CheckedForm<Values extends FieldValues> = UseFormReturn<Values> & Submittable;
+export type CheckedForm<Values extends FieldValues> = UseFormReturn<Values> &
+  Submittable & {
+    /** Leaving now would lose something. */
+    isUnsaved: boolean;
+  };
 
 /** A form checked by the contract's own schema. The server's faults land on their fields too. */
 export function useCheckedForm<Values extends FieldValues>(
@@ -17,12 +21,14 @@ export function useCheckedForm<Values extends FieldValues>(
   const resolver = yupResolver(schema) as Resolver<Values>;
   const form = useForm<Values>({ resolver, defaultValues });
   const [failure, setFailure] = useState<unknown>(null);
-  const { isSubmitting } = form.formState;
+  const [isSaved, setSaved] = useState(false);
+  const { isDirty, isSubmitting } = form.formState;
 
   const send = form.handleSubmit(async (values) => {
     setFailure(null);
     try {
       await onValid(values);
+      setSaved(true);
     } catch (error) {
       const faults = Object.entries(error instanceof Refusal ? error.fields : {}).filter(
         ([name]) => name in schema.fields,
@@ -36,5 +42,11 @@ export function useCheckedForm<Values extends FieldValues>(
     if (!isSubmitting) void send();
   }
 
-  return { ...form, submit, isSubmitting, failure };
+  return {
+    ...form,
+    submit,
+    isSubmitting,
+    failure,
+    isUnsaved: isDirty && !isSubmitting && !isSaved,
+  };
 }

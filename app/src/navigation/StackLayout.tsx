@@ -1,4 +1,3 @@
-import { PortalProvider } from '@gorhom/portal';
 import { CommonActions, type NavigationAction } from '@react-navigation/native';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { useCurrentMembership } from '../features/clubs/currentClub';
@@ -8,7 +7,7 @@ import { useDeviceRegistration } from '../features/notifications/useDeviceRegist
 import { useNotificationTaps } from '../features/notifications/useNotificationTaps';
 import { useReturnToDeletion } from '../features/profile/SignInToDelete';
 import { QueueBanner } from '../features/results/QueueBanner';
-import { BannerContext } from '../ui';
+import { BannerContext, SheetHost } from '../ui';
 import { useStage } from './useStage';
 
 const BANNER = <QueueBanner />;
@@ -41,8 +40,8 @@ export function StackLayout({ state, navigation, children }: Props): ReactNode {
 
   return (
     // A sheet outlives its screen by one render. The key keeps it from outliving the last club.
-    <PortalProvider key={clubId ? 'club' : 'none'}>
+    <SheetHost key={clubId ? 'club' : 'none'}>
       <BannerContext value={BANNER}>{children}</BannerContext>
-    </PortalProvider>
+    </SheetHost>
   );
 }

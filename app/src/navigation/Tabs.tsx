@@ -1,6 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import House from 'lucide-react-native/icons/house';
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Trophy from 'lucide-react-native/icons/trophy';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { AdminScreen } from '../features/clubs/AdminScreen';
@@ -9,6 +8,7 @@ import { ScreenBoundary } from '../features/crashes/ScreenBoundary';
 import { HomeScreen } from '../features/home/HomeScreen';
 import { LiveChanges } from '../features/live/LiveChanges';
 import { ProfileScreen } from '../features/profile/ProfileScreen';
+import { AdminTabIcon } from './AdminTabIcon';
 import { TabBar } from './TabBar';
 import { useHasAdminTools } from './useStage';
 
@@ -30,7 +30,7 @@ export const Tabs = createBottomTabNavigator({
     Admin: {
       if: useHasAdminTools,
       screen: AdminScreen,
-      options: { tabBarIcon: ({ color }) => <ShieldCheck color={color} /> },
+      options: { tabBarIcon: ({ color }) => <AdminTabIcon color={color} /> },
     },
   },
 });

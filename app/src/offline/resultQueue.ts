@@ -7,11 +7,12 @@ import { parseQueuedResult, type QueuedResult } from './queuedResult';
 export interface ResultQueue {
   /** Oldest first. */
   results: QueuedResult[];
-  /** How many stored entries this release can't read. They are left as they are. */
+  /** How many stored entries this release can't read. They stay until the player discards them. */
   unreadable: number;
   /** Adds or replaces a result. It is on disk before it is on screen or sent. */
   save: (result: QueuedResult) => Promise<void>;
   remove: (result: QueuedResult) => Promise<void>;
+  removeUnreadable: () => Promise<void>;
   /** Reads the disk again, which another browser tab may have changed. */
   reload: () => Promise<void>;
 }
@@ -20,11 +21,16 @@ export type ResultQueueStore = StoreApi<ResultQueue>;
 
 const PREFIX = 'queued-result:';
 
+async function keysUnder(prefix: string): Promise<string[]> {
+  return (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix));
+}
+
+function readOne(key: string): Promise<QueuedResult | null> {
+  return AsyncStorage.getItem(key).then(parseQueuedResult, () => null);
+}
+
 async function readStored(prefix: string): Promise<(QueuedResult | null)[]> {
-  const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix));
-  return Promise.all(
-    keys.map((key) => AsyncStorage.getItem(key).then(parseQueuedResult, () => null)),
-  );
+  return Promise.all((await keysUnder(prefix)).map(readOne));
 }
 
 /** Of every account that has used this phone. */
@@ -73,6 +79,12 @@ export function createResultQueue(userId: string | null): ResultQueueStore {
     },
     async remove(result) {
       await AsyncStorage.removeItem(keyOf(result));
+      await reload();
+    },
+    async removeUnreadable() {
+      for (const key of await keysUnder(prefix)) {
+        if (!(await readOne(key))) await AsyncStorage.removeItem(key);
+      }
       await reload();
     },
   }));

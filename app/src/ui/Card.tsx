@@ -1,6 +1,6 @@
-import { Children, Fragment, isValidElement, type ComponentProps, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { Divider, Row, Stack } from './layout';
+import { Children, isValidElement, type ComponentProps, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Row, Stack } from './layout';
 import { Text } from './Text';
 import { useTheme } from './theme';
 import { radius, space } from './tokens';
@@ -12,15 +12,18 @@ export function Card({ style, ...rest }: ComponentProps<typeof Stack>): ReactNod
   );
 }
 
-/** A card of rows, with a line between each. */
+/** A card of rows, with a line between each. A row that shows nothing leaves no line. */
 export function RowGroup({ children }: { children: ReactNode }): ReactNode {
+  const { line } = useTheme();
   return (
     <Card gap="none" style={styles.group}>
       {Children.toArray(children).map((child, index) => (
-        <Fragment key={isValidElement(child) ? child.key : index}>
-          {index > 0 && <Divider />}
+        <View
+          key={isValidElement(child) ? child.key : index}
+          style={[styles.ruled, { borderColor: line }]}
+        >
           {child}
-        </Fragment>
+        </View>
       ))}
     </Card>
   );
@@ -49,5 +52,6 @@ export function Section({ title, action, children }: SectionProps): ReactNode {
 const styles = StyleSheet.create({
   card: { padding: space.lg, borderRadius: radius.lg, borderWidth: 1 },
   group: { padding: 0, overflow: 'hidden' },
+  ruled: { borderTopWidth: 1, marginTop: -1 },
   section: { paddingTop: space.xs },
 });

@@ -1,6 +1,5 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
-import { Keyboard } from 'react-native';
 import { ConfirmSheet } from './Sheet';
 
 /** Asks before its screen is left, `when` that would lose what was typed. */
@@ -8,16 +7,13 @@ export function DiscardGuard({ when }: { when: boolean }): ReactNode {
   const navigation = useNavigation();
   const [leaving, setLeaving] = useState<NavigationAction | null>(null);
 
-  usePreventRemove(when, ({ data }) => {
-    Keyboard.dismiss();
-    setLeaving(data.action);
-  });
+  usePreventRemove(when, ({ data }) => setLeaving(data.action));
 
   return (
     leaving && (
       <ConfirmSheet
         title="Discard your changes?"
-        detail="What you have typed will be lost."
+        detail="What you have entered will be lost."
         action={{ label: 'Discard', onPress: () => navigation.dispatch(leaving) }}
         onClose={() => setLeaving(null)}
       />

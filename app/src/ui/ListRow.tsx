@@ -1,6 +1,6 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { PixelRatio, StyleSheet } from 'react-native';
 import { Badge } from './Badge';
 import { Icon, type Glyph } from './Icon';
 import { Row, Stack } from './layout';
@@ -19,6 +19,16 @@ interface Props {
   actions?: ReactNode;
   danger?: boolean;
   onPress?: () => void;
+}
+
+const LETTER_WIDTH = 9;
+const PICTURE_WIDTH = 52;
+const FEWEST_LETTERS = 14;
+
+/** Room for the title's longest word, so that buttons give way before a name is broken. */
+function roomFor(title: string): number {
+  const letters = Math.max(FEWEST_LETTERS, ...title.split(/[\s-]/).map(({ length }) => length));
+  return letters * LETTER_WIDTH * PixelRatio.getFontScale();
 }
 
 export function ListRow({
@@ -50,14 +60,26 @@ export function ListRow({
   );
   const label = [title, detail, count && `${count} waiting`].filter(Boolean).join(', ');
 
+  if (onPress && !actions) {
+    return (
+      <Touchable label={label} onPress={onPress} style={styles.row}>
+        {content}
+      </Touchable>
+    );
+  }
+
+  const main = [
+    styles.main,
+    { flexBasis: roomFor(title) + (glyph || leading ? PICTURE_WIDTH : 0) },
+  ];
   return (
-    <Row wrap gap="sm" style={styles.row}>
+    <Row wrap gap="sm" style={[styles.row, styles.withActions]}>
       {onPress ? (
-        <Touchable label={label} onPress={onPress} style={styles.main}>
+        <Touchable label={label} onPress={onPress} style={main}>
           {content}
         </Touchable>
       ) : (
-        <Stack style={styles.main}>{content}</Stack>
+        <Stack style={main}>{content}</Stack>
       )}
       {actions}
     </Row>
@@ -65,12 +87,7 @@ export function ListRow({
 }
 
 const styles = StyleSheet.create({
-  row: {
-    minHeight: 60,
-    paddingHorizontal: space.lg,
-    paddingVertical: space.sm,
-    alignContent: 'center',
-    justifyContent: 'flex-end',
-  },
-  main: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
+  row: { minHeight: 60, paddingHorizontal: space.lg, paddingVertical: space.sm },
+  withActions: { alignContent: 'center', justifyContent: 'flex-end' },
+  main: { flexGrow: 1, flexShrink: 1 },
 });

@@ -9,6 +9,7 @@ import { Row, Stack } from './layout';
 import { Text } from './Text';
 import { TONES, useTheme, type Tone } from './theme';
 import { radius, space } from './tokens';
+import { useSpoken } from './useSpoken';
 
 const GLYPHS: Record<Tone, Glyph> = {
   neutral: Info,
@@ -20,6 +21,8 @@ const GLYPHS: Record<Tone, Glyph> = {
 export interface NoticeProps extends Message {
   tone?: Tone;
   glyph?: Glyph;
+  /** A screen reader says it as it appears. */
+  spoken?: boolean;
 }
 
 export function Notice({
@@ -27,8 +30,10 @@ export function Notice({
   detail,
   tone = 'neutral',
   glyph = GLYPHS[tone],
+  spoken = tone === 'danger',
 }: NoticeProps): ReactNode {
   const { ink, fill } = TONES[tone];
+  useSpoken(spoken && title, spoken && detail);
   return (
     <Row
       accessible

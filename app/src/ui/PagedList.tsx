@@ -4,8 +4,9 @@ import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useReportFetchTime } from './fetchTimes';
 import { Stack } from './layout';
+import { KEYBOARD_SCROLLING } from './ScreenScroll';
 import { Empty, NotLoaded, type EmptyProps, type Read } from './states';
-import { space } from './tokens';
+import { listRoom, space } from './tokens';
 import { usePullToRefresh } from './usePullToRefresh';
 
 export interface PagedRead<Item> extends Read<{ pages: Page<Item>[] }> {
@@ -32,26 +33,29 @@ export function PagedList<Item extends { id: string }>({
   const items = useMemo(() => itemsOf(read.data), [read.data]);
   useReportFetchTime(read.dataUpdatedAt);
   return (
-    <FlashList
-      {...usePullToRefresh()}
-      data={items}
-      keyExtractor={({ id }) => id}
-      renderItem={({ item, index }) => (
-        <View style={styles.item}>{renderItem(item, items[index - 1])}</View>
-      )}
-      ListHeaderComponent={header ? <Stack style={styles.header}>{header}</Stack> : null}
-      ListEmptyComponent={read.data ? <Empty {...empty} /> : <NotLoaded read={read} />}
-      ListFooterComponent={
-        read.hasNextPage ? <NotLoaded read={{ ...read, refetch: read.fetchNextPage }} /> : null
-      }
-      onEndReached={() => {
-        if (read.hasNextPage && !read.isFetchingNextPage) void read.fetchNextPage();
-      }}
-      onEndReachedThreshold={1}
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
-    />
+    <View style={listRoom}>
+      <FlashList
+        {...KEYBOARD_SCROLLING}
+        {...usePullToRefresh()}
+        data={items}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item, index }) => (
+          <View style={styles.item}>{renderItem(item, items[index - 1])}</View>
+        )}
+        ListHeaderComponent={header ? <Stack style={styles.header}>{header}</Stack> : null}
+        ListEmptyComponent={read.data ? <Empty {...empty} /> : <NotLoaded read={read} />}
+        ListFooterComponent={
+          read.hasNextPage ? <NotLoaded read={{ ...read, refetch: read.fetchNextPage }} /> : null
+        }
+        onEndReached={() => {
+          if (read.hasNextPage && !read.isFetchingNextPage) void read.fetchNextPage();
+        }}
+        onEndReachedThreshold={1}
+        maintainVisibleContentPosition={{ disabled: true }}
+        nestedScrollEnabled
+        contentContainerStyle={styles.content}
+      />
+    </View>
   );
 }
 

@@ -1,15 +1,15 @@
 import { TabBarLayoutContext } from '@react-navigation/bottom-tabs';
 import { use, useState, type ReactNode } from 'react';
-import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BannerContext } from './Banner';
 import { createFetchTimes, FetchTimesContext } from './fetchTimes';
 import { Header, type HeaderProps } from './Header';
 import { Stack } from './layout';
 import { OfflineBanner } from './OfflineBanner';
+import { ScreenScroll } from './ScreenScroll';
 import { useTheme } from './theme';
 import { column, space } from './tokens';
-import { usePullToRefresh } from './usePullToRefresh';
 
 interface Props extends Partial<HeaderProps> {
   /** Stays in reach at the bottom, above the keyboard. */
@@ -38,7 +38,6 @@ export function Screen({
 }: Props): ReactNode {
   const insets = useSafeAreaInsets();
   const { ground } = useTheme();
-  const refresh = usePullToRefresh();
   const isAboveTabs = use(TabBarLayoutContext) !== undefined;
   const [fetchTimes] = useState(createFetchTimes);
 
@@ -59,17 +58,17 @@ export function Screen({
         {!steady && use(BannerContext)}
         <FetchTimesContext value={fetchTimes}>
           {fixed ? (
-            <Stack fill style={styles.sides}>
-              {children}
-            </Stack>
-          ) : (
+            // It moves only when large text or a small phone leaves the list too little room.
             <ScrollView
+              alwaysBounceVertical={false}
+              scrollsToTop={false}
               keyboardShouldPersistTaps="handled"
-              refreshControl={refreshable ? <RefreshControl {...refresh} /> : undefined}
-              contentContainerStyle={[styles.sides, styles.scrolled]}
+              contentContainerStyle={[styles.sides, styles.fixed]}
             >
               {children}
             </ScrollView>
+          ) : (
+            <ScreenScroll refreshable={refreshable}>{children}</ScreenScroll>
           )}
         </FetchTimesContext>
         {footer ? (
@@ -86,6 +85,6 @@ const styles = StyleSheet.create({
   screen: { flex: 1 },
   column: { ...column, flex: 1 },
   sides: { paddingHorizontal: space.lg },
-  scrolled: { flexGrow: 1, gap: space.lg, paddingTop: space.xs, paddingBottom: space.xl },
+  fixed: { flexGrow: 1, gap: space.md },
   footer: { paddingVertical: space.md },
 });

@@ -3,11 +3,13 @@ import type { BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
 import { Portal } from '@gorhom/portal';
 import X from 'lucide-react-native/icons/x';
 import { useRef, type ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Keyboard, Pressable, StyleSheet, View, type ViewInstance } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button, IconButton, type ButtonProps } from './Button';
 import { InSheetContext } from './fields/inSheet';
 import { Row, Stack } from './layout';
+import { focusOn } from './sheetFocus';
+import { useCoverScreens } from './SheetHost';
 import { Text } from './Text';
 import { useTheme } from './theme';
 import { column, radius, space } from './tokens';
@@ -22,18 +24,24 @@ export interface SheetProps {
 /** A bottom sheet, open for as long as it is rendered. */
 export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
   const sheet = useRef<BottomSheet>(null);
+  const heading = useRef<ViewInstance>(null);
   const insets = useSafeAreaInsets();
   const dismiss = (): void => sheet.current?.close();
   useBackButton(dismiss);
+  useCoverScreens();
 
   return (
     <Portal>
       <BottomSheet
         ref={sheet}
         onClose={onClose}
+        onChange={(index) => {
+          if (index === 0 && heading.current) focusOn(heading.current);
+        }}
         enablePanDownToClose
         topInset={insets.top + space.xl}
         keyboardBlurBehavior="restore"
+        enableBlurKeyboardOnGesture
         // By default the whole sheet is one "adjustable" element, which hides what is in it.
         accessible={false}
         accessibilityRole={null}
@@ -50,9 +58,9 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
             style={[styles.content, { paddingBottom: insets.bottom + space.lg }]}
           >
             <Row>
-              <Text variant="heading" role="heading" aria-level={2} fill>
-                {title}
-              </Text>
+              <View ref={heading} accessible role="heading" aria-level={2} style={styles.heading}>
+                <Text variant="heading">{title}</Text>
+              </View>
               <IconButton label="Close" glyph={X} colour="muted" onPress={dismiss} />
             </Row>
             <InSheetContext value>{children}</InSheetContext>
@@ -85,7 +93,8 @@ function Backdrop(): ReactNode {
     <Pressable
       aria-hidden
       tabIndex={-1}
-      onPress={() => close()}
+      // A tap that was meant to put the keyboard away mustn't lose what was typed.
+      onPress={() => (Keyboard.isVisible() ? Keyboard.dismiss() : close())}
       style={[StyleSheet.absoluteFill, styles.backdrop]}
     />
   );
@@ -98,5 +107,6 @@ function Background({ style }: BottomSheetBackgroundProps): ReactNode {
 const styles = StyleSheet.create({
   backdrop: { backgroundColor: 'rgba(0, 0, 0, 0.55)' },
   background: { borderTopLeftRadius: radius.sheet, borderTopRightRadius: radius.sheet },
+  heading: { flex: 1 },
   content: { ...column, paddingHorizontal: space.lg, paddingTop: space.md },
 });

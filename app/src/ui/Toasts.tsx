@@ -1,10 +1,10 @@
 import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 import { describeFailure, type Message } from './describeFailure';
 import { Notice, type NoticeProps } from './Notice';
-import { column, space } from './tokens';
+import { column, radius, space } from './tokens';
 
 const useToast = create<{ toast: NoticeProps | null }>(() => ({ toast: null }));
 
@@ -26,15 +26,16 @@ export function Toasts(): ReactNode {
 
   useEffect(() => {
     if (!toast) return;
-    AccessibilityInfo.announceForAccessibility([toast.title, toast.detail].join('. '));
-    const timer = setTimeout(() => useToast.setState({ toast: null }), toast.detail ? 7000 : 2500);
+    const timer = setTimeout(() => useToast.setState({ toast: null }), toast.detail ? 7000 : 4000);
     return () => clearTimeout(timer);
   }, [toast]);
 
   return (
     toast && (
       <View style={[styles.toast, { top }]}>
-        <Notice {...toast} />
+        <View style={styles.lifted}>
+          <Notice {...toast} spoken />
+        </View>
       </View>
     )
   );
@@ -42,4 +43,5 @@ export function Toasts(): ReactNode {
 
 const styles = StyleSheet.create({
   toast: { ...column, position: 'absolute', padding: space.sm, pointerEvents: 'none' },
+  lifted: { borderRadius: radius.md, boxShadow: '0 4px 16px rgba(0, 0, 0, 0.25)' },
 });

@@ -9,6 +9,9 @@ export const TOUCH = 44;
 /** On a wide screen the app is a centred column. */
 export const column = { width: '100%', maxWidth: 600, alignSelf: 'center' } as const;
 
+/** A list in a `fixed` screen takes the room that is left, and never less than this. */
+export const listRoom = { height: 280, flexGrow: 1, flexShrink: 0 } as const;
+
 export const typeface = {
   regular: 'Inter-Regular',
   strong: 'Inter-SemiBold',

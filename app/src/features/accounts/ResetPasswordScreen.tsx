@@ -1,7 +1,7 @@
 import { api } from '@league/contract';
 import type { ReactNode } from 'react';
 import { useCheckedForm, useSend } from '../../api';
-import { TextField } from '../../ui';
+import { leadsTo, TextField } from '../../ui';
 import { CodeStep } from './CodeStep';
 import { CODE_INPUT, NEW_PASSWORD_INPUT } from './inputs';
 import { useFinishSignIn, useSignInAttempt } from './signInAttempt';
@@ -18,7 +18,12 @@ export function ResetPasswordScreen(): ReactNode {
 
   return (
     <CodeStep submitLabel="Save password" form={form}>
-      <TextField control={form.control} name="code" {...CODE_INPUT} />
+      <TextField
+        control={form.control}
+        name="code"
+        {...CODE_INPUT}
+        {...leadsTo(form, 'password')}
+      />
       <TextField
         control={form.control}
         name="password"

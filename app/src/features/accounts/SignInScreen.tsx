@@ -2,7 +2,7 @@ import { api, type Body } from '@league/contract';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useCheckedForm, useSend } from '../../api';
-import { Button, Stack, TextField } from '../../ui';
+import { Button, leadsTo, Stack, TextField } from '../../ui';
 import { EMAIL_INPUT, PASSWORD_INPUT } from './inputs';
 import { useFinishSignIn, useSignInAttempt } from './signInAttempt';
 import { SignInStep } from './SignInStep';
@@ -40,7 +40,12 @@ export function SignInScreen(): ReactNode {
         </Stack>
       }
     >
-      <TextField control={form.control} name="email" {...EMAIL_INPUT} />
+      <TextField
+        control={form.control}
+        name="email"
+        {...EMAIL_INPUT}
+        {...leadsTo(form, 'password')}
+      />
       <TextField
         control={form.control}
         name="password"

@@ -2,7 +2,7 @@ import { api } from '@league/contract';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useCheckedForm, useSend } from '../../api';
-import { TextField } from '../../ui';
+import { leadsTo, TextField } from '../../ui';
 import { PrivacyLink } from '../privacy/PrivacyLink';
 import { EMAIL_INPUT, NAME_INPUT, NEW_PASSWORD_INPUT } from './inputs';
 import { useSignInAttempt } from './signInAttempt';
@@ -27,8 +27,18 @@ export function SignUpScreen(): ReactNode {
       form={form}
       alternatives={<PrivacyLink />}
     >
-      <TextField control={form.control} name="displayName" {...NAME_INPUT} />
-      <TextField control={form.control} name="email" {...EMAIL_INPUT} />
+      <TextField
+        control={form.control}
+        name="displayName"
+        {...NAME_INPUT}
+        {...leadsTo(form, 'email')}
+      />
+      <TextField
+        control={form.control}
+        name="email"
+        {...EMAIL_INPUT}
+        {...leadsTo(form, 'password')}
+      />
       <TextField
         control={form.control}
         name="password"

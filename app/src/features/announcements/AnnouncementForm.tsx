@@ -1,7 +1,7 @@
 import { announcementDraft, type AnnouncementDraft, type Club } from '@league/contract';
 import type { ReactNode } from 'react';
 import { useCheckedForm } from '../../api';
-import { DiscardGuard, Screen, SubmitButton, TextField, useGoBack } from '../../ui';
+import { DiscardGuard, leadsTo, Screen, SubmitButton, TextField, useGoBack } from '../../ui';
 import { AudienceField } from './AudienceField';
 
 interface Props {
@@ -32,9 +32,9 @@ export function AnnouncementForm({
       footer={<SubmitButton form={form} label={submitLabel} />}
     >
       <AudienceField club={club} control={form.control} />
-      <TextField control={form.control} name="title" label="Title" />
+      <TextField control={form.control} name="title" label="Title" {...leadsTo(form, 'body')} />
       <TextField control={form.control} name="body" label="Message" multiline />
-      <DiscardGuard when={form.formState.isDirty && !form.isSubmitting} />
+      <DiscardGuard when={form.isUnsaved} />
     </Screen>
   );
 }

@@ -6,8 +6,14 @@ import { StyleSheet } from 'react-native';
 import { Icon, Row, space, Stack, Text, Touchable } from '../../ui';
 import { Byline } from './Byline';
 
+interface Props {
+  announcement: Announcement;
+  /** For Home, where what needs doing has to stay in view under it. */
+  brief?: boolean;
+}
+
 /** An announcement's opening lines. A tap shows the rest. */
-export function AnnouncementRow({ announcement }: { announcement: Announcement }): ReactNode {
+export function AnnouncementRow({ announcement, brief }: Props): ReactNode {
   const navigation = useNavigation();
   const { id, title, body } = announcement;
   return (
@@ -17,10 +23,12 @@ export function AnnouncementRow({ announcement }: { announcement: Announcement }
       style={styles.row}
     >
       <Row gap="sm">
-        <Stack gap="xs" fill>
+        <Stack gap={brief ? 'none' : 'xs'} fill>
           <Text variant="strong">{title}</Text>
-          <Text numberOfLines={2}>{body.replace(/\s+/g, ' ')}</Text>
-          <Byline announcement={announcement} />
+          <Text numberOfLines={brief ? 1 : 2} colour={brief ? 'muted' : 'text'}>
+            {body.replace(/\s+/g, ' ')}
+          </Text>
+          {!brief && <Byline announcement={announcement} />}
         </Stack>
         <Icon glyph={ChevronRight} colour="outline" />
       </Row>

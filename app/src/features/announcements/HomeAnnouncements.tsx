@@ -31,7 +31,7 @@ export function HomeAnnouncements({ items, hasOlder }: LatestAnnouncements): Rea
     <Section title="Announcements" action={hasOlder && seeAll}>
       <RowGroup>
         {items.map((announcement) => (
-          <AnnouncementRow key={announcement.id} announcement={announcement} />
+          <AnnouncementRow key={announcement.id} announcement={announcement} brief />
         ))}
       </RowGroup>
     </Section>

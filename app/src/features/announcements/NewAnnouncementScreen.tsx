@@ -2,13 +2,12 @@ import { api } from '@league/contract';
 import { useState, type ReactNode } from 'react';
 import { newId, useSend } from '../../api';
 import { showToast } from '../../ui';
-import { useClub } from '../clubs/currentClub';
+import { useDraftClub } from '../clubs/currentClub';
 import { AnnouncementForm } from './AnnouncementForm';
 
 export function NewAnnouncementScreen(): ReactNode {
   const send = useSend();
-  // A draft stays with its club, even if a tapped notification opens another meanwhile.
-  const [club] = useState(useClub());
+  const club = useDraftClub();
   const [draftId] = useState(newId);
 
   return (

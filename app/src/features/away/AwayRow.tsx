@@ -3,7 +3,7 @@ import { addDays } from '@league/rules';
 import Plane from 'lucide-react-native/icons/plane';
 import { useState, type ReactNode } from 'react';
 import { useCheckedForm, useRead, useSend, useWrite } from '../../api';
-import { Button, DateField, ListRow, RowGroup, Sheet, SubmitButton, Text } from '../../ui';
+import { Button, DateField, ListRow, Sheet, SubmitButton, Text } from '../../ui';
 import { useClub, useToday } from '../clubs/currentClub';
 
 const lastDayAway = fields.record({ until: fields.day() });
@@ -14,14 +14,13 @@ export function AwayRow(): ReactNode {
 
   return (
     <>
-      <RowGroup>
-        <ListRow
-          glyph={Plane}
-          title={until ? describeAway(until) : 'Away or injured?'}
-          detail={until ? 'Nobody can challenge you' : 'Pause challenges until you are back'}
-          onPress={() => setOpen(true)}
-        />
-      </RowGroup>
+      <ListRow
+        glyph={Plane}
+        title={until ? describeAway(until) : 'Away or injured?'}
+        detail={until ? 'Nobody can challenge you' : 'Pause challenges until you are back'}
+        onPress={() => setOpen(true)}
+      />
+
       {isOpen && <AwaySheet until={until} onClose={() => setOpen(false)} />}
     </>
   );

@@ -1,12 +1,12 @@
 import { api, clubDetails } from '@league/contract';
 import type { ReactNode } from 'react';
 import { useCheckedForm, useSend } from '../../api';
-import { Screen, SubmitButton, TextField, useGoBack } from '../../ui';
+import { DiscardGuard, Screen, SubmitButton, TextField, useGoBack } from '../../ui';
 import { ClubFields } from './ClubFields';
-import { useClub } from './currentClub';
+import { useDraftClub } from './currentClub';
 
 export function EditClubScreen(): ReactNode {
-  const { id, name, sports, timeZone } = useClub();
+  const { id, name, sports, timeZone } = useDraftClub();
   const send = useSend();
   const goBack = useGoBack();
   const form = useCheckedForm(clubDetails, { name, sports, timeZone }, async (body) => {
@@ -25,6 +25,7 @@ export function EditClubScreen(): ReactNode {
         autoCapitalize="none"
         autoCorrect={false}
       />
+      <DiscardGuard when={form.isUnsaved} />
     </Screen>
   );
 }

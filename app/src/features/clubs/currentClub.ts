@@ -1,6 +1,6 @@
 import type { Club, Membership } from '@league/contract';
 import { dayIn, type Day } from '@league/rules';
-import { createContext, use } from 'react';
+import { createContext, use, useState } from 'react';
 import { useClock } from '../../ui';
 
 export const CurrentMembershipContext = createContext<Membership | undefined>(undefined);
@@ -18,6 +18,11 @@ export function useMembership(): Membership {
 
 export function useClub(): Club {
   return useMembership().club;
+}
+
+/** A draft stays with its club, even if a tapped notification opens another meanwhile. */
+export function useDraftClub(): Club {
+  return useState(useClub())[0];
 }
 
 export function useToday(): Day {

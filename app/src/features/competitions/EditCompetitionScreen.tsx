@@ -2,7 +2,7 @@ import { api, BOX_SIZE, competitionSettings, type Competition } from '@league/co
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useCheckedForm, useSend } from '../../api';
-import { NotLoaded, Screen, SubmitButton, useGoBack } from '../../ui';
+import { DiscardGuard, NotLoaded, Screen, SubmitButton, useGoBack } from '../../ui';
 import { CompetitionFields } from './CompetitionFields';
 import { useCompetition } from './useCompetition';
 
@@ -34,6 +34,7 @@ function EditCompetition({ competition }: { competition: Competition }): ReactNo
   return (
     <Screen title={TITLE} footer={<SubmitButton form={form} label="Save" />}>
       <CompetitionFields form={form} hasResults={competition.hasResults} />
+      <DiscardGuard when={form.isUnsaved} />
     </Screen>
   );
 }

@@ -3,14 +3,14 @@ import { USUAL_CHALLENGE, usualScoring } from '@league/rules';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useCheckedForm, useSend } from '../../api';
-import { Screen, SubmitButton } from '../../ui';
-import { useClub, useToday } from '../clubs/currentClub';
+import { DiscardGuard, Screen, SubmitButton } from '../../ui';
+import { useDraftClub, useToday } from '../clubs/currentClub';
 import { CompetitionFields } from './CompetitionFields';
 
 export function NewCompetitionScreen(): ReactNode {
   const navigation = useNavigation();
   const send = useSend();
-  const club = useClub();
+  const club = useDraftClub();
   const startDate = useToday();
   const [sport = 'squash'] = club.sports;
 
@@ -44,6 +44,7 @@ export function NewCompetitionScreen(): ReactNode {
       footer={<SubmitButton form={form} label="Create competition" />}
     >
       <CompetitionFields form={form} />
+      <DiscardGuard when={form.isUnsaved} />
     </Screen>
   );
 }

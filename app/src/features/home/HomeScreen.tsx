@@ -9,15 +9,17 @@ import { useClub } from '../clubs/currentClub';
 import { LadderPrompts } from '../ladders/LadderPrompts';
 import { NotificationsOffer } from '../notifications/NotificationsOffer';
 import { ScanInviteButton } from '../invites/ScanInviteButton';
-import { HomeNights } from '../nights/HomeNights';
+import { CourtCalls, HomeNights } from '../nights/HomeNights';
 import { QueuedPhotos } from '../photos/QueuedPhotos';
 import { QueuedResults } from '../results/QueuedResults';
 import { SponsorStrip } from '../sponsors/SponsorStrip';
 import { InactiveNotice } from '../subscription/InactiveNotice';
 import { AdminPrompts } from './AdminPrompts';
-import { UnsettledResults } from './UnsettledResults';
+import { FirstSteps } from './FirstSteps';
+import { ResultsToConfirm, WaitingOnOthers } from './UnsettledResults';
 import { UpcomingFixtures } from './UpcomingFixtures';
 
+/** What needs doing comes first, and what is only good to know comes last. */
 export function HomeScreen(): ReactNode {
   const club = useClub();
   const home = useRead(api.getHome, { id: club.id });
@@ -39,13 +41,16 @@ export function HomeScreen(): ReactNode {
       <Loaded read={home}>
         {({ admin, announcements, fixtures, ladders, nights, unsettled }) => (
           <>
-            <HomeNights nights={nights} />
-            {admin && <AdminPrompts summary={admin} />}
+            {admin && <FirstSteps {...admin} />}
+            <CourtCalls nights={nights} />
             <HomeAnnouncements {...announcements} />
-            <TimesToAgree fixtures={fixtures} />
             <UpcomingFixtures fixtures={fixtures} />
-            <UnsettledResults matches={unsettled} />
+            <ResultsToConfirm matches={unsettled} />
+            <TimesToAgree fixtures={fixtures} />
+            {admin && <AdminPrompts summary={admin} />}
             <LadderPrompts ladders={ladders} />
+            <HomeNights nights={nights} />
+            <WaitingOnOthers matches={unsettled} />
             {fixtures.length + unsettled.length > 0 && (
               <NotificationsOffer reason="Hear when you have a result to confirm, a challenge or club news." />
             )}

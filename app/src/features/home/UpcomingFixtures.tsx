@@ -15,8 +15,16 @@ export function UpcomingFixtures({ fixtures }: { fixtures: Match[] }): ReactNode
   );
   const shown = isUnfolded ? unplayed : unplayed.slice(0, SHOWN_AT_FIRST);
 
+  const unfold = (
+    <Button
+      compact
+      kind="plain"
+      label={`Show ${unplayed.length - shown.length} more`}
+      onPress={() => setUnfolded(true)}
+    />
+  );
   return (
-    <Section title="Upcoming fixtures">
+    <Section title="Upcoming fixtures" action={shown.length < unplayed.length && unfold}>
       {shown.length === 0 ? (
         <Card>
           <Text colour="muted">Nothing to play just now. Your next matches appear here.</Text>
@@ -26,14 +34,6 @@ export function UpcomingFixtures({ fixtures }: { fixtures: Match[] }): ReactNode
           {shown.map((match) => (
             <FixtureRow key={match.id} match={match} withCompetition />
           ))}
-          {shown.length < unplayed.length && (
-            <Button
-              compact
-              kind="plain"
-              label={`Show ${unplayed.length - shown.length} more`}
-              onPress={() => setUnfolded(true)}
-            />
-          )}
         </RowGroup>
       )}
       {shown.length === unplayed.length && <AllFixturesButton />}

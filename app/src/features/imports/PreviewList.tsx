@@ -1,7 +1,7 @@
 import { FATES, type Fate, type ImportPreview, type ImportRow } from '@league/contract';
 import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
-import { Badge, count, Divider, dotted, Notice, Row, space, Stack, Text } from '../../ui';
+import { Badge, count, Divider, dotted, listRoom, Notice, Row, space, Stack, Text } from '../../ui';
 import type { BadgeProps } from '../../ui';
 
 const BADGES: Record<Fate, BadgeProps> = {
@@ -14,12 +14,15 @@ const BADGES: Record<Fate, BadgeProps> = {
 /** Every row's fate, with those that need a look first. */
 export function PreviewList({ preview }: { preview: ImportPreview }): ReactNode {
   return (
-    <FlashList
-      data={FATES.flatMap((fate) => preview.rows.filter((row) => row.fate === fate))}
-      ListHeaderComponent={<Summary {...preview} />}
-      ItemSeparatorComponent={Divider}
-      renderItem={({ item }) => <PreviewRow row={item} layout={preview.layout} />}
-    />
+    <Stack style={listRoom}>
+      <FlashList
+        nestedScrollEnabled
+        data={FATES.flatMap((fate) => preview.rows.filter((row) => row.fate === fate))}
+        ListHeaderComponent={<Summary {...preview} />}
+        ItemSeparatorComponent={Divider}
+        renderItem={({ item }) => <PreviewRow row={item} layout={preview.layout} />}
+      />
+    </Stack>
   );
 }
 

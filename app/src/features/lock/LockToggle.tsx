@@ -4,7 +4,7 @@ import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import type { ReactNode } from 'react';
 import { useSend } from '../../api';
 import { useServices } from '../../services';
-import { RowGroup, showFailure, SwitchRow } from '../../ui';
+import { showFailure, SwitchRow } from '../../ui';
 import { MINUTES_AWAY } from './lockStore';
 import { useHasBiometrics, useIsArmed } from './useLock';
 
@@ -24,19 +24,17 @@ export function LockToggle(): ReactNode {
   });
 
   return (
-    <RowGroup>
-      <SwitchRow
-        glyph={LockKeyhole}
-        title="Biometric lock"
-        detail={
-          isUnavailable
-            ? 'Needs the phone app, with face or fingerprint unlock set up.'
-            : `Asks for your face or fingerprint at launch, and after ${MINUTES_AWAY} minutes away.`
-        }
-        value={change.isPending ? change.variables : isArmed}
-        disabled={isUnavailable || change.isPending}
-        onChange={change.mutate}
-      />
-    </RowGroup>
+    <SwitchRow
+      glyph={LockKeyhole}
+      title="Biometric lock"
+      detail={
+        isUnavailable
+          ? 'Needs the phone app, with face or fingerprint unlock set up.'
+          : `Asks for your face or fingerprint at launch, and after ${MINUTES_AWAY} minutes away.`
+      }
+      value={change.isPending ? change.variables : isArmed}
+      disabled={isUnavailable || change.isPending}
+      onChange={change.mutate}
+    />
   );
 }

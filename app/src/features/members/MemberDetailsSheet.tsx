@@ -1,7 +1,7 @@
 import { api, memberDetails, type Member } from '@league/contract';
 import type { ReactNode } from 'react';
 import { useCheckedForm, useSend } from '../../api';
-import { Sheet, showToast, SubmitButton, Text, TextField } from '../../ui';
+import { leadsTo, Sheet, showToast, SubmitButton, Text, TextField } from '../../ui';
 import { useClub } from '../clubs/currentClub';
 
 interface Props {
@@ -31,7 +31,13 @@ export function MemberDetailsSheet({ member, onClose }: Props): ReactNode {
           They need no account: an opponent or an admin enters their scores.
         </Text>
       )}
-      <TextField {...field} name="name" label="Name" autoCapitalize="words" />
+      <TextField
+        {...field}
+        name="name"
+        label="Name"
+        autoCapitalize="words"
+        {...leadsTo(form, 'email')}
+      />
       <TextField
         {...field}
         name="email"

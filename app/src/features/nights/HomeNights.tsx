@@ -1,33 +1,63 @@
 import type { Night } from '@league/contract';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { dotted, ListRow, ordinal, RowGroup, SportMark, Stack } from '../../ui';
+import { dotted, ListRow, ordinal, RowGroup, Section, SportMark, Stack } from '../../ui';
 import { useMembership } from '../clubs/currentClub';
 import { CourtCard } from './CourtCard';
 
-/** Where the viewer is wanted on a club night, and the way to the rest of it. */
-export function HomeNights({ nights }: { nights: Night[] }): ReactNode {
-  const navigation = useNavigation();
+/** Where the viewer is wanted on a club night that is under way. */
+export function CourtCalls({ nights }: { nights: Night[] }): ReactNode {
   const me = useMembership();
+  return nights
+    .filter((night) => isTakingPart(night, me.id))
+    .map((night) => {
+      const { id, round, pointsTotal } = night;
+      const index = round.matches.findIndex(({ mySide }) => mySide);
+      const match = round.matches[index];
+      return (
+        <Stack key={id} gap="sm">
+          <RowGroup>
+            <NightRow night={night} />
+          </RowGroup>
+          {match && (
+            <CourtCard key={match.id} match={match} court={index + 1} total={pointsTotal} />
+          )}
+        </Stack>
+      );
+    });
+}
 
-  return nights.map((night) => {
-    const { id, competition, round, pointsTotal } = night;
-    const index = round.matches.findIndex(({ mySide }) => mySide);
-    const match = competition.status === 'live' && round.matches[index];
-    return (
-      <Stack key={id} gap="sm">
-        <RowGroup>
-          <ListRow
-            leading={<SportMark sport={competition.sport} />}
-            title={competition.name}
-            detail={describePart(night, me.id)}
-            onPress={() => navigation.navigate('Competition', { id })}
-          />
-        </RowGroup>
-        {match && <CourtCard key={match.id} match={match} court={index + 1} total={pointsTotal} />}
-      </Stack>
-    );
-  });
+/** The nights that are just over, or that the viewer only runs. */
+export function HomeNights({ nights }: { nights: Night[] }): ReactNode {
+  const me = useMembership();
+  const others = nights.filter((night) => !isTakingPart(night, me.id));
+  if (others.length === 0) return null;
+  return (
+    <Section title="Club nights">
+      <RowGroup>
+        {others.map((night) => (
+          <NightRow key={night.id} night={night} />
+        ))}
+      </RowGroup>
+    </Section>
+  );
+}
+
+function NightRow({ night }: { night: Night }): ReactNode {
+  const navigation = useNavigation();
+  const { id, competition } = night;
+  return (
+    <ListRow
+      leading={<SportMark sport={competition.sport} />}
+      title={competition.name}
+      detail={describePart(night, useMembership().id)}
+      onPress={() => navigation.navigate('Competition', { id })}
+    />
+  );
+}
+
+function isTakingPart({ competition, table }: Night, memberId: string): boolean {
+  return competition.status === 'live' && table.some(({ members }) => members[0]?.id === memberId);
 }
 
 function describePart({ competition, round, table }: Night, memberId: string): string {

@@ -1,7 +1,7 @@
 import type { Competition, Night } from '@league/contract';
 import { useState, type ReactNode } from 'react';
 import { RefreshControl, ScrollView } from 'react-native';
-import { Loaded, optionsFrom, Screen, Segments, space, usePullToRefresh } from '../../ui';
+import { listRoom, Loaded, optionsFrom, Screen, Segments, space, usePullToRefresh } from '../../ui';
 import { HistoryTab } from '../matches/HistoryTab';
 import { SponsorStrip } from '../sponsors/SponsorStrip';
 import { HostActions } from './HostActions';
@@ -49,6 +49,8 @@ function Tabs({ night }: { night: Night }): ReactNode {
         <HistoryTab competition={night.competition} />
       ) : (
         <ScrollView
+          nestedScrollEnabled
+          style={listRoom}
           key={tab}
           refreshControl={<RefreshControl {...refresh} />}
           contentContainerStyle={{ gap: space.sm, paddingBottom: space.xl }}

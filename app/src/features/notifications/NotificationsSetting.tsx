@@ -2,7 +2,7 @@ import Bell from 'lucide-react-native/icons/bell';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import type { ReactNode } from 'react';
 import { Linking } from 'react-native';
-import { ListRow, RowGroup } from '../../ui';
+import { ListRow } from '../../ui';
 import { useIsDeviceRegistered } from './useDeviceRegistration';
 import { usePushPermission } from './usePushPermission';
 
@@ -17,13 +17,11 @@ export function NotificationsSetting(): ReactNode {
     granted: isRegistered ? 'On' : 'Allowed, and waiting to connect',
   };
   return (
-    <RowGroup>
-      <ListRow
-        glyph={permission === 'granted' ? Bell : BellOff}
-        title="Notifications"
-        detail={details[permission]}
-        onPress={permission === 'askable' ? ask : () => void Linking.openSettings()}
-      />
-    </RowGroup>
+    <ListRow
+      glyph={permission === 'granted' ? Bell : BellOff}
+      title="Notifications"
+      detail={details[permission]}
+      onPress={permission === 'askable' ? ask : () => void Linking.openSettings()}
+    />
   );
 }

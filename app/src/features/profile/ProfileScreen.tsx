@@ -1,20 +1,14 @@
 import { api } from '@league/contract';
 import type { ReactNode } from 'react';
 import { useRead } from '../../api';
-import { Loaded, RowGroup, Screen, Section } from '../../ui';
-import { AccountRows } from '../accounts/AccountRows';
+import { Loaded, Screen } from '../../ui';
 import { useAccount } from '../accounts/useAccount';
-import { ArrangingRows } from '../arranging/ArrangingRows';
-import { AwayRow } from '../away/AwayRow';
 import { useMembership } from '../clubs/currentClub';
-import { SwitchClubRow } from '../clubs/SwitchClubRow';
-import { LockToggle } from '../lock/LockToggle';
-import { NotificationsSetting } from '../notifications/NotificationsSetting';
-import { PhotoRows } from '../photos/PhotoRows';
 import { ProfilePhoto } from '../photos/ProfilePhoto';
 import { EditNameButton } from './EditNameButton';
 import { PlayerRecord } from './PlayerRecord';
 import { PlayerSummary } from './PlayerSummary';
+import { ProfileSettings } from './ProfileSettings';
 import { RecentMatches } from './RecentMatches';
 
 export function ProfileScreen(): ReactNode {
@@ -32,17 +26,7 @@ export function ProfileScreen(): ReactNode {
         <Loaded read={player}>{(loaded) => <PlayerRecord player={loaded} />}</Loaded>
       </PlayerSummary>
       {player.data && <RecentMatches memberId={id} />}
-      <Section title="Settings">
-        <RowGroup>
-          <SwitchClubRow />
-        </RowGroup>
-        <AwayRow />
-        <LockToggle />
-        <NotificationsSetting />
-        <ArrangingRows />
-        <PhotoRows />
-        <AccountRows />
-      </Section>
+      <ProfileSettings />
     </Screen>
   );
 }

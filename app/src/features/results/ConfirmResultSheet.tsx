@@ -1,9 +1,10 @@
 import { api, type Match, type MatchResult } from '@league/contract';
 import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useCheckedForm, useSend, useWrite } from '../../api';
+import { useCheckedForm, useSend } from '../../api';
 import { Button, Card, Chips, Sheet, showToast, SubmitButton, TextField } from '../../ui';
 import { Scoreline } from '../matches/Scoreline';
+import { useConfirmResult } from './useConfirmResult';
 
 const READY_REASONS = ['The score is wrong', 'The winner is wrong', "We haven't played"].map(
   (label) => ({ label, value: label }),
@@ -21,7 +22,7 @@ export function ConfirmResultSheet({
 }: Props & { startsDisputing?: boolean }): ReactNode {
   const { match, result, onClose } = props;
   const [isDisputing, setDisputing] = useState(startsDisputing);
-  const confirm = useWrite(api.confirmResult, onClose);
+  const confirm = useConfirmResult(onClose);
 
   return (
     <Sheet title={isDisputing ? "What's wrong?" : 'Is this right?'} onClose={onClose}>

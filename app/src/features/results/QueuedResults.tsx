@@ -1,15 +1,15 @@
 import type { ReactNode } from 'react';
 import { useResultQueue } from '../../offline/useResultQueue';
-import { count, Notice } from '../../ui';
 import { useClub } from '../clubs/currentClub';
 import { ResultCard } from '../matches/ResultCard';
 import { STATUS_BADGES } from '../matches/statusBadges';
 import { RefusedResults } from './RefusedResults';
+import { UnreadableResults } from './UnreadableResults';
 
 /** Results that are still on this phone: refused, or waiting to be sent. */
 export function QueuedResults(): ReactNode {
   const club = useClub();
-  const { results, unreadable } = useResultQueue((queue) => queue);
+  const results = useResultQueue((queue) => queue.results);
 
   return (
     <>
@@ -25,12 +25,7 @@ export function QueuedResults(): ReactNode {
             withCompetition
           />
         ))}
-      {unreadable > 0 && (
-        <Notice
-          title={`This version can't read ${count(unreadable, 'saved result')}`}
-          detail="Update the app, or enter the score again."
-        />
-      )}
+      <UnreadableResults />
     </>
   );
 }

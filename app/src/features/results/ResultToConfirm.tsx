@@ -1,15 +1,15 @@
-import { api, type Match } from '@league/contract';
+import type { Match } from '@league/contract';
 import { useState, type ReactNode } from 'react';
-import { useWrite } from '../../api';
-import { Button, Row, showToast } from '../../ui';
+import { Button, Row } from '../../ui';
 import { ResultCard } from '../matches/ResultCard';
 import { STATUS_BADGES } from '../matches/statusBadges';
 import { ConfirmResultSheet } from './ConfirmResultSheet';
+import { useConfirmResult } from './useConfirmResult';
 
 /** One tap confirms. The card says so at once, and goes back if the server refuses. */
 export function ResultToConfirm({ match }: { match: Match }): ReactNode {
   const [isDisputing, setDisputing] = useState(false);
-  const confirm = useWrite(api.confirmResult, () => showToast('Result confirmed'));
+  const confirm = useConfirmResult();
   const { id, result } = match;
   if (!result) return null;
 

@@ -5,7 +5,15 @@ import Undo from 'lucide-react-native/icons/undo-2';
 import { useState, type ReactNode } from 'react';
 import { usePendingResult } from '../../offline/useResultQueue';
 import type { PickedPicture } from '../../ports/photoPicker';
-import { Button, FailureNotice, Notice, NotLoaded, Screen, useGoBack } from '../../ui';
+import {
+  Button,
+  DiscardGuard,
+  FailureNotice,
+  Notice,
+  NotLoaded,
+  Screen,
+  useGoBack,
+} from '../../ui';
 import { useClub, useToday } from '../clubs/currentClub';
 import { describeVerdict } from '../matches/sides';
 import { useMatch } from '../matches/useMatch';
@@ -36,6 +44,8 @@ function ScoreEntry({ match, isCorrection }: { match: Match; isCorrection: boole
   const earlier = usePendingResult(match.id)?.entry ?? match.result;
   const form = useScoreForm(match.competition, useToday(), earlier);
   const [picture, setPicture] = useState<PickedPicture | null>(null);
+  // A save can be done before its own state has reached the screen.
+  const [isSubmitted, setSubmitted] = useState(false);
   const submit = useSubmitScore(match, { isCorrection, picture, onDone: useGoBack() });
   const { finished, fault, next, rows } = form;
   const hasGames = form.outcome !== 'walkover';
@@ -59,7 +69,10 @@ function ScoreEntry({ match, isCorrection }: { match: Match; isCorrection: boole
             label={finished ? `Submit: ${describeVerdict(match, finished)}` : 'Submit'}
             disabled={!finished}
             busy={submit.isPending || submit.isSuccess}
-            onPress={() => finished && submit.mutate(finished)}
+            onPress={() => {
+              setSubmitted(true);
+              if (finished) submit.mutate(finished);
+            }}
           />
         </>
       }
@@ -70,6 +83,7 @@ function ScoreEntry({ match, isCorrection }: { match: Match; isCorrection: boole
       )}
       <OutcomeFields meeting={match} form={form} />
       <ResultPhotoField picture={picture} onChange={setPicture} />
+      <DiscardGuard when={form.isChanged && (!isSubmitted || submit.isError)} />
     </Screen>
   );
 }

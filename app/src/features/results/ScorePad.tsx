@@ -1,7 +1,14 @@
-import { likelyScores, nameGame, scoringRules, type Game, type GameRule } from '@league/rules';
+import {
+  likelyScores,
+  nameGame,
+  scoringRules,
+  type Game,
+  type GameRule,
+  type Side,
+} from '@league/rules';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { Chip, radius, Row, Section, Text, Touchable, useTheme } from '../../ui';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { Chip, feelKeyPress, radius, Row, Section, Text, Touchable, useTheme } from '../../ui';
 import { addressSide, sidesInOrder, type Meeting } from '../matches/sides';
 
 interface Props {
@@ -19,6 +26,14 @@ export function ScorePad({ meeting, index, tieBreak, onPick }: Props): ReactNode
     isTieBreak && tieBreak ? tieBreak : scoringRules(meeting.competition).game,
   );
   const sides = sidesInOrder(meeting);
+
+  function pick(side: Side, winning: number, losing: number): void {
+    feelKeyPress();
+    AccessibilityInfo.announceForAccessibility(
+      `${nameGame(meeting.competition, index + 1)} entered`,
+    );
+    onPick(side === 'A' ? { a: winning, b: losing } : { a: losing, b: winning });
+  }
 
   return (
     <Section
@@ -48,9 +63,7 @@ export function ScorePad({ meeting, index, tieBreak, onPick }: Props): ReactNode
               <Touchable
                 key={losing}
                 label={`${addressSide(meeting, side)} won ${winning}–${losing}`}
-                onPress={() =>
-                  onPick(side === 'A' ? { a: winning, b: losing } : { a: losing, b: winning })
-                }
+                onPress={() => pick(side, winning, losing)}
                 style={[
                   styles.key,
                   {

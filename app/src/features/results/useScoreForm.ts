@@ -37,6 +37,8 @@ export interface ScoreForm {
   fault: ScoreFault | null;
   /** Set once there is nothing left to fill in. */
   finished: FinishedScore | null;
+  /** The games differ from those that the form opened with. */
+  isChanged: boolean;
   setGame: (index: number, game: GameEntry) => void;
   undo: () => void;
 }
@@ -100,6 +102,10 @@ export function useScoreForm(
             playedOn,
           }
         : null,
+    isChanged: games.some(({ a, b }, at) => {
+      const before = earlier?.games[at] ?? BLANK;
+      return a !== before.a || b !== before.b;
+    }),
     setGame,
     undo: () => setGame(typed.length - 1, BLANK),
   };

@@ -3,8 +3,8 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { newId, useSend } from '../../api';
 import { useResultQueue } from '../../offline/useResultQueue';
 import type { PickedPicture } from '../../ports/photoPicker';
-import { showFailure } from '../../ui';
-import { useClub } from '../clubs/currentClub';
+import { feelSuccess, showFailure } from '../../ui';
+import { useDraftClub } from '../clubs/currentClub';
 import { useAddPhoto } from '../photos/queue/usePhotoQueue';
 import type { FinishedScore } from './useScoreForm';
 
@@ -19,7 +19,7 @@ export function useSubmitScore(
   match: Match,
   { isCorrection, picture, onDone }: Submission,
 ): UseMutationResult<void, Error, FinishedScore> {
-  const clubId = useClub().id;
+  const clubId = useDraftClub().id;
   const send = useSend();
   const addPhoto = useAddPhoto(match.id);
   const save = useResultQueue((queue) => queue.save);
@@ -41,6 +41,9 @@ export function useSubmitScore(
       // The result is safe by now, whatever becomes of its photo.
       if (picture) await addPhoto(picture).catch(showFailure);
     },
-    onSuccess: onDone,
+    onSuccess() {
+      feelSuccess();
+      onDone();
+    },
   });
 }

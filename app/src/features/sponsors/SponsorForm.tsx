@@ -1,6 +1,6 @@
 import type { Sponsor } from '@league/contract';
 import type { ReactNode } from 'react';
-import { ChoiceField, Screen, SubmitButton, TextField } from '../../ui';
+import { ChoiceField, DiscardGuard, Screen, SubmitButton, TextField } from '../../ui';
 import { DeleteSponsorButton } from './DeleteSponsorButton';
 import { LogoField } from './LogoField';
 import { useSponsorForm } from './useSponsorForm';
@@ -32,6 +32,7 @@ export function SponsorForm({ sponsor }: { sponsor?: Sponsor }): ReactNode {
         autoCorrect={false}
       />
       {sponsor && <ChoiceField control={control} name="active" label="Status" options={SHOWING} />}
+      <DiscardGuard when={form.isUnsaved} />
     </Screen>
   );
 }

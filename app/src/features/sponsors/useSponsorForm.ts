@@ -4,7 +4,7 @@ import { mixed, type InferType } from 'yup';
 import { newId, useCheckedForm, useSend, type CheckedForm } from '../../api';
 import type { PickedPicture } from '../../ports/photoPicker';
 import { useGoBack } from '../../ui';
-import { useClub } from '../clubs/currentClub';
+import { useDraftClub } from '../clubs/currentClub';
 import { UPLOAD_FAILED, whyUploadFailed, withRetries } from '../photos/withRetries';
 
 const sponsorForm = sponsorDetails.shape({
@@ -14,7 +14,7 @@ const sponsorForm = sponsorDetails.shape({
 export type SponsorValues = InferType<typeof sponsorForm>;
 
 export function useSponsorForm(sponsor?: Sponsor): CheckedForm<SponsorValues> {
-  const club = useClub();
+  const club = useDraftClub();
   const send = useSend();
   const goBack = useGoBack();
   const [uploadId] = useState(newId);

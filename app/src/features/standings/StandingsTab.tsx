@@ -2,7 +2,7 @@ import { api, type Competition } from '@league/contract';
 import { useState, type ReactNode } from 'react';
 import { RefreshControl, ScrollView } from 'react-native';
 import { useRead } from '../../api';
-import { Chips, Loaded, optionsFrom, space, usePullToRefresh } from '../../ui';
+import { Chips, listRoom, Loaded, optionsFrom, space, usePullToRefresh } from '../../ui';
 import { PeriodRows } from '../periods/PeriodRows';
 import { BoxGrid } from './BoxGrid';
 import { LeagueTable } from './LeagueTable';
@@ -22,6 +22,8 @@ export function StandingsTab({
 
   return (
     <ScrollView
+      nestedScrollEnabled
+      style={listRoom}
       refreshControl={<RefreshControl {...usePullToRefresh()} />}
       contentContainerStyle={{ gap: space.md, paddingBottom: space.xl }}
     >

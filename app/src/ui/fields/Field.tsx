@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import type { Control, FieldValues, Path } from 'react-hook-form';
 import { Stack } from '../layout';
 import { Text } from '../Text';
+import { useSpoken } from '../useSpoken';
 
 interface Labelled {
   label: string;
@@ -20,6 +21,7 @@ export function Field({
   error,
   children,
 }: Labelled & { error?: string; children: ReactNode }): ReactNode {
+  useSpoken(error && label, error);
   return (
     <Stack gap="sm">
       <Text variant="label">{label}</Text>

@@ -31,6 +31,8 @@ export function Input({ label, invalid, style, ...rest }: InputProps): ReactNode
       : TextInput;
   return (
     <Control
+      // On iOS this also gives a number pad its Done button.
+      enterKeyHint={rest.multiline ? undefined : 'done'}
       {...rest}
       aria-label={label}
       aria-invalid={invalid}

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { Field, type FieldProps } from './Field';
 import { Input, type InputProps } from './Input';
+import { PasswordInput } from './PasswordInput';
 
 export function TextField<Values extends FieldValues>({
   control,
@@ -13,9 +14,10 @@ export function TextField<Values extends FieldValues>({
     field: { ref, value, onChange, onBlur },
     fieldState,
   } = useController({ control, name });
+  const Control = input.secureTextEntry ? PasswordInput : Input;
   return (
     <Field label={input.label} hint={hint} error={fieldState.error?.message}>
-      <Input
+      <Control
         {...input}
         ref={ref}
         value={value ?? ''}

@@ -1,29 +1,18 @@
 import { api, type Person } from '@league/contract';
-import { useNavigation } from '@react-navigation/native';
 import EyeOff from 'lucide-react-native/icons/eye-off';
-import Images from 'lucide-react-native/icons/images';
 import { useState, type ReactNode } from 'react';
 import { useRead, useWrite } from '../../api';
 import { Avatar, Button, count, ListRow, RowGroup, Sheet } from '../../ui';
 import { useClub } from '../clubs/currentClub';
 
-/** The way to the club's photos, and back to those that the viewer has hidden. */
-export function PhotoRows(): ReactNode {
-  const navigation = useNavigation();
-  const hidden = useRead(api.getPhotoSettings, { id: useClub().id }).data?.hiddenMembers ?? [];
-  return (
-    <RowGroup>
-      <ListRow
-        glyph={Images}
-        title="Club photos"
-        onPress={() => navigation.navigate('ClubPhotos')}
-      />
-      {hidden.length > 0 && <HiddenMembersRow members={hidden} />}
-    </RowGroup>
-  );
+/** The way back to the photos that the viewer has hidden. */
+export function HiddenPhotosRow(): ReactNode {
+  const { id } = useClub();
+  const members = useRead(api.getPhotoSettings, { id }).data?.hiddenMembers ?? [];
+  return members.length > 0 && <HiddenMembers members={members} />;
 }
 
-function HiddenMembersRow({ members }: { members: Person[] }): ReactNode {
+function HiddenMembers({ members }: { members: Person[] }): ReactNode {
   const { id } = useClub();
   const [isOpen, setOpen] = useState(false);
   const show = useWrite(api.showPhotosOf);
