@@ -53,13 +53,6 @@ export async function announcePeriod(ctx: Context, competition: CompetitionRow):
     .where('seriesId', '=', seriesId)
     .where('isApproved', 'is', true)
     .execute();
-  // The clubhouse screen moves on too, unless this period has a link of its own.
-  await sql`
-    update wall_links set competition_id = ${id}
-    where competition_id = (
-      select id from competitions where series_id = ${seriesId} and period = ${period - 1}
-    ) and not exists (select from wall_links where competition_id = ${id})
-  `.execute(ctx.db);
   // The period before now leads here, so this is news of more than one competition.
   await publishChange(ctx, clubId, { topic: 'competitions' });
   const entrants = await loadEntrants(ctx, id);

@@ -15,11 +15,16 @@ export interface Wall extends Pick<CompetitionRow, 'status' | 'boxCount' | 'entr
 export async function findWall({ db, now }: Context, code: string): Promise<Wall | null> {
   const row = await db
     .selectFrom('wallLinks as link')
-    .innerJoin('competitions as c', 'c.id', 'link.competitionId')
+    .innerJoin('competitions as first', 'first.id', 'link.competitionId')
+    .innerJoin('competitions as c', 'c.seriesId', 'first.seriesId')
     .innerJoin('clubs', 'clubs.id', 'link.clubId')
     .select(['link.id as linkId', 'c.status', 'c.boxCount', 'c.entrantCount', COMPETITION_BRIEF])
     .select(CLUB_COLUMNS)
     .where('link.code', '=', code.toLowerCase())
+    // The latest period that has started, if any has.
+    .orderBy((row) => row('c.status', '=', 'draft'))
+    .orderBy('c.period', 'desc')
+    .limit(1)
     .executeTakeFirst();
   if (!row) return null;
   const { linkId, competition, status, boxCount, entrantCount, ...stored } = row;

@@ -1,7 +1,9 @@
 import { api, pathTo, type Reply } from '@league/contract';
-import type { ClubContext } from '../../context.ts';
+import { sql, type RawBuilder } from 'kysely';
+import type { ClubContext, Context } from '../../context.ts';
 import { newCode } from '../accounts/secrets.ts';
 import { lockCompetition } from '../competitions/lock.ts';
+import type { CompetitionRow } from '../competitions/tables.ts';
 import { endStreamsOf } from '../live/signals.ts';
 
 type WallLink = Reply<typeof api.getWallLink>;
@@ -11,12 +13,7 @@ const ALPHABET = 'abcdefghjkmnpqrstuvwxyz23456789';
 const CODE_LENGTH = 20;
 
 export async function getWallLink(ctx: ClubContext, competitionId: string): Promise<WallLink> {
-  const link = await ctx.db
-    .selectFrom('wallLinks')
-    .select('code')
-    .where('clubId', '=', ctx.club.id)
-    .where('competitionId', '=', competitionId)
-    .executeTakeFirst();
+  const link = await findLink(ctx, ctx.club.id, competitionId);
   return { path: link ? pathTo(api.getWall, link) : null };
 }
 
@@ -24,7 +21,11 @@ export async function createWallLink(ctx: ClubContext, competitionId: string): P
   await lockCompetition(ctx, ctx.club.id, competitionId);
   await ctx.db
     .insertInto('wallLinks')
-    .values({ clubId: ctx.club.id, competitionId, code: newCode(ALPHABET, CODE_LENGTH) })
+    .values({
+      clubId: ctx.club.id,
+      competitionId: firstPeriodOf(competitionId),
+      code: newCode(ALPHABET, CODE_LENGTH),
+    })
     .onConflict((conflict) => conflict.column('competitionId').doNothing())
     .execute();
   return getWallLink(ctx, competitionId);
@@ -32,12 +33,37 @@ export async function createWallLink(ctx: ClubContext, competitionId: string): P
 
 export async function revokeWallLink(ctx: ClubContext, competitionId: string): Promise<WallLink> {
   await lockCompetition(ctx, ctx.club.id, competitionId);
-  const link = await ctx.db
-    .deleteFrom('wallLinks')
-    .where('clubId', '=', ctx.club.id)
-    .where('competitionId', '=', competitionId)
-    .returning('id')
-    .executeTakeFirst();
-  if (link) await endStreamsOf(ctx, link.id);
+  const link = await findLink(ctx, ctx.club.id, competitionId);
+  if (link) {
+    await ctx.db.deleteFrom('wallLinks').where('id', '=', link.id).execute();
+    await endStreamsOf(ctx, link.id);
+  }
   return { path: null };
+}
+
+/** Open screens are following the period before. They reconnect, and find this one. */
+export async function turnWallTo(ctx: Context, period: CompetitionRow): Promise<void> {
+  const link = await findLink(ctx, period.clubId, period.id);
+  if (link) await endStreamsOf(ctx, link.id);
+}
+
+function findLink(
+  { db }: Context,
+  clubId: string,
+  competitionId: string,
+): Promise<{ id: string; code: string } | undefined> {
+  return db
+    .selectFrom('wallLinks')
+    .select(['id', 'code'])
+    .where('clubId', '=', clubId)
+    .where('competitionId', '=', firstPeriodOf(competitionId))
+    .executeTakeFirst();
+}
+
+/** A box league's periods share one link, which is kept with the first. */
+function firstPeriodOf(competitionId: string): RawBuilder<string> {
+  return sql`(
+    select first.id from competitions c join competitions first using (club_id, series_id)
+    where c.id = ${competitionId} order by first.period limit 1
+  )`;
 }

@@ -7,6 +7,7 @@
 @media print {
   :root {
     --ground: #fff;
+    --card: transparent;
     --line: #000;
     --text: #000;
     --muted: #333;

@@ -1,0 +1,29 @@
+import { api } from '@league/contract';
+import { closePeriod, play, putOnWall, startCompetition } from '@league/dev/actors/index.ts';
+import { worldForFile } from '@league/test/support/worldForFile.ts';
+import { expect, test } from 'vitest';
+
+const world = await worldForFile();
+
+test('a link and the house rules carry into the next period, from which the link can be revoked', async () => {
+  const club = await world.club(['Al', 'Bo']);
+  const [al, bo] = club.players;
+  const first = await startCompetition(club, club.players, { bestOf: 1 });
+  await play(first, bo, al, '11-4');
+  const { path } = await putOnWall(club, first);
+  const page = async () => (await fetch(world.url + path)).text();
+
+  const { id, bestOf } = await closePeriod(club, first);
+  expect(bestOf).toBe(1);
+  expect(await page()).toMatch(/Finished.*1–0/);
+
+  const stream = await fetch(`${world.url}${path}/events`);
+  await club.admin.call(api.generateFixtures, { id });
+  await stream.text();
+  expect(await page()).toContain('Box 1');
+  expect(await page()).not.toMatch(/Finished|1–0/);
+  expect((await putOnWall(club, { id })).path).toBe(path);
+
+  await club.admin.call(api.revokeWallLink, { id });
+  expect(await page()).toContain("isn't in use");
+});
