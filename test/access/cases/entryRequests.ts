@@ -1,5 +1,5 @@
 import { api } from '@league/contract';
-import { admit, askToEnter, startCompetition } from '@league/dev/actors/index.ts';
+import { askToEnter, startCompetition } from '@league/dev/actors/index.ts';
 import { accessCase } from '../accessCase.ts';
 import { ADMINS, MEMBERS, SUBSCRIBED_ADMINS, SUBSCRIBED_MEMBERS } from '../answers.ts';
 import { ofBox, ofClub } from '../scene.ts';
@@ -10,12 +10,11 @@ export const cases = [
   accessCase(api.listEntryRequests, ADMINS, ofClub),
   accessCase(
     api.askToEnter,
-    { ...SUBSCRIBED_MEMBERS, participant: 409 },
-    async ({ world, club, players }) => {
-      const pairs = [players.slice(0, 2), players.slice(2)];
+    { ...SUBSCRIBED_MEMBERS, participant: 409, admin: 409 },
+    async ({ club, admin, players, opponent }) => {
+      const pairs = [players.slice(1, 3), [...players.slice(3), admin]];
       const { id } = await startCompetition(club, pairs, { format: 'doublesFixed' });
-      const partner = await admit(club, await world.person('Pip Marsh'));
-      return { id, body: { partnerId: partner.id } };
+      return { id, body: { partnerId: opponent.id } };
     },
   ),
   accessCase(
