@@ -18,7 +18,7 @@ export function ChanceBar({ match, chanceOfA }: { match: Match; chanceOfA: numbe
     <Stack gap="sm" accessible role="img" aria-label={label}>
       <Row style={styles.sides}>
         {sides.map(({ side, name, chance, isFirst }) => (
-          <Stack key={side} gap="none" fill>
+          <Stack key={side} gap="none" style={styles.side}>
             <Text
               variant="title"
               colour={isFirst ? 'accent' : 'text'}
@@ -47,6 +47,7 @@ export function ChanceBar({ match, chanceOfA }: { match: Match; chanceOfA: numbe
 
 const styles = StyleSheet.create({
   sides: { alignItems: 'flex-start' },
+  side: { flexGrow: 1, flexShrink: 1, minWidth: '30%' },
   far: { textAlign: 'right' },
   share: { height: space.sm, borderRadius: radius.round },
 });

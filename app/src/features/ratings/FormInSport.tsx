@@ -53,7 +53,7 @@ function Fact({ label, children }: { label: string; children?: ReactNode }): Rea
 
 function BestPartners({ partners }: { partners: SportForm['bestPartners'] }): ReactNode {
   return (
-    <Stack gap="xs">
+    <Stack gap="sm">
       <Fact label="Best partners" />
       {partners.map(({ won, played, ...person }) => {
         const record = `Won ${won} of ${played}`;
@@ -61,12 +61,12 @@ function BestPartners({ partners }: { partners: SportForm['bestPartners'] }): Re
           <PlayerLink key={person.id} people={[person]} label={`${person.name}, ${record}`}>
             <Row>
               <Avatar person={person} size={32} />
-              <Text variant="strong" fill>
-                {person.name}
-              </Text>
-              <Text variant="small" colour="muted" figures>
-                {record}
-              </Text>
+              <Stack gap="none" fill>
+                <Text variant="strong">{person.name}</Text>
+                <Text variant="small" colour="muted" figures>
+                  {record}
+                </Text>
+              </Stack>
             </Row>
           </PlayerLink>
         );

@@ -1,6 +1,7 @@
 import { api, nameSide } from '@league/contract';
 import { confirm, draftCompetition, enter, entrantsOf } from '@league/dev/actors/index.ts';
 import { fixtureBetween, play, startCompetition } from '@league/dev/actors/index.ts';
+import { enterPoints, startNight } from '@league/dev/actors/nights.ts';
 import { smallBox } from '@league/test/support/smallBox.ts';
 import { worldForFile } from '@league/test/support/worldForFile.ts';
 import { expect, test } from 'vitest';
@@ -90,6 +91,15 @@ test('doubles rate all four players, and name a winning partner', async () => {
   expect(await formOf(asha, ben)).toMatchObject([
     { againstViewer: null, bestPartners: [{ name: 'Ben', played: 1, won: 1 }] },
   ]);
+});
+
+test("a club night's draw shows in form, and brings the two ratings closer", async () => {
+  const { club, admin, asha, ben } = await ashaBeatsBen();
+  const night = await startNight(club, [asha, ben], { sport: 'squash', format: 'singles' });
+  await enterPoints(admin, night.round.matches[0], 12);
+  const [{ rating, ...form }] = await formOf(asha, ben);
+  expect(form).toMatchObject({ recent: ['won', 'drawn'], againstViewer: { won: 1, drawn: 1 } });
+  expect(rating.history).toEqual([1500, 1679, 1538]);
 });
 
 test('hidden ratings reach nobody, and are up to date when shown again', async () => {
