@@ -1,4 +1,4 @@
-import { entrantNoun, isChallengeLadder, type Competition } from '@league/contract';
+import { entrantNoun, isChallengeLadder, isNight, type Competition } from '@league/contract';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import {
@@ -6,6 +6,7 @@ import {
   Card,
   count,
   dotted,
+  nameDay,
   nameDeadline,
   ordinal,
   Row,
@@ -23,6 +24,8 @@ export function CompetitionCard({ competition }: { competition: Competition }): 
   const today = useToday();
   const { id, name, sport, status, endDate, entrantCount } = competition;
   const place = describePlace(competition);
+  // One week's night is otherwise just like the next.
+  const day = isNight(competition) && nameDay(competition.startDate, today);
   const timeLeft =
     status === 'live' && endDate && (endDate < today ? 'Ended' : nameDeadline(endDate, today));
 
@@ -49,6 +52,7 @@ export function CompetitionCard({ competition }: { competition: Competition }): 
             {dotted(
               namePeriod(competition),
               count(entrantCount, entrantNoun(competition)),
+              day,
               timeLeft,
             )}
           </Text>

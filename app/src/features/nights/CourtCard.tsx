@@ -1,10 +1,21 @@
 import { nameSide, type Match } from '@league/contract';
 import { otherSide, type Side } from '@league/rules';
 import Plus from 'lucide-react-native/icons/plus';
-import { useState, type ReactNode } from 'react';
+import { Fragment, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { usePendingResult } from '../../offline/useResultQueue';
-import { Badge, Card, dotted, Icon, radius, Row, Sheet, SideAvatar, space } from '../../ui';
+import {
+  Badge,
+  Card,
+  Divider,
+  dotted,
+  Icon,
+  radius,
+  Row,
+  Sheet,
+  SideAvatar,
+  space,
+} from '../../ui';
 import { Stack, Text, TOUCH, Touchable, useTheme } from '../../ui';
 import { useMembership } from '../clubs/currentClub';
 import { CELL_OF, peopleOn, sidesInOrder } from '../matches/sides';
@@ -32,7 +43,7 @@ export function CourtCard({ match, court, total }: Props): ReactNode {
     <Card
       role="group"
       aria-label={title}
-      gap="sm"
+      gap="xs"
       style={[styles.card, match.mySide && { borderColor: theme.accent }]}
     >
       <Row wrap style={styles.top}>
@@ -41,38 +52,40 @@ export function CourtCard({ match, court, total }: Props): ReactNode {
         </Text>
         {pending && <Badge {...STATUS_BADGES.pendingUpload} />}
       </Row>
-      {sidesInOrder(match).map((side) => {
+      {sidesInOrder(match).map((side, index) => {
         const people = peopleOn(match, side);
         const points = game?.[CELL_OF[side]];
         const hasWon = game && game[CELL_OF[side]] > game[CELL_OF[otherSide(side)]];
         const action = canScore && (game ? 'Change score' : 'Enter score');
         return (
-          <Touchable
-            key={side}
-            label={dotted(nameSide(people), game && String(points), action)}
-            disabled={!canScore}
-            onPress={() => setScoring(side)}
-          >
-            <Row>
-              <SideAvatar people={people} />
-              <Stack gap="none" fill>
-                {people.map(({ id, name }) => (
-                  <Text key={id} variant={id === me.id ? 'strong' : 'body'}>
-                    {id === me.id ? `${name} (you)` : name}
-                  </Text>
-                ))}
-              </Stack>
-              <View style={[styles.points, canScore && { backgroundColor: theme.accentSoft }]}>
-                {game ? (
-                  <Text variant="title" colour={hasWon ? 'accent' : 'muted'} figures>
-                    {points}
-                  </Text>
-                ) : (
-                  canScore && <Icon glyph={Plus} colour="accent" />
-                )}
-              </View>
-            </Row>
-          </Touchable>
+          <Fragment key={side}>
+            {index > 0 && <Divider />}
+            <Touchable
+              label={dotted(nameSide(people), game && String(points), action)}
+              disabled={!canScore}
+              onPress={() => setScoring(side)}
+            >
+              <Row>
+                <SideAvatar people={people} />
+                <Stack gap="none" fill>
+                  {people.map(({ id, name }) => (
+                    <Text key={id} variant={id === me.id ? 'strong' : 'body'}>
+                      {id === me.id ? `${name} (you)` : name}
+                    </Text>
+                  ))}
+                </Stack>
+                <View style={[styles.points, canScore && { backgroundColor: theme.accentSoft }]}>
+                  {game ? (
+                    <Text variant="title" colour={hasWon ? 'accent' : 'muted'} figures>
+                      {points}
+                    </Text>
+                  ) : (
+                    canScore && <Icon glyph={Plus} colour="accent" />
+                  )}
+                </View>
+              </Row>
+            </Touchable>
+          </Fragment>
         );
       })}
       {scoring && canScore && (

@@ -1,18 +1,15 @@
 import { api, sideSizeOf, type Reply } from '@league/contract';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useRead } from '../../api';
-import { ChoiceField, NotLoaded, optionsFrom, Screen, Section, SubmitButton } from '../../ui';
-import { DiscardGuard } from '../../ui';
+import { DiscardGuard, NotLoaded, Screen, Section, SubmitButton } from '../../ui';
 import { useClub } from '../clubs/currentClub';
-import { sportOptions } from '../clubs/sportOptions';
-import { NightFields } from './NightFields';
 import { PlayerPicker } from './PlayerPicker';
+import { SetupSettings } from './SetupSettings';
 import { useNightSetup } from './useNightSetup';
 import { describeTurnout } from './wording';
 
 const TITLE = 'New club night';
-const FORMATS = optionsFrom({ doublesRotating: 'Doubles', singles: 'Singles' });
 
 export function NewNightScreen(): ReactNode {
   const read = useRead(api.getLastNight, { id: useClub().id });
@@ -27,7 +24,8 @@ export function NewNightScreen(): ReactNode {
 }
 
 function NewNight({ settings, players }: Reply<typeof api.getLastNight>): ReactNode {
-  const { sports } = useClub();
+  // They rarely change from last time, and a search needs the room above the keyboard.
+  const [isFolded, setFolded] = useState(settings !== null);
   const { form, tickedIds, newGuests, toggle, addGuest } = useNightSetup(settings);
   const { control } = form;
   const [courts, format] = useWatch({ control, name: ['courts', 'format'] });
@@ -44,18 +42,10 @@ function NewNight({ settings, players }: Reply<typeof api.getLastNight>): ReactN
         tickedIds={tickedIds}
         onToggle={toggle}
         onAddGuest={addGuest}
+        onSearch={() => setFolded(true)}
         header={
           <>
-            <NightFields control={control} />
-            {sports.length > 1 && (
-              <ChoiceField
-                control={control}
-                name="sport"
-                label="Sport"
-                options={sportOptions(sports)}
-              />
-            )}
-            <ChoiceField control={control} name="format" label="Format" options={FORMATS} />
+            <SetupSettings form={form} isFolded={isFolded} onUnfold={() => setFolded(false)} />
             <Section title="Who's here" />
           </>
         }

@@ -22,7 +22,7 @@ export function NightScreen({ competition }: { competition: Competition }): Reac
   return (
     <Screen
       title={competition.name}
-      subtitle={data && describeNight(data)}
+      subtitle={data && describeNight({ ...data, sport: competition.sport })}
       action={hosted && <ManageNightButton night={hosted} />}
       footer={hosted?.competition.status === 'live' && <HostActions night={hosted} />}
       fixed

@@ -1,8 +1,13 @@
-import { NIGHT_TABLE_RULE, type Night, type NightRow } from '@league/contract';
+import type { Night, NightRow } from '@league/contract';
 import type { ReactNode } from 'react';
 import { count, dotted, RowGroup, Stack, Text } from '../../ui';
 import { StandingRow } from '../standings/StandingRow';
 import { nameAverage } from './wording';
+
+const RULE =
+  'Ranked by average points a match, so resting, coming late or leaving early costs nothing. ' +
+  'Anyone with under half the matches of the busiest player is made up to half with draws. ' +
+  'Level players are split by their share of wins.';
 
 export function NightTable({ night: { table, competition } }: { night: Night }): ReactNode {
   return (
@@ -25,7 +30,7 @@ export function NightTable({ night: { table, competition } }: { night: Night }):
         </RowGroup>
       </Stack>
       <Text variant="small" colour="muted">
-        {NIGHT_TABLE_RULE}
+        {RULE}
       </Text>
     </>
   );

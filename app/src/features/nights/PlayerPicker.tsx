@@ -15,10 +15,18 @@ interface Props {
   onToggle: (id: string) => void;
   onAddGuest: (name: string) => void;
   header?: ReactNode;
+  onSearch?: () => void;
 }
 
 /** Members and guests to tick. Put it in a `Screen` that is `fixed`. */
-export function PlayerPicker({ first, tickedIds, onToggle, onAddGuest, header }: Props): ReactNode {
+export function PlayerPicker({
+  first,
+  tickedIds,
+  onToggle,
+  onAddGuest,
+  header,
+  onSearch,
+}: Props): ReactNode {
   const [typed, setTyped] = useState('');
   const name = typed.trim();
   const search = useDeferredValue(name);
@@ -41,6 +49,7 @@ export function PlayerPicker({ first, tickedIds, onToggle, onAddGuest, header }:
             placeholder="Find a member or name a guest"
             value={typed}
             onChangeText={setTyped}
+            onFocus={onSearch}
             maxLength={40}
             autoCapitalize="words"
             autoCorrect={false}

@@ -1,4 +1,10 @@
-import { nameSide, nameSport, type Night, type NightRow } from '@league/contract';
+import {
+  nameSide,
+  nameSport,
+  type Night,
+  type NightRow,
+  type NightSettings,
+} from '@league/contract';
 import { courtsInUse, restingCount, type Pairing, type Turnout } from '@league/rules';
 import { count, dotted, nameFullDay, ordinal } from '../../ui';
 
@@ -8,8 +14,12 @@ export const PAIRING_LABELS: Record<Pairing, string> = {
 };
 
 /** "Padel · Americano · 24 points". */
-export function describeNight({ competition, pairing, pointsTotal }: Night): string {
-  return dotted(nameSport(competition.sport), PAIRING_LABELS[pairing], `${pointsTotal} points`);
+export function describeNight({
+  sport,
+  pairing,
+  pointsTotal,
+}: Pick<NightSettings, 'sport' | 'pairing' | 'pointsTotal'>): string {
+  return dotted(nameSport(sport), PAIRING_LABELS[pairing], `${pointsTotal} points`);
 }
 
 /** "14 players · 3 courts · 2 resting". */

@@ -79,9 +79,3 @@ export function isNight({ type }: Pick<Competition, 'type'>): boolean {
 export function sideSizeOf({ format }: Pick<Competition, 'format'>): 1 | 2 {
   return format === 'singles' ? 1 : 2;
 }
-
-/** Shown under a night's table, on a phone and on the wall. */
-export const NIGHT_TABLE_RULE =
-  'Ranked by average points a match, so resting, coming late or leaving early costs nothing. ' +
-  'Anyone with under half the matches of the busiest player is made up to half with draws. ' +
-  'Level players are split by their share of wins.';

@@ -173,9 +173,18 @@ tbody th {
 }
 .courts td {
   width: 36%;
-  padding: 0.25em 0.3em;
+  padding: 0 0.3em;
   color: var(--text);
   text-align: left;
+}
+.courts .names {
+  display: -webkit-box;
+  overflow: hidden;
+  font-size: 0.8rem;
+  line-height: 1.12;
+  word-break: break-all;
+  -webkit-box-orient: vertical;
+  -webkit-line-clamp: 1;
 }
 .courts .between {
   width: 3.6em;

@@ -21,7 +21,7 @@ function matchPanel(title: string, rows: ComponentChild[]): ComponentChild {
   return rows.length > 0 && panel({ kind: 'matches', title, titleSpan: 3, rows });
 }
 
-export function meeting(left: Person[], between: string, right: Person[]): ComponentChild {
+function meeting(left: Person[], between: string, right: Person[]): ComponentChild {
   return [
     h('td', null, names(left)),
     h('td', { class: 'between' }, between),
