@@ -2,7 +2,7 @@ import { appendFile, cp, mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { api, DEFAULT_TIME_ZONE } from '@league/contract';
-import { apply, everyPage, startCompetition } from '@league/dev/actors/index.ts';
+import { apply, enter, everyPage, startCompetition } from '@league/dev/actors/index.ts';
 import { DAY_MS, dayIn, HOUR_MS } from '@league/rules';
 import { WEB_DIR } from '../support/buildWebApp.ts';
 import { expect, test } from '../support/journey.ts';
@@ -36,6 +36,23 @@ test('the app starts with no signal, and shows competitions never opened, with t
   await phone.tap('Back');
   await phone.openCompetition('Club Ladder');
   await expect(phone.find('button', /^Challenge.* Ben/)).toBeVisible();
+});
+
+test('with no signal, a page seen earlier is as new as the list that leads to it @offline', async ({
+  world,
+  phoneOf,
+}) => {
+  const { asha, ben, match } = await smallBox(world);
+  const phone = await phoneOf(asha);
+  await phone.tap(/^v Ben/);
+  await expect(phone.text('Share your number')).toBeVisible();
+  await phone.tap('Back');
+  await enter(ben, match, '11-1 11-1 11-1');
+  await expect(phone.find('button', 'Confirm')).toBeVisible();
+
+  await setSignal(phone, 'off');
+  await phone.tap(/you lost/);
+  await expect(phone.text('Awaiting confirmation')).toBeVisible();
 });
 
 test('a fixture far beyond the first page is scored with no signal @offline', async ({

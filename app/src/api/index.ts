@@ -1,6 +1,6 @@
-export * from './findCached';
 export * from './newId';
 export * from './reads';
 export * from './refreshReads';
 export * from './useCheckedForm';
+export * from './useFreshest';
 export * from './writes';

@@ -48,10 +48,7 @@ export function pagedReadOptions<E extends Endpoint>(call: Client, endpoint: E, 
   });
 }
 
-type Extras<Data> = Pick<
-  UseQueryOptions<Data>,
-  'enabled' | 'refetchInterval' | 'initialData' | 'initialDataUpdatedAt' | 'placeholderData'
->;
+type Extras<Data> = Pick<UseQueryOptions<Data>, 'enabled' | 'refetchInterval' | 'placeholderData'>;
 
 /** Reads an endpoint: from the cache at once, then from the server, and again when it changes. */
 export function useRead<E extends Endpoint>(

@@ -1,16 +1,8 @@
 import { api, type Competition } from '@league/contract';
-import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
-import { findCached, useRead } from '../../api';
+import { useFreshest, useRead } from '../../api';
+import type { Read } from '../../ui';
 
-/** Starts from the list's copy, so that opening a competition never waits. */
-export function useCompetition(id: string): UseQueryResult<Competition> {
-  const queryClient = useQueryClient();
-  return useRead(
-    api.getCompetition,
-    { id },
-    {
-      initialData: () => findCached<Competition>(queryClient, id, 'canManage'),
-      initialDataUpdatedAt: 0,
-    },
-  );
+export function useCompetition(id: string): Read<Competition> {
+  const read = useRead(api.getCompetition, { id });
+  return useFreshest(read, id, 'canManage', (copy: Competition) => copy);
 }

@@ -4,11 +4,11 @@ import type { QueryClient } from '@tanstack/react-query';
  * The freshest copy of a thing in any reply that the phone holds. `telltale` is a field that only
  * the whole thing has, and a mention of it elsewhere lacks.
  */
-export function findCached<Thing extends { id: string }>(
+export function findCopy<Thing extends { id: string }>(
   queryClient: QueryClient,
   id: string,
   telltale: keyof Thing,
-): Thing | undefined {
+): { thing: Thing; fetchedAt: number } | undefined {
   function search(value: unknown): Thing | undefined {
     if (typeof value !== 'object' || value === null) return undefined;
     if ('id' in value && value.id === id && telltale in value) return value as Thing;
@@ -19,11 +19,14 @@ export function findCached<Thing extends { id: string }>(
     return undefined;
   }
 
-  const states = queryClient
+  const newestFirst = queryClient
     .getQueryCache()
     .getAll()
-    .map(({ state }) => state);
-  return search(
-    states.sort((one, other) => other.dataUpdatedAt - one.dataUpdatedAt).map(({ data }) => data),
-  );
+    .map(({ state }) => state)
+    .sort((one, other) => other.dataUpdatedAt - one.dataUpdatedAt);
+  for (const { data, dataUpdatedAt } of newestFirst) {
+    const thing = search(data);
+    if (thing) return { thing, fetchedAt: dataUpdatedAt };
+  }
+  return undefined;
 }
