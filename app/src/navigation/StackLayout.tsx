@@ -5,7 +5,7 @@ import { useForgetLostClubs } from '../features/clubs/useForgetLostClubs';
 import { useOpenHeldInvite } from '../features/invites/heldInvite';
 import { useDeviceRegistration } from '../features/notifications/useDeviceRegistration';
 import { useNotificationTaps } from '../features/notifications/useNotificationTaps';
-import { useReturnToDeletion } from '../features/profile/SignInToDelete';
+import { useFollowDeletion } from '../features/profile/deletionErrand';
 import { QueueBanner } from '../features/results/QueueBanner';
 import { BannerContext, SheetHost } from '../ui';
 import { useStage } from './useStage';
@@ -36,7 +36,7 @@ export function StackLayout({ state, navigation, children }: Props): ReactNode {
   useNotificationTaps(state.routeNames, navigation);
   useDeviceRegistration();
   useOpenHeldInvite(navigation.dispatch);
-  useReturnToDeletion(navigation.dispatch);
+  useFollowDeletion(navigation.dispatch);
 
   return (
     // A sheet outlives its screen by one render. The key keeps it from outliving the last club.

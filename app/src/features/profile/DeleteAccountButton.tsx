@@ -4,6 +4,7 @@ import { useResultQueue } from '../../offline/useResultQueue';
 import { Button, ConfirmSheet, showToast } from '../../ui';
 import { usePhotoQueue } from '../photos/queue/usePhotoQueue';
 import { useLastWrite } from '../sessions/useLastWrite';
+import { useDeletionErrand } from './deletionErrand';
 
 export function DeleteAccountButton({ account }: { account: Account }): ReactNode {
   const [isAsking, setAsking] = useState(false);
@@ -11,6 +12,7 @@ export function DeleteAccountButton({ account }: { account: Account }): ReactNod
   const photoQueue = usePhotoQueue();
   const deletion = useLastWrite(api.deleteAccount, async () => {
     showToast('Your account has been deleted');
+    useDeletionErrand.setState({ step: 'deleted' });
     // No account is left that could send them.
     await Promise.all([
       ...resultQueue.results.map(resultQueue.remove),
