@@ -68,6 +68,7 @@ test('new points recount the table, and a player can read them @house-rules', as
   await expect(ben.find('listitem', /^1st, Asha, 12 points/)).toBeVisible();
   await ben.tap('Rules');
   await expect(ben.find('img', "3–1, winner's points: 12")).toBeVisible();
+  await expect(ben.text(/2 places at the top for going up/)).toBeVisible();
 });
 
 test('a ladder keeps to its own range, days and wait, and says what they are @house-rules', async ({

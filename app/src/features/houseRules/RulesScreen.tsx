@@ -3,7 +3,7 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { Facts, Loaded, Screen, Section, Text } from '../../ui';
 import { useCompetition } from '../competitions/useCompetition';
-import { explainOrder, explainPlay, explainScoring } from './explain';
+import { explainOrder, explainPlay, explainPromotion, explainScoring } from './explain';
 import { PointsGrid } from './PointsGrid';
 
 export function RulesScreen({ route }: StaticScreenProps<{ id: string }>): ReactNode {
@@ -30,6 +30,9 @@ export function RulesScreen({ route }: StaticScreenProps<{ id: string }>): React
               />
             </Section>
             <Facts title="Standings" facts={explainOrder(competition)} />
+            {competition.type === 'box' && (
+              <Facts title="Going up and down" facts={explainPromotion(competition)} />
+            )}
           </>
         )}
       </Loaded>

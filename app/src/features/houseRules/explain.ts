@@ -56,3 +56,14 @@ export function explainOrder(competition: Competition): string[] {
     `A result counts once the other side confirms it, or after ${AUTO_CONFIRM_HOURS} hours without a dispute. An unplayed match earns nothing.`,
   ];
 }
+
+export function explainPromotion({ placesMoved, rollsOver, endDate }: Competition): string[] {
+  const places = count(placesMoved, 'place');
+  return [
+    `When a period closes, each box has ${places} at the top for going up, and ${places} at the bottom for going down. The table marks them.`,
+    'No more than half of a box moves each way, and nobody goes up without a point. Boxes are kept even, so someone joining or leaving can change a move.',
+    rollsOver && endDate
+      ? `The next period starts by itself after ${nameFullDay(endDate)}, once every result is settled.`
+      : 'An admin closes the period and starts the next.',
+  ];
+}
