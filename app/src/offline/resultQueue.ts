@@ -2,14 +2,16 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { createStore, type StoreApi } from 'zustand';
 import { dropStoredCache } from './cache';
-import { parseQueuedResult, type QueuedResult } from './queuedResult';
+import { parseQueuedResult, QUEUE_VERSION, type QueuedResult } from './queuedResult';
 
 export interface ResultQueue {
   /** Oldest first. */
   results: QueuedResult[];
   /** How many stored entries this release can't read. They stay until the player discards them. */
   unreadable: number;
-  /** Adds or replaces a result. It is on disk before it is on screen or sent. */
+  /** It is on disk before it is on screen or sent, and replaces any unsent one for its match. */
+  add: (result: Pick<QueuedResult, 'clubId' | 'match' | 'entry'>) => Promise<void>;
+  /** Stores a change to a result, such as its refusal. */
   save: (result: QueuedResult) => Promise<void>;
   remove: (result: QueuedResult) => Promise<void>;
   removeUnreadable: () => Promise<void>;
@@ -66,6 +68,12 @@ export function createResultQueue(userId: string | null): ResultQueueStore {
     results: [],
     unreadable: 0,
     reload,
+    add(result) {
+      const { results, save } = store.getState();
+      // A phone's clock can go back, and a correction must still come after what it corrects.
+      const queuedAt = Math.max(Date.now(), (results.at(-1)?.queuedAt ?? 0) + 1);
+      return save({ ...result, version: QUEUE_VERSION, queuedAt, refusal: null });
+    },
     async save(result) {
       const write = (): Promise<void> =>
         AsyncStorage.setItem(keyOf(result), JSON.stringify(result));

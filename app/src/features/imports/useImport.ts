@@ -7,13 +7,14 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { useSend } from '../../api';
 import { useServices } from '../../services';
 import { count, showToast } from '../../ui';
-import { useClub } from '../clubs/currentClub';
+import { useDraftClub } from '../clubs/currentClub';
 import { readPicked } from './readPicked';
 
 type Bytes = Uint8Array<ArrayBuffer>;
-export type Source = 'file' | { pasted: string };
+type Source = 'file' | { pasted: string };
 
 export interface CheckedList extends ImportPreview {
+  clubId: string;
   bytes: Bytes;
 }
 
@@ -22,22 +23,28 @@ const patiently = (): CallOptions => ({ signal: AbortSignal.timeout(MINUTE_MS) }
 /** Has the server read a list. Its data is null if the picker was closed with no file chosen. */
 export function useCheckList(): UseMutationResult<CheckedList | null, Error, Source> {
   const { call } = useServices();
-  const { id } = useClub();
+  const { id } = useDraftClub();
   return useMutation({
     async mutationFn(source: Source) {
       const bytes = source === 'file' ? await pickFile() : new TextEncoder().encode(source.pasted);
       return (
-        bytes && { bytes, ...(await call(api.previewImport, { id, body: bytes }, patiently())) }
+        bytes && {
+          clubId: id,
+          bytes,
+          ...(await call(api.previewImport, { id, body: bytes }, patiently())),
+        }
       );
     },
   });
 }
 
 /** Imports a list, then shows what it made: the draft if one was asked for, or else the members. */
-export function useImport({ bytes }: CheckedList): (draft?: ImportedDraft) => Promise<void> {
+export function useImport({
+  clubId: id,
+  bytes,
+}: CheckedList): (draft?: ImportedDraft) => Promise<void> {
   const navigation = useNavigation();
   const send = useSend();
-  const { id } = useClub();
   return async (query) => {
     const made = await send(api.importMembers, { id, query, body: bytes }, patiently());
     showToast(made.added > 0 ? `${count(made.added, 'member')} added` : 'Members are up to date');

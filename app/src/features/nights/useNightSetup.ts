@@ -5,7 +5,7 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { newId, useCheckedForm, useSend, type CheckedForm } from '../../api';
 import { toggled } from '../../ui';
-import { useClub } from '../clubs/currentClub';
+import { useDraftClub } from '../clubs/currentClub';
 
 interface NightSetup {
   form: CheckedForm<NightSettings>;
@@ -28,7 +28,7 @@ const FIRST_NIGHT: NightSettings = {
 export function useNightSetup(lastTime: NightSettings | null): NightSetup {
   const navigation = useNavigation();
   const send = useSend();
-  const club = useClub();
+  const club = useDraftClub();
   const [requestId] = useState(newId);
   const [tickedIds, setTickedIds] = useState<string[]>([]);
   const [newGuests, setNewGuests] = useState<NightPlayer[]>([]);

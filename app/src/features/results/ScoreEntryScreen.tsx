@@ -34,7 +34,8 @@ export function ScoreEntryScreen({
   const match = isOpen ? read.data?.match : undefined;
   const total = match?.competition.pointsTotal;
   if (total) return <ShareEntry match={match} total={total} />;
-  if (match) return <ScoreEntry match={match} isCorrection={params.as === 'admin'} />;
+  if (match)
+    return <ScoreEntry key={match.id} match={match} isCorrection={params.as === 'admin'} />;
   return (
     <Screen title="Enter score">{isOpen ? <NotLoaded read={read} /> : <InactiveNotice />}</Screen>
   );

@@ -22,22 +22,14 @@ export function useSubmitScore(
   const clubId = useDraftClub().id;
   const send = useSend();
   const addPhoto = useAddPhoto(match.id);
-  const save = useResultQueue((queue) => queue.save);
+  const enqueue = useResultQueue((queue) => queue.add);
   const { id, competition, sideA, sideB, mySide } = match;
 
   return useMutation({
     async mutationFn(score: FinishedScore) {
       const entry = { ...score, entryId: newId() };
       if (isCorrection) await send(api.correctResult, { id, body: entry });
-      else
-        await save({
-          version: 1,
-          clubId,
-          queuedAt: Date.now(),
-          match: { id, competition, sideA, sideB, mySide },
-          entry,
-          refusal: null,
-        });
+      else await enqueue({ clubId, match: { id, competition, sideA, sideB, mySide }, entry });
       // The result is safe by now, whatever becomes of its photo.
       if (picture) await addPhoto(picture).catch(showFailure);
     },
