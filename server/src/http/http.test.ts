@@ -50,6 +50,8 @@ test.each([
   ['sports', { name: 'A club', sports: [] }],
   ['sports[0]', { name: 'A club', sports: ['golf'] }],
   ['timeZone', { name: 'A club', sports: ['padel'], timeZone: 'Mars/Olympus' }],
+  ['timeZone', { name: 'A club', sports: ['padel'], timeZone: 'BST' }],
+  ['timeZone', { name: 'A club', sports: ['padel'], timeZone: '+01:00' }],
   ['subscriptionStatus', { name: 'A club', sports: ['padel'], subscriptionStatus: 'active' }],
   ['body', '{"name":'],
 ])('bad input names the field %s and changes nothing', async (field, body) => {

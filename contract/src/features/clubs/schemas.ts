@@ -37,7 +37,9 @@ export const membership = record({
 });
 export type Membership = InferType<typeof membership>;
 
-function isTimeZone(timeZone: string | undefined): boolean {
+function isTimeZone(timeZone = DEFAULT_TIME_ZONE): boolean {
+  // Node also takes "+01:00", which a phone can't format with, and reads "BST" as Bangladesh.
+  if (!timeZone.includes('/') && timeZone !== 'UTC') return false;
   try {
     return Boolean(new Intl.DateTimeFormat('en-GB', { timeZone }));
   } catch {
