@@ -1,5 +1,6 @@
 import { api } from '@league/contract';
-import { useMemo, type ReactNode } from 'react';
+import { Image } from 'expo-image';
+import { useEffect, useMemo, type ReactNode } from 'react';
 import { useRead } from '../../api';
 import { useServices } from '../../services';
 import { PictureAccessContext } from '../../ui';
@@ -15,6 +16,11 @@ export function PictureAccessProvider({ children }: { children: ReactNode }): Re
     { id: membership?.club.id ?? '' },
     { enabled: membership?.status === 'active' },
   ).data?.hiddenMembers;
+
+  // A phone keeps every photo that it has shown, and would leave them for its next user.
+  useEffect(() => {
+    if (token === null) void Promise.all([Image.clearDiskCache(), Image.clearMemoryCache()]);
+  }, [token]);
 
   const access = useMemo(
     () => ({ apiUrl, token, hiddenMemberIds: hidden?.map(({ id }) => id) ?? [] }),

@@ -8,6 +8,7 @@ export const POLICY: readonly FactsProps[] = [
     facts: [
       'Your name, your email address and a salted hash of your password, to sign you in.',
       'Your clubs, competitions and results, with who entered, confirmed or disputed each one, and when.',
+      'A rating in each sport, worked out from your results. Your requests to enter or sit out, and the last day of any time away.',
       'Photos that you add, without their location data, and which photos you report or hide. Announcements that you write.',
       'The times that you propose and agree for matches, which reminders you were sent, and which kinds you turned off.',
       'A phone number, only if you share one, until you stop sharing it or leave that club. A calendar link, only if you make one, until you turn it off.',
@@ -20,7 +21,7 @@ export const POLICY: readonly FactsProps[] = [
   {
     title: 'Who can see it',
     facts: [
-      "Your club's members see your name, your results and your approved photos. Its admins also see requests to join, disputes and photos that await approval.",
+      "Your club's members see your name, your results, your approved photos, when you are away and, unless the club hides them, your ratings. Its admins also see requests to join, disputes and photos that await approval.",
       'Your club sees the time agreed for a match. Only its players see the times proposed, or a number that you share, and only until that match is settled.',
       'Anyone with a player’s calendar link, such as their calendar service, sees the time, club, competition and players of their arranged matches.',
       "Other members don't see your email address, and other clubs see nothing.",
