@@ -59,6 +59,8 @@ await runEntryPoint(async () => {
 
   const bundler = runExpo(['start', '--port', APP_PORT, lan ? '--lan' : '--localhost'], {
     EXPO_PUBLIC_API_URL: apiUrl,
+    // Expo Go on an iPhone wants the CLI signed in to its account, which offline it never is.
+    ...(lan && { EXPO_OFFLINE: process.env.EXPO_OFFLINE ?? '0' }),
   });
   for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => bundler.kill());
   await once(bundler, 'exit');

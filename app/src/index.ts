@@ -1,6 +1,5 @@
 import { registerRootComponent } from 'expo';
-import { devicePorts } from './adapters';
-import { API_URL } from './adapters/apiUrl';
+import { API_URL, devicePorts } from './adapters';
 import { createApp } from './createApp';
 
 registerRootComponent(createApp(API_URL, devicePorts));

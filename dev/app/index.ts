@@ -1,5 +1,4 @@
-import { API_URL } from '@league/app/adapters/apiUrl.ts';
-import { devicePorts } from '@league/app/adapters/index.ts';
+import { API_URL, devicePorts } from '@league/app/adapters/index.ts';
 import { createApp } from '@league/app/createApp.tsx';
 import { registerRootComponent } from 'expo';
 import { Platform } from 'react-native';

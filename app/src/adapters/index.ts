@@ -7,6 +7,8 @@ import { createCrashReporter } from './crashReports';
 import { secureStorage } from './secureStorage';
 import { createServerBilling } from './serverBilling';
 
+export { API_URL } from './apiUrl';
+
 export const devicePorts: Ports = {
   biometrics,
   camera,

@@ -2,14 +2,12 @@ import { api } from '@league/contract';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import Share from 'lucide-react-native/icons/share-2';
 import { useState, type ReactNode } from 'react';
-import { Linking } from 'react-native';
 import { useWrite } from '../../api';
 import { useServices } from '../../services';
-import { Button, Card, ConfirmSheet, QrCode, shareText, showFailure, Text } from '../../ui';
+import { Button, Card, ConfirmSheet, openLink, QrCode, shareText, Text } from '../../ui';
 
 export function LiveLink({ id, path }: { id: string; path: string }): ReactNode {
-  // Only the browser build has no server address, because it came from the server.
-  const link = (useServices().apiUrl || location.origin) + path;
+  const link = useServices().apiUrl + path;
   const [isRevoking, setRevoking] = useState(false);
   const revoke = useWrite(api.revokeWallLink);
 
@@ -24,7 +22,7 @@ export function LiveLink({ id, path }: { id: string; path: string }): ReactNode 
         kind="secondary"
         label="Open to view or print"
         glyph={ExternalLink}
-        onPress={() => void Linking.openURL(link).catch(showFailure)}
+        onPress={() => openLink(link)}
       />
       <Button kind="danger" label="Revoke" onPress={() => setRevoking(true)} />
       {isRevoking && (
