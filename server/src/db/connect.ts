@@ -1,7 +1,8 @@
-import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
+import { Kysely } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import { StartupFault } from '../startupFault.ts';
+import { camelCaseRows, SnakeCaseDialect } from './names.ts';
 import { withPreparedStatements } from './preparedStatements.ts';
 import type { Tables } from './tables.ts';
 
@@ -27,8 +28,8 @@ export async function connect(url: string, log: Logger): Promise<{ db: Db; pool:
   });
 
   const db = new Kysely<Tables>({
-    dialect: new PostgresDialect({ pool: withPreparedStatements(pool) }),
-    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+    dialect: new SnakeCaseDialect({ pool: withPreparedStatements(pool) }),
+    plugins: [camelCaseRows],
   });
   return { db, pool };
 }

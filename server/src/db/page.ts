@@ -1,22 +1,46 @@
 import { LIMITS, type Page } from '@league/contract';
 import { sql, type SelectQueryBuilder } from 'kysely';
+import type { ClubContext } from '../context.ts';
+import { prepareInClub, type ClubScope, type Slots } from './prepare.ts';
+import type { Given } from './slot.ts';
 
 export interface PageQuery {
   cursor?: string;
 }
 
-/** One page of an ordered query. The order must end in a unique column. */
+/** A prepared query that is read a page at a time. Its order must end in a unique column. */
+export function preparePage<Args extends unknown[], Tables, From extends keyof Tables, Row>(
+  ordered: (scope: ClubScope, ...args: Slots<Args>) => SelectQueryBuilder<Tables, From, Row>,
+): (ctx: ClubContext, query: PageQuery, ...args: Args) => Promise<Page<Row>> {
+  const read = prepareInClub<[number, ...Args], Row>((scope, offset, ...args) =>
+    onePage(ordered(scope, ...args), offset),
+  );
+  return async (ctx, query, ...args) => toPage(await read(ctx, offsetOf(query), ...args), query);
+}
+
+/** Like `preparePage`, for a query that is built on the spot. */
 export async function pageThrough<Tables, From extends keyof Tables, Row>(
   ordered: SelectQueryBuilder<Tables, From, Row>,
-  { cursor }: PageQuery,
+  query: PageQuery,
 ): Promise<Page<Row>> {
-  const offset = Number(cursor ?? 0);
-  const rows = await ordered
-    .offset(offset)
-    .limit(sql.lit(LIMITS.pageSize + 1))
-    .execute();
+  return toPage(await onePage(ordered, offsetOf(query)).execute(), query);
+}
+
+function offsetOf({ cursor }: PageQuery): number {
+  return Number(cursor ?? 0);
+}
+
+/** The row too many tells whether there is a next page. */
+function onePage<Tables, From extends keyof Tables, Row>(
+  ordered: SelectQueryBuilder<Tables, From, Row>,
+  offset: Given<number>,
+): SelectQueryBuilder<Tables, From, Row> {
+  return ordered.offset(offset).limit(sql.lit(LIMITS.pageSize + 1));
+}
+
+function toPage<Row>(rows: Row[], query: PageQuery): Page<Row> {
   return {
     items: rows.slice(0, LIMITS.pageSize),
-    next: rows.length > LIMITS.pageSize ? String(offset + LIMITS.pageSize) : null,
+    next: rows.length > LIMITS.pageSize ? String(offsetOf(query) + LIMITS.pageSize) : null,
   };
 }

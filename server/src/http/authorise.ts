@@ -1,6 +1,8 @@
 import { CLUB_INACTIVE, isSubscribed, Refusal, type Club, type Endpoint } from '@league/contract';
 import { sql } from 'kysely';
 import type { ClubContext, Context, UserContext, Viewer } from '../context.ts';
+import { prepare } from '../db/prepare.ts';
+import type { Slot } from '../db/slot.ts';
 import { hashSecret } from '../features/accounts/secrets.ts';
 import { presentClub } from '../features/clubs/present.ts';
 
@@ -33,36 +35,50 @@ export async function authorise(
   return { ...ctx, userId, sessionId, member, club };
 }
 
-function findSession({ db, now }: Context, tokenHash: string): Promise<Session> {
-  return db
+const selectSession = prepare(({ db, now }, tokenHash: Slot<string>) =>
+  db
     .selectFrom('sessions')
     .select(['id as sessionId', 'userId'])
     .where('tokenHash', '=', tokenHash)
-    .where('expiresAt', '>', now.toISOString())
-    .executeTakeFirstOrThrow(signedOut);
+    .where(sql<boolean>`expires_at > ${now}`),
+);
+
+async function findSession(ctx: Context, tokenHash: string): Promise<Session> {
+  const [session] = await selectSession(ctx, tokenHash);
+  if (!session) throw signedOut();
+  return session;
 }
 
 type MemberRow = Session & Club & { member: Viewer | null };
 
+function prepareMemberQuery(table: string) {
+  return prepare(({ now }, tokenHash: Slot<string>, id: Slot<string | undefined>) => {
+    const clubId =
+      table === 'clubs' ? id : sql`(select club_id from ${sql.table(table)} where id = ${id})`;
+    return sql<MemberRow>`
+      select s.id as session_id, s.user_id,
+        case when m.id is not null then json_build_object('id', m.id, 'name', m.name, 'role', m.role) end as member,
+        c.id, c.name, c.sports, c.time_zone, c.subscription_status, c.subscription_until
+      from sessions s
+      left join memberships m on m.user_id = s.user_id and m.club_id = ${clubId} and m.status = 'active'
+      left join clubs c on c.id = m.club_id
+      where s.token_hash = ${tokenHash} and s.expires_at > ${now}
+    `;
+  });
+}
+
+const memberQueries: Record<string, ReturnType<typeof prepareMemberQuery>> = {};
+
 async function findMember(
-  { db, now }: Context,
+  ctx: Context,
   tokenHash: string,
   table: string,
   id: string | undefined,
 ): Promise<MemberRow> {
-  const clubId =
-    table === 'clubs' ? id : sql`(select club_id from ${sql.table(table)} where id = ${id})`;
-  const { rows } = await sql<MemberRow>`
-    select s.id as session_id, s.user_id,
-      case when m.id is not null then json_build_object('id', m.id, 'name', m.name, 'role', m.role) end as member,
-      c.id, c.name, c.sports, c.time_zone, c.subscription_status, c.subscription_until
-    from sessions s
-    left join memberships m on m.user_id = s.user_id and m.club_id = ${clubId} and m.status = 'active'
-    left join clubs c on c.id = m.club_id
-    where s.token_hash = ${tokenHash} and s.expires_at > ${now}
-  `.execute(db);
-  if (!rows[0]) throw signedOut();
-  return rows[0];
+  const selectMember = (memberQueries[table] ??= prepareMemberQuery(table));
+  const [row] = await selectMember(ctx, tokenHash, id);
+  if (!row) throw signedOut();
+  return row;
 }
 
 export function adminsOnly(): Refusal {

@@ -1,13 +1,18 @@
 import type { Account } from '@league/contract';
 import type { Context } from '../../context.ts';
+import { found, prepare } from '../../db/prepare.ts';
+import type { Slot } from '../../db/slot.ts';
 import { listMemberships } from '../clubs/queries.ts';
 
-export async function getAccount(ctx: Context, userId: string): Promise<Account> {
-  const user = await ctx.db
+const selectUser = prepare(({ db }, userId: Slot<string>) =>
+  db
     .selectFrom('users')
     .select(['id', 'displayName', 'email', 'biometricEnabled'])
-    .where('id', '=', userId)
-    .executeTakeFirstOrThrow();
+    .where('id', '=', userId),
+);
+
+export async function getAccount(ctx: Context, userId: string): Promise<Account> {
+  const user = found(await selectUser(ctx, userId));
   return { user, memberships: await listMemberships(ctx, userId) };
 }
 

@@ -1,30 +1,29 @@
 import { Refusal } from '@league/contract';
-import type { Announcement, LatestAnnouncements, Page } from '@league/contract';
+import type { Announcement, LatestAnnouncements } from '@league/contract';
 import { sql, type RawBuilder } from 'kysely';
 import type { ClubContext } from '../../context.ts';
-import { pageThrough, type PageQuery } from '../../db/page.ts';
+import { preparePage } from '../../db/page.ts';
+import { prepareInClub, type ClubScope } from '../../db/prepare.ts';
 import { currentSportsOf } from '../notifications/groups.ts';
 
 const SHOWN_ON_HOME = 2;
 
+const selectLatest = prepareInClub((scope) =>
+  newestFirst(scope)
+    .where(isForViewer(scope))
+    .limit(sql.lit(SHOWN_ON_HOME + 1)),
+);
+
 export async function getLatestAnnouncements(ctx: ClubContext): Promise<LatestAnnouncements> {
-  const rows = await newestFirst(ctx)
-    .where(isForViewer(ctx))
-    .limit(sql.lit(SHOWN_ON_HOME + 1))
-    .execute();
+  const rows = await selectLatest(ctx);
   return { items: rows.slice(0, SHOWN_ON_HOME), hasOlder: rows.length > SHOWN_ON_HOME };
 }
 
-export function listAnnouncements(ctx: ClubContext, query: PageQuery): Promise<Page<Announcement>> {
-  return pageThrough(newestFirst(ctx).where(isForViewer(ctx)), query);
-}
+export const listAnnouncements = preparePage((scope) =>
+  newestFirst(scope).where(isForViewer(scope)),
+);
 
-export function listAllAnnouncements(
-  ctx: ClubContext,
-  query: PageQuery,
-): Promise<Page<Announcement>> {
-  return pageThrough(newestFirst(ctx), query);
-}
+export const listAllAnnouncements = preparePage(newestFirst);
 
 export function getAnnouncement(ctx: ClubContext, id: string): Promise<Announcement> {
   return newestFirst(ctx)
@@ -33,7 +32,7 @@ export function getAnnouncement(ctx: ClubContext, id: string): Promise<Announcem
     .executeTakeFirstOrThrow(Refusal.notFound);
 }
 
-function newestFirst({ db, club }: ClubContext) {
+function newestFirst({ db, club }: ClubScope) {
   return db
     .selectFrom('announcements as a')
     .select(['a.id', 'a.title', 'a.body', 'a.targetSports', 'a.createdAt', 'a.editedAt'])
@@ -43,6 +42,6 @@ function newestFirst({ db, club }: ClubContext) {
     .orderBy('a.id');
 }
 
-function isForViewer({ member, now }: ClubContext): RawBuilder<boolean> {
+function isForViewer({ member, now }: ClubScope): RawBuilder<boolean> {
   return sql`(a.target_sports = '{}' or a.target_sports && ${currentSportsOf(member.id, now)})`;
 }

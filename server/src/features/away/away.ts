@@ -2,16 +2,18 @@ import { MOST_DAYS_AWAY, Refusal, type Away } from '@league/contract';
 import { addDays, dayIn, type Day } from '@league/rules';
 import { sql, type Expression, type RawBuilder } from 'kysely';
 import type { ClubContext } from '../../context.ts';
+import type { ClubScope } from '../../db/prepare.ts';
+import { derive } from '../../db/slot.ts';
 import { publishChange } from '../live/signals.ts';
 
 /** The last day on which any of these members is away, unless that has passed. */
 export function lastDayAway(
-  { club, now }: ClubContext,
+  { club, now }: ClubScope,
   memberIds: Expression<unknown>,
 ): RawBuilder<Day | null> {
   return sql`(
     select max(away_until) from memberships
-    where id = any(${memberIds}) and away_until >= ${dayIn(club.timeZone, now)}
+    where id = any(${memberIds}) and away_until >= ${derive(dayIn, club.timeZone, now)}
   )`;
 }
 

@@ -1,24 +1,29 @@
 import { Refusal, type Club, type Membership } from '@league/contract';
 import type { Context, UserContext } from '../../context.ts';
+import { prepare } from '../../db/prepare.ts';
+import type { Slot } from '../../db/slot.ts';
 import { DEPARTURE } from '../members/departure.ts';
 import { CLUB_COLUMNS, presentClub } from './present.ts';
 
-export async function listMemberships({ db, now }: Context, userId: string): Promise<Membership[]> {
-  const rows = await db
+const selectMemberships = prepare(({ db }, userId: Slot<string>) =>
+  db
     .selectFrom('memberships as m')
     .innerJoin('clubs', 'clubs.id', 'm.clubId')
     .select(['m.id as memberId', 'm.role', 'm.status', DEPARTURE, ...CLUB_COLUMNS])
     .where('m.userId', '=', userId)
     .where('m.status', '!=', 'removed')
     .$narrowType<Pick<Membership, 'status'>>()
-    .orderBy('m.joinedAt')
-    .execute();
+    .orderBy('m.joinedAt'),
+);
+
+export async function listMemberships(ctx: Context, userId: string): Promise<Membership[]> {
+  const rows = await selectMemberships(ctx, userId);
   return rows.map(({ memberId, role, status, departure, ...club }) => ({
     id: memberId,
     role,
     status,
     departure,
-    club: presentClub(club, now),
+    club: presentClub(club, ctx.now),
   }));
 }
 

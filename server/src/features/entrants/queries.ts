@@ -1,8 +1,9 @@
-import type { Entrant, Page } from '@league/contract';
 import { sql, type RawBuilder } from 'kysely';
-import type { ClubContext, Context } from '../../context.ts';
+import type { Context } from '../../context.ts';
 import { anyOf } from '../../db/expressions.ts';
-import { pageThrough, type PageQuery } from '../../db/page.ts';
+import { preparePage } from '../../db/page.ts';
+import type { ClubScope } from '../../db/prepare.ts';
+import type { Slot } from '../../db/slot.ts';
 import { peopleIn } from '../members/people.ts';
 
 export interface Placed {
@@ -44,12 +45,8 @@ export function isAnyEntered(
   )`;
 }
 
-export function listEntrants(
-  { db, club }: ClubContext,
-  competitionId: string,
-  query: PageQuery,
-): Promise<Page<Entrant>> {
-  const entrants = db
+export const listEntrants = preparePage(({ db, club }, competitionId: Slot<string>) =>
+  db
     .selectFrom('entrants as e')
     .select(['e.id', 'e.box', 'e.seed', 'e.withdrawn', 'e.proposal'])
     .select(peopleIn('e.memberIds').as('members'))
@@ -57,17 +54,16 @@ export function listEntrants(
     .where('e.competitionId', '=', competitionId)
     .where('e.withdrawn', 'is', false)
     .orderBy('e.box')
-    .orderBy('e.seed');
-  return pageThrough(entrants, query);
-}
+    .orderBy('e.seed'),
+);
 
 /** The box that was asked for, or else the viewer's own, or else the first. */
 export function boxInView(
-  { member }: ClubContext,
-  competitionId: string,
-  asked: number | undefined,
+  { member }: ClubScope,
+  competitionId: Slot<string>,
+  asked: Slot<number | undefined>,
 ): RawBuilder<number> {
-  return sql`coalesce(${asked ?? null}::integer, (
+  return sql`coalesce(${asked}::integer, (
     select mine.box from entrant_members em join entrants mine on mine.id = em.entrant_id
     where em.member_id = ${member.id} and em.competition_id = ${competitionId}
   ), 1)`;

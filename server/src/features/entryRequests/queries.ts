@@ -3,13 +3,14 @@ import type { api, EntryRequest, MyEntry, Page, Person, Query } from '@league/co
 import { sql } from 'kysely';
 import type { ClubContext } from '../../context.ts';
 import { pageThrough, type PageQuery } from '../../db/page.ts';
+import type { ClubScope } from '../../db/prepare.ts';
 import { isVisibleTo } from '../competitions/queries.ts';
 import { isAnyEntered } from '../entrants/queries.ts';
 import { peopleIn } from '../members/people.ts';
 import { listMembers } from '../members/queries.ts';
 
 /** The requests, as `r`, that an admin could grant, each with its unfinished period as `c`. */
-export function waitingRequests({ db, club }: ClubContext) {
+export function waitingRequests({ db, club }: ClubScope) {
   return db
     .selectFrom('entryRequests as r')
     .innerJoin('competitions as c', 'c.seriesId', 'r.seriesId')

@@ -1,6 +1,7 @@
 import { LIMITS, type api, type Reply } from '@league/contract';
 import { sql } from 'kysely';
 import type { ClubContext } from '../../context.ts';
+import { found, prepareInClub } from '../../db/prepare.ts';
 import { getLatestAnnouncements } from '../announcements/queries.ts';
 import { waitingRequests } from '../entryRequests/queries.ts';
 import { listOpenFootholds } from '../ladders/footholds.ts';
@@ -11,8 +12,36 @@ import { periodTasks } from '../periods/queries.ts';
 
 type Home = Reply<typeof api.getHome>;
 
+const selectOpenMatches = prepareInClub((scope) =>
+  myOpenMatches(scope).limit(sql.lit(LIMITS.pageSize)),
+);
+
+const selectAdminSummary = prepareInClub((scope) => {
+  const { db, club, member } = scope;
+  const inClub = sql`club_id = ${club.id}`;
+  return db.selectNoFrom([
+    sql<number>`${waitingRequests(scope).select(sql`count(*)`.as('count'))}`.as('entryRequests'),
+    periodTasks(scope).as('periods'),
+    sql<number>`(select count(*) from memberships where ${inClub} and status = 'pending')`.as(
+      'applicants',
+    ),
+    sql<number>`(select count(*) from matches where ${inClub} and dispute_reason is not null)`.as(
+      'disputes',
+    ),
+    sql<number>`(select count(*) from photos where ${inClub} and queued_at is not null)`.as(
+      'photos',
+    ),
+    sql<boolean>`exists (select from memberships where ${inClub} and status = 'active' and user_id is not null and id != ${member.id})`.as(
+      'hasPlayers',
+    ),
+    sql<boolean>`exists (select from competitions where ${inClub} and status != 'draft')`.as(
+      'hasCompetition',
+    ),
+  ]);
+});
+
 export async function getHome(ctx: ClubContext): Promise<Home> {
-  const rows = await myOpenMatches(ctx).limit(sql.lit(LIMITS.pageSize)).execute();
+  const rows = await selectOpenMatches(ctx);
   const matches = rows.map((row) => presentMatch(ctx, row));
 
   return {
@@ -21,32 +50,6 @@ export async function getHome(ctx: ClubContext): Promise<Home> {
     unsettled: matches.filter(({ result }) => result),
     nights: await listCurrentNights(ctx),
     ladders: await listOpenFootholds(ctx),
-    admin: ctx.member.role === 'admin' ? await getAdminSummary(ctx) : null,
+    admin: ctx.member.role === 'admin' ? found(await selectAdminSummary(ctx)) : null,
   };
-}
-
-function getAdminSummary(ctx: ClubContext): Promise<Home['admin']> {
-  const { db, club, member } = ctx;
-  const inClub = sql`club_id = ${club.id}`;
-  return db
-    .selectNoFrom([
-      sql<number>`${waitingRequests(ctx).select(sql`count(*)`.as('count'))}`.as('entryRequests'),
-      periodTasks(ctx).as('periods'),
-      sql<number>`(select count(*) from memberships where ${inClub} and status = 'pending')`.as(
-        'applicants',
-      ),
-      sql<number>`(select count(*) from matches where ${inClub} and dispute_reason is not null)`.as(
-        'disputes',
-      ),
-      sql<number>`(select count(*) from photos where ${inClub} and queued_at is not null)`.as(
-        'photos',
-      ),
-      sql<boolean>`exists (select from memberships where ${inClub} and status = 'active' and user_id is not null and id != ${member.id})`.as(
-        'hasPlayers',
-      ),
-      sql<boolean>`exists (select from competitions where ${inClub} and status != 'draft')`.as(
-        'hasCompetition',
-      ),
-    ])
-    .executeTakeFirstOrThrow();
 }

@@ -1,19 +1,22 @@
 import type { Invite, Page } from '@league/contract';
 import type { Selectable } from 'kysely';
 import type { ClubContext, Context } from '../../context.ts';
-import { pageThrough, type PageQuery } from '../../db/page.ts';
+import { preparePage, type PageQuery } from '../../db/page.ts';
 import type { InviteTables } from './tables.ts';
 
 type InviteRow = Selectable<InviteTables['invites']>;
 
-export async function listInvites(ctx: ClubContext, query: PageQuery): Promise<Page<Invite>> {
-  const invites = ctx.db
+const invitesPage = preparePage(({ db, club }) =>
+  db
     .selectFrom('invites')
     .selectAll()
-    .where('clubId', '=', ctx.club.id)
+    .where('clubId', '=', club.id)
     .orderBy('createdAt', 'desc')
-    .orderBy('id');
-  const { items, next } = await pageThrough(invites, query);
+    .orderBy('id'),
+);
+
+export async function listInvites(ctx: ClubContext, query: PageQuery): Promise<Page<Invite>> {
+  const { items, next } = await invitesPage(ctx, query);
   return { items: items.map((row) => presentInvite(ctx, row)), next };
 }
 

@@ -14,6 +14,8 @@ import {
 } from '@league/rules';
 import { sql } from 'kysely';
 import type { ClubContext } from '../../context.ts';
+import { prepareInClub } from '../../db/prepare.ts';
+import type { Slot } from '../../db/slot.ts';
 import type { CompetitionRow } from '../competitions/tables.ts';
 import { COMPETITION_BRIEF } from '../matches/present.ts';
 import { inDays } from './deadlines.ts';
@@ -32,14 +34,13 @@ const LAST_MET_ON = sql<Day | null>`case when c.rematch_days > 0 then (
     and m.players @> (select mine.member_ids || member_ids from entrants where id = near.id)
 ) end`.as('metOn');
 
-/** The viewer's place on each live ladder that they are on, or on just one. */
-export async function loadFootholds(ctx: ClubContext, competitionId?: string): Promise<Foothold[]> {
-  const nearby = ctx.db
+const selectNearbyRungs = prepareInClub((scope, competitionId: Slot<string | undefined>) =>
+  scope.db
     .selectFrom('entrantMembers as em')
     .innerJoin('competitions as c', 'c.id', 'em.competitionId')
     .innerJoin('entrants as mine', 'mine.id', 'em.entrantId')
     .crossJoinLateral(
-      clubRungs(ctx)
+      clubRungs(scope)
         .where(sql<boolean>`e.competition_id = c.id`)
         .where(sql<boolean>`e.rung between mine.rung - c.reach and mine.rung`)
         // Never reached. It keeps PostgreSQL from reading the whole ladder as a join.
@@ -48,19 +49,22 @@ export async function loadFootholds(ctx: ClubContext, competitionId?: string): P
     )
     .selectAll('near')
     .select(['c.startDate', COMPETITION_BRIEF, RULES, LAST_MET_ON])
-    .where('em.memberId', '=', ctx.member.id)
-    .where('c.clubId', '=', ctx.club.id)
+    .where('em.memberId', '=', scope.member.id)
+    .where('c.clubId', '=', scope.club.id)
     .where(sql<boolean>`c.type = 'ladder' and c.status = 'live'`)
+    .where(sql<boolean>`c.id = coalesce(${competitionId}, c.id)`)
     .orderBy('c.name')
-    .orderBy('near.rung', 'desc');
-  const rows = await (competitionId ? nearby.where('c.id', '=', competitionId) : nearby).execute();
+    .orderBy('near.rung', 'desc'),
+);
 
-  const today = dayIn(ctx.club.timeZone, ctx.now);
+/** The viewer's place on each live ladder that they are on, or on just one. */
+export async function loadFootholds(ctx: ClubContext, competitionId?: string): Promise<Foothold[]> {
+  const rows = await selectNearbyRungs(ctx, competitionId);
   const rungs = rows.map(({ competition, startDate, rules, metOn, ...rung }) => ({
     competition,
     startDate,
     rules,
-    wait: metOn ? daysUntilRematch(rules, metOn, today) : 0,
+    wait: metOn ? daysUntilRematch(rules, metOn, dayIn(ctx.club.timeZone, ctx.now)) : 0,
     rung,
   }));
   const ladders = Map.groupBy(rungs, ({ competition }) => competition.id);

@@ -1,11 +1,20 @@
-import { Refusal, type api, type Reply } from '@league/contract';
+import type { api, Reply } from '@league/contract';
 import { sql } from 'kysely';
 import type { ClubContext } from '../../context.ts';
-import { pageThrough, type PageQuery } from '../../db/page.ts';
+import { preparePage, type PageQuery } from '../../db/page.ts';
+import { found, prepareInClub } from '../../db/prepare.ts';
+import type { Slot } from '../../db/slot.ts';
 import { getCompetition } from '../competitions/queries.ts';
-import { clubMatches, pageOfMatches } from '../matches/present.ts';
+import { clubMatches, presentMatches } from '../matches/present.ts';
 import { loadFootholds } from './footholds.ts';
 import { clubRungs } from './rungs.ts';
+
+const rungsBelow = preparePage((scope, competitionId: Slot<string>, rung: Slot<number>) =>
+  clubRungs(scope)
+    .where('e.competitionId', '=', competitionId)
+    .where('e.rung', '>', rung)
+    .orderBy('e.rung'),
+);
 
 /** The cursor is the last rung seen, so a page far down costs the same as the first. */
 export async function listRungs(
@@ -13,33 +22,35 @@ export async function listRungs(
   competitionId: string,
   { cursor }: PageQuery,
 ): Promise<Reply<typeof api.listRungs>> {
-  const below = clubRungs(ctx)
-    .where('e.competitionId', '=', competitionId)
-    .where('e.rung', '>', Number(cursor ?? 0))
-    .orderBy('e.rung');
-  const { items, next } = await pageThrough(below, {});
+  const { items, next } = await rungsBelow(ctx, {}, competitionId, Number(cursor ?? 0));
   const [foothold = null] = cursor ? [] : await loadFootholds(ctx, competitionId);
   return { items, next: next && String(items.at(-1)?.rung), foothold };
 }
+
+const selectRung = prepareInClub((scope, entrantId: Slot<string>) =>
+  clubRungs(scope).select('e.competitionId').where('e.id', '=', entrantId),
+);
+
+const matchesOfEntrant = preparePage(
+  (scope, competitionId: Slot<string>, memberIds: Slot<string[]>) =>
+    clubMatches(scope)
+      .where('m.competitionId', '=', competitionId)
+      .where(sql<boolean>`m.players @> ${memberIds}`)
+      .where('m.status', '!=', 'void')
+      .orderBy('m.playedOn', 'desc')
+      .orderBy('m.confirmedAt', 'desc')
+      .orderBy('m.id'),
+);
 
 export async function getRung(
   ctx: ClubContext,
   entrantId: string,
   query: PageQuery,
 ): Promise<Reply<typeof api.getRung>> {
-  const { competitionId, ...rung } = await clubRungs(ctx)
-    .select('e.competitionId')
-    .where('e.id', '=', entrantId)
-    .executeTakeFirstOrThrow(Refusal.notFound);
-  const theirs = clubMatches(ctx)
-    .where('m.competitionId', '=', competitionId)
-    .where(sql<boolean>`m.players @> ${rung.members.map(({ id }) => id)}`)
-    .where('m.status', '!=', 'void')
-    .orderBy('m.playedOn', 'desc')
-    .orderBy('m.confirmedAt', 'desc')
-    .orderBy('m.id');
+  const { competitionId, ...rung } = found(await selectRung(ctx, entrantId));
+  const memberIds = rung.members.map(({ id }) => id);
   return {
-    ...(await pageOfMatches(ctx, theirs, query)),
+    ...presentMatches(ctx, await matchesOfEntrant(ctx, query, competitionId, memberIds)),
     rung,
     competition: await getCompetition(ctx, competitionId),
   };

@@ -1,20 +1,21 @@
 import { MOVEMENT_DAYS } from '@league/contract';
 import { DAY_MS, later } from '@league/rules';
 import { sql, type NotNull } from 'kysely';
-import type { ClubContext } from '../../context.ts';
+import type { ClubScope } from '../../db/prepare.ts';
+import { derive } from '../../db/slot.ts';
 import { lastDayAway } from '../away/away.ts';
 import { peopleIn } from '../members/people.ts';
 
 /** The rungs of the club's ladders, as `e`, for a caller to narrow and order. A draft has none. */
-export function clubRungs(ctx: ClubContext) {
-  const { db, club, now } = ctx;
-  const recently = later(now, -MOVEMENT_DAYS * DAY_MS);
+export function clubRungs(scope: ClubScope) {
+  const { db, club, now } = scope;
+  const recently = derive(later, now, -MOVEMENT_DAYS * DAY_MS);
   return db
     .selectFrom('entrants as e')
     .select(['e.id', 'e.rung', 'e.points', 'e.played', 'e.won'])
     .select((row) => [
       peopleIn('e.memberIds').as('members'),
-      lastDayAway(ctx, row.ref('e.memberIds')).as('awayUntil'),
+      lastDayAway(scope, row.ref('e.memberIds')).as('awayUntil'),
       sql<number>`case when e.moved_at > ${recently} then e.movement else 0 end`.as('movement'),
       row
         .selectFrom('openChallenges')

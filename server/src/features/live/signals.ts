@@ -1,6 +1,8 @@
 import type { Change } from '@league/contract';
 import { sql } from 'kysely';
 import type { Context } from '../../context.ts';
+import { prepare } from '../../db/prepare.ts';
+import type { Slot } from '../../db/slot.ts';
 
 export const CHANNEL = 'league_signals';
 
@@ -16,6 +18,8 @@ export function endStreamsOf(ctx: Context, id: string): Promise<void> {
   return send(ctx, { endStreamsOf: id });
 }
 
-async function send({ db }: Context, signal: Signal): Promise<void> {
-  await sql`select pg_notify(${CHANNEL}, ${JSON.stringify(signal)})`.execute(db);
+const notify = prepare((_, payload: Slot<string>) => sql`select pg_notify(${CHANNEL}, ${payload})`);
+
+async function send(ctx: Context, signal: Signal): Promise<void> {
+  await notify(ctx, JSON.stringify(signal));
 }

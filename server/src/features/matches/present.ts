@@ -2,7 +2,7 @@ import { isNight } from '@league/contract';
 import type { CompetitionBrief, CompetitionStatus, Match, Page } from '@league/contract';
 import { sql } from 'kysely';
 import type { ClubContext } from '../../context.ts';
-import { pageThrough, type PageQuery } from '../../db/page.ts';
+import type { ClubScope } from '../../db/prepare.ts';
 import { presentArrangement } from '../arranging/present.ts';
 import { presentChallenge } from '../ladders/abilities.ts';
 import { peopleIn } from '../members/people.ts';
@@ -16,7 +16,7 @@ export const COMPETITION_BRIEF = sql<CompetitionBrief>`json_build_object(
 )`.as('competition');
 
 /** The club's matches, as `m` with their competition as `c`, for a caller to narrow and order. */
-export function clubMatches({ db, club }: ClubContext) {
+export function clubMatches({ db, club }: ClubScope) {
   return db
     .selectFrom('matches as m')
     .innerJoin('competitions as c', 'c.id', 'm.competitionId')
@@ -27,7 +27,6 @@ export function clubMatches({ db, club }: ClubContext) {
     .where('m.clubId', '=', club.id);
 }
 
-type MatchQuery = ReturnType<typeof clubMatches>;
 type StoredMatch = Omit<Match, 'mySide' | 'can' | 'challenge' | 'arrangement'> &
   Pick<MatchRow, 'walkoverFrom' | 'proposal'> & { competitionStatus: CompetitionStatus };
 
@@ -59,11 +58,6 @@ export function presentMatch(
   };
 }
 
-export async function pageOfMatches(
-  ctx: ClubContext,
-  ordered: MatchQuery,
-  query: PageQuery,
-): Promise<Page<Match>> {
-  const { items, next } = await pageThrough(ordered, query);
+export function presentMatches(ctx: ClubContext, { items, next }: Page<StoredMatch>): Page<Match> {
   return { items: items.map((row) => presentMatch(ctx, row)), next };
 }

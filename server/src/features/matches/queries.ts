@@ -1,39 +1,41 @@
-import { Refusal, type Match, type MatchEvent, type Page } from '@league/contract';
+import type { Match, Page } from '@league/contract';
 import type { ClubContext } from '../../context.ts';
-import type { PageQuery } from '../../db/page.ts';
-import { clubMatches, pageOfMatches, presentMatch } from './present.ts';
+import { preparePage, type PageQuery } from '../../db/page.ts';
+import { found, prepare, prepareInClub, type ClubScope } from '../../db/prepare.ts';
+import type { Slot } from '../../db/slot.ts';
+import { clubMatches, presentMatch, presentMatches } from './present.ts';
+
+const selectMatch = prepareInClub((scope, id: Slot<string>) =>
+  clubMatches(scope).where('m.id', '=', id),
+);
 
 export async function getMatch(ctx: ClubContext, id: string): Promise<Match> {
-  return presentMatch(
-    ctx,
-    await clubMatches(ctx).where('m.id', '=', id).executeTakeFirstOrThrow(Refusal.notFound),
-  );
+  return presentMatch(ctx, found(await selectMatch(ctx, id)));
 }
 
-export function listMatchEvents({ db }: ClubContext, matchId: string): Promise<MatchEvent[]> {
-  return db
+export const listMatchEvents = prepare(({ db }, matchId: Slot<string>) =>
+  db
     .selectFrom('matchEvents as e')
     .leftJoin('memberships as actor', 'actor.id', 'e.actorId')
     .select(['e.id', 'e.kind', 'e.result', 'e.at', 'actor.name as actorName'])
     .where('e.matchId', '=', matchId)
-    .orderBy('e.position')
-    .execute();
-}
+    .orderBy('e.position'),
+);
 
-export function listHistory(
+const historyPage = preparePage((scope, competitionId: Slot<string>) =>
+  confirmedLatestFirst(scope).where('m.competitionId', '=', competitionId),
+);
+
+export async function listHistory(
   ctx: ClubContext,
   competitionId: string,
   query: PageQuery,
 ): Promise<Page<Match>> {
-  return pageOfMatches(
-    ctx,
-    confirmedLatestFirst(ctx).where('m.competitionId', '=', competitionId),
-    query,
-  );
+  return presentMatches(ctx, await historyPage(ctx, query, competitionId));
 }
 
-export function confirmedLatestFirst(ctx: ClubContext): ReturnType<typeof clubMatches> {
-  return clubMatches(ctx)
+export function confirmedLatestFirst(scope: ClubScope): ReturnType<typeof clubMatches> {
+  return clubMatches(scope)
     .where('m.result', 'is not', null)
     .where('m.confirmedAt', 'is not', null)
     .orderBy('m.playedOn', 'desc')
@@ -41,10 +43,13 @@ export function confirmedLatestFirst(ctx: ClubContext): ReturnType<typeof clubMa
     .orderBy('m.id');
 }
 
-export function listDisputes(ctx: ClubContext, query: PageQuery): Promise<Page<Match>> {
-  const disputed = clubMatches(ctx)
+const disputesPage = preparePage((scope) =>
+  clubMatches(scope)
     .where('m.disputeReason', 'is not', null)
     .orderBy('m.updatedAt')
-    .orderBy('m.id');
-  return pageOfMatches(ctx, disputed, query);
+    .orderBy('m.id'),
+);
+
+export async function listDisputes(ctx: ClubContext, query: PageQuery): Promise<Page<Match>> {
+  return presentMatches(ctx, await disputesPage(ctx, query));
 }

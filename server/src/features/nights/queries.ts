@@ -3,6 +3,8 @@ import type { Night, NightRound, Person } from '@league/contract';
 import { HOUR_MS, later, suitsTurnout, withAverages } from '@league/rules';
 import { sql, type RawBuilder } from 'kysely';
 import type { ClubContext } from '../../context.ts';
+import { prepareInClub } from '../../db/prepare.ts';
+import { derive } from '../../db/slot.ts';
 import { getCompetition } from '../competitions/queries.ts';
 import { clubMatches, presentMatch } from '../matches/present.ts';
 import { getTable } from '../standings/queries.ts';
@@ -59,14 +61,12 @@ export async function getNight(ctx: ClubContext, id: string): Promise<Night> {
   return { ...night, canRedraw: canRedraw(night) };
 }
 
-/** Nights that are on or just over: those that the viewer is in, or all of them for an admin. */
-export async function listCurrentNights(ctx: ClubContext): Promise<Night[]> {
-  const { db, club, member, now } = ctx;
-  const since = later(now, -NIGHT_IDLE_HOURS * HOUR_MS);
+const selectCurrentNights = prepareInClub(({ db, club, member, now }) => {
+  const since = derive(later, now, -NIGHT_IDLE_HOURS * HOUR_MS);
   const isEntered = sql<boolean>`exists (
     select from entrant_members where member_id = ${member.id} and competition_id = c.id
   )`;
-  const current = await db
+  return db
     .selectFrom('competitions as c')
     .select('c.id')
     .where('c.clubId', '=', club.id)
@@ -75,8 +75,12 @@ export async function listCurrentNights(ctx: ClubContext): Promise<Night[]> {
     .$if(member.role !== 'admin', (nights) => nights.where(isEntered))
     .orderBy('c.finishedAt', 'desc')
     .orderBy('c.createdAt', 'desc')
-    .limit(sql.lit(NIGHTS_ON_HOME))
-    .execute();
+    .limit(sql.lit(NIGHTS_ON_HOME));
+});
+
+/** Nights that are on or just over: those that the viewer is in, or all of them for an admin. */
+export async function listCurrentNights(ctx: ClubContext): Promise<Night[]> {
+  const current = await selectCurrentNights(ctx);
   return Promise.all(current.map(({ id }) => getNight(ctx, id)));
 }
 

@@ -1,5 +1,6 @@
 import { DAY_MS, later, type Sport } from '@league/rules';
 import { sql, type RawBuilder } from 'kysely';
+import { derive, type Given } from '../../db/slot.ts';
 
 /** `club-{id}` or `club-{id}-{sport}`. Who is in one is never stored, so it can't go stale. */
 export type Group = `club-${string}`;
@@ -25,16 +26,16 @@ export function isInGroups(
   ))`;
 }
 
-export function currentSportsOf(memberId: string, now: Date): RawBuilder<Sport[]> {
+export function currentSportsOf(memberId: Given<string>, now: Given<Date>): RawBuilder<Sport[]> {
   return sql`array(select sport from ${currentEntries(now)} as entry where member_id = ${memberId})`;
 }
 
 /** Who plays which sport, by their live and lately finished competitions. */
-function currentEntries(now: Date): RawBuilder<unknown> {
+function currentEntries(now: Given<Date>): RawBuilder<unknown> {
   return sql`(
     select c.club_id, c.sport, em.member_id from competitions c
     join entrants e on e.competition_id = c.id and not e.withdrawn
     join entrant_members em on em.entrant_id = e.id
-    where c.status = 'live' or c.finished_at > ${later(now, -AFTER_FINISH_MS)}
+    where c.status = 'live' or c.finished_at > ${derive(later, now, -AFTER_FINISH_MS)}
   )`;
 }

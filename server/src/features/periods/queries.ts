@@ -4,6 +4,8 @@ import { dayIn } from '@league/rules';
 import { sql, type RawBuilder } from 'kysely';
 import type { ClubContext } from '../../context.ts';
 import { pageThrough, type PageQuery } from '../../db/page.ts';
+import type { ClubScope } from '../../db/prepare.ts';
+import { derive } from '../../db/slot.ts';
 import { peopleIn } from '../members/people.ts';
 
 /** Of the entrant aliased `e`. In a box where nothing was played, all are first and none won. */
@@ -68,7 +70,7 @@ export function getLooseEnds(
 }
 
 /** Periods that have ended and won't roll over, and proposed ones that have yet to start. */
-export function periodTasks({ club, now }: ClubContext): RawBuilder<PeriodTask[]> {
+export function periodTasks({ club, now }: ClubScope): RawBuilder<PeriodTask[]> {
   return sql`to_json(array(
     select json_build_object(
       'id', id, 'name', name, 'step', case status when 'draft' then 'start' else 'close' end
@@ -76,7 +78,7 @@ export function periodTasks({ club, now }: ClubContext): RawBuilder<PeriodTask[]
     from competitions
     where club_id = ${club.id} and type = 'box' and (
       (status = 'draft' and period > 1)
-      or (status = 'live' and not rolls_over and end_date < ${dayIn(club.timeZone, now)})
+      or (status = 'live' and not rolls_over and end_date < ${derive(dayIn, club.timeZone, now)})
     )
     order by name, id
     limit ${sql.lit(LIMITS.pageSize)}

@@ -1,7 +1,7 @@
-import { Refusal, type Page, type PhotoToReview, type ReportReason } from '@league/contract';
+import { Refusal, type ReportReason } from '@league/contract';
 import { sql } from 'kysely';
 import type { ClubContext } from '../../context.ts';
-import { pageThrough, type PageQuery } from '../../db/page.ts';
+import { preparePage } from '../../db/page.ts';
 import { publishChange } from '../live/signals.ts';
 import { lockPhoto } from './lock.ts';
 import { clubPhotos } from './present.ts';
@@ -13,17 +13,13 @@ const REPORTED_AS = sql<ReportReason[]>`array(
   select distinct reason from photo_reports where photo_id = p.id and not settled order by reason
 )`.as('reportedAs');
 
-export function listPhotosToReview(
-  ctx: ClubContext,
-  query: PageQuery,
-): Promise<Page<PhotoToReview>> {
-  const queue = clubPhotos(ctx)
+export const listPhotosToReview = preparePage((scope) =>
+  clubPhotos(scope)
     .select(REPORTED_AS)
     .where('p.queuedAt', 'is not', null)
     .orderBy('p.queuedAt')
-    .orderBy('p.id');
-  return pageThrough(queue, query);
-}
+    .orderBy('p.id'),
+);
 
 export async function approvePhoto(ctx: ClubContext, id: string): Promise<void> {
   const { db, club } = ctx;

@@ -1,9 +1,9 @@
 import type { Person, Photo } from '@league/contract';
 import { sql } from 'kysely';
-import type { ClubContext } from '../../context.ts';
+import type { ClubScope } from '../../db/prepare.ts';
 
 /** The club's photos as the viewer sees them, as `p`, for a caller to narrow and order. */
-export function clubPhotos({ db, club, member }: ClubContext) {
+export function clubPhotos({ db, club, member }: ClubScope) {
   const isAnothers = sql`p.uploader_id != ${member.id}`;
   return db
     .selectFrom('photos as p')

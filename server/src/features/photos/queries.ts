@@ -1,15 +1,17 @@
-import { LIMITS, Refusal, type api, type Page, type Photo, type Reply } from '@league/contract';
+import { LIMITS, Refusal, type api, type Photo, type Reply } from '@league/contract';
 import { sql } from 'kysely';
 import type { ClubContext } from '../../context.ts';
-import { pageThrough, type PageQuery } from '../../db/page.ts';
+import { preparePage } from '../../db/page.ts';
+import { found, prepareInClub, type ClubScope } from '../../db/prepare.ts';
+import type { Slot } from '../../db/slot.ts';
 import { listHiddenMembers } from './hiding.ts';
 import { clubPhotos } from './present.ts';
 import { whyNoMatchPhoto } from './upload.ts';
 
 /** Newest first, and without what the viewer has hidden or reported. */
-function wantedPhotos(ctx: ClubContext) {
-  const viewerId = ctx.member.id;
-  return clubPhotos(ctx)
+function wantedPhotos(scope: ClubScope) {
+  const viewerId = scope.member.id;
+  return clubPhotos(scope)
     .where(
       sql<boolean>`not exists (select from hidden_members where viewer_id = ${viewerId} and member_id = p.uploader_id)`,
     )
@@ -20,20 +22,23 @@ function wantedPhotos(ctx: ClubContext) {
     .orderBy('p.id');
 }
 
-export function listClubPhotos(ctx: ClubContext, query: PageQuery): Promise<Page<Photo>> {
-  return pageThrough(wantedPhotos(ctx).where('p.status', '=', 'approved'), query);
-}
+export const listClubPhotos = preparePage((scope) =>
+  wantedPhotos(scope).where('p.status', '=', 'approved'),
+);
+
+const selectMatchPhotos = prepareInClub((scope, matchId: Slot<string>) =>
+  wantedPhotos(scope)
+    .where('p.matchId', '=', matchId)
+    .where('p.status', '!=', 'removed')
+    .where((is) => is('p.status', '=', 'approved').or('p.uploaderId', '=', scope.member.id))
+    .limit(sql.lit(LIMITS.pageSize)),
+);
 
 export async function listMatchPhotos(
   ctx: ClubContext,
   matchId: string,
 ): Promise<Reply<typeof api.listMatchPhotos>> {
-  const photos = await wantedPhotos(ctx)
-    .where('p.matchId', '=', matchId)
-    .where('p.status', '!=', 'removed')
-    .where((is) => is('p.status', '=', 'approved').or('p.uploaderId', '=', ctx.member.id))
-    .limit(sql.lit(LIMITS.pageSize))
-    .execute();
+  const photos = await selectMatchPhotos(ctx, matchId);
   return { photos, canAdd: !(await whyNoMatchPhoto(ctx, matchId)) };
 }
 
@@ -59,18 +64,18 @@ export async function getPhotoSettings(
   return { profilePhotos, hiddenMembers: await listHiddenMembers(ctx) };
 }
 
-/** A photo that the viewer may not see gets the same answer as one that doesn't exist. */
-export async function findVisibleFile(
-  { db, club, member }: ClubContext,
-  id: string,
-): Promise<string> {
-  const { status, uploaderId, storageKey } = await db
+const selectFile = prepareInClub(({ db, club }, id: Slot<string>) =>
+  db
     .selectFrom('photos')
     .select(['status', 'uploaderId', 'storageKey'])
     .where('clubId', '=', club.id)
-    .where('id', '=', id)
-    .executeTakeFirstOrThrow(Refusal.notFound);
-  const mayPreview = uploaderId === member.id || member.role === 'admin';
+    .where('id', '=', id),
+);
+
+/** A photo that the viewer may not see gets the same answer as one that doesn't exist. */
+export async function findVisibleFile(ctx: ClubContext, id: string): Promise<string> {
+  const { status, uploaderId, storageKey } = found(await selectFile(ctx, id));
+  const mayPreview = uploaderId === ctx.member.id || ctx.member.role === 'admin';
   if (status === 'approved' || (status === 'pending' && mayPreview)) return storageKey;
   throw Refusal.notFound();
 }

@@ -1,9 +1,10 @@
-import { Refusal } from '@league/contract';
 import type { Match, Page, PlayerProfile, SportRecord } from '@league/contract';
 import { sql, type RawBuilder } from 'kysely';
 import type { ClubContext } from '../../context.ts';
-import type { PageQuery } from '../../db/page.ts';
-import { pageOfMatches } from '../matches/present.ts';
+import { preparePage, type PageQuery } from '../../db/page.ts';
+import { found, prepareInClub } from '../../db/prepare.ts';
+import type { Slot } from '../../db/slot.ts';
+import { presentMatches } from '../matches/present.ts';
 import { confirmedLatestFirst } from '../matches/queries.ts';
 
 const STANDING = sql<PlayerProfile['standing']>`case
@@ -12,11 +13,11 @@ const STANDING = sql<PlayerProfile['standing']>`case
 end`;
 
 /** Of the match aliased `m`. */
-function isPlayedBy(memberId: string): RawBuilder<boolean> {
+function isPlayedBy(memberId: Slot<string>): RawBuilder<boolean> {
   return sql`m.players @> array[${memberId}::uuid]`;
 }
 
-function sportsOf(memberId: string): RawBuilder<SportRecord[]> {
+function sportsOf(memberId: Slot<string>): RawBuilder<SportRecord[]> {
   return sql`to_json(array(
     select json_build_object(
       'sport', sport, 'played', count(match_id),
@@ -36,9 +37,8 @@ function sportsOf(memberId: string): RawBuilder<SportRecord[]> {
   ))`;
 }
 
-/** Someone who only ever asked to join is known to admins alone, and has no page. */
-export function getPlayer({ db, club }: ClubContext, id: string): Promise<PlayerProfile> {
-  return db
+const selectPlayer = prepareInClub(({ db, club }, id: Slot<string>) =>
+  db
     .selectFrom('memberships as p')
     .select(['p.id', 'p.name', 'p.photoUrl', STANDING.as('standing'), sportsOf(id).as('sports')])
     .where('p.clubId', '=', club.id)
@@ -46,14 +46,22 @@ export function getPlayer({ db, club }: ClubContext, id: string): Promise<Player
     .where(
       sql<boolean>`(p.status = 'active' or (select count(*) from matches m where ${isPlayedBy(id)}) > 0
         or exists (select from entrant_members where member_id = ${id}))`,
-    )
-    .executeTakeFirstOrThrow(Refusal.notFound);
+    ),
+);
+
+/** Someone who only ever asked to join is known to admins alone, and has no page. */
+export async function getPlayer(ctx: ClubContext, id: string): Promise<PlayerProfile> {
+  return found(await selectPlayer(ctx, id));
 }
 
-export function listPlayerMatches(
+const playerMatchesPage = preparePage((scope, id: Slot<string>) =>
+  confirmedLatestFirst(scope).where(isPlayedBy(id)),
+);
+
+export async function listPlayerMatches(
   ctx: ClubContext,
   id: string,
   query: PageQuery,
 ): Promise<Page<Match>> {
-  return pageOfMatches(ctx, confirmedLatestFirst(ctx).where(isPlayedBy(id)), query);
+  return presentMatches(ctx, await playerMatchesPage(ctx, query, id));
 }

@@ -2,6 +2,8 @@ import type { Person, RatingTrend, SportForm } from '@league/contract';
 import { formOf, ratingOf, type Appearance, type Sport } from '@league/rules';
 import { sql } from 'kysely';
 import type { ClubContext } from '../../context.ts';
+import { prepareInClub } from '../../db/prepare.ts';
+import type { Slot } from '../../db/slot.ts';
 import { peopleIn } from '../members/people.ts';
 import { presentRating } from './matchRatings.ts';
 import type { StepRow } from './tables.ts';
@@ -41,8 +43,8 @@ function trendOf(played: Played[]): RatingTrend | null {
   };
 }
 
-async function listPlayed({ db, club }: ClubContext, id: string): Promise<Played[]> {
-  const { rows } = await sql<Played>`
+const listPlayed = prepareInClub(
+  ({ club }, id: Slot<string>) => sql<Played>`
     select c.sport, own.opponent_ids, own.partner_ids[1] as partner_id,
       ${peopleIn('own.partnerIds')} as partners,
       case m.result ->> 'winner' = own.side when true then 'won' when false then 'lost' else 'drawn' end
@@ -61,6 +63,5 @@ async function listPlayed({ db, club }: ClubContext, id: string): Promise<Played
       and (select shows_ratings from clubs where id = ${club.id})
     where m.players @> array[${id}::uuid] and m.status = 'confirmed'
     order by m.played_on, s.entry_order, case when s.match_id is null then m.confirmed_at end, m.id
-  `.execute(db);
-  return rows;
-}
+  `,
+);
