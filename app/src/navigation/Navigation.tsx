@@ -11,6 +11,7 @@ import { PictureAccessProvider } from '../features/photos/PictureAccessProvider'
 import { PhotoQueueProvider } from '../features/photos/queue/PhotoQueueProvider';
 import { column, NotLoaded, space, useIsDark, useTheme } from '../ui';
 import { RootStack } from './RootStack';
+import { stageOf } from './useStage';
 
 const Navigator = createStaticNavigation(RootStack);
 
@@ -36,6 +37,7 @@ export function Navigation(): ReactNode {
     memberships.find(({ club }) => club.id === clubId) ??
     memberships.find(({ status }) => status === 'active') ??
     memberships[0];
+  const hasTabs = stageOf(isSignedIn, current) === 'inClub';
   return (
     <CurrentMembershipContext value={current}>
       <PictureAccessProvider>
@@ -51,7 +53,8 @@ export function Navigation(): ReactNode {
               prefixes: ['racketleague://'],
               // An invite has to outlast signing up, so `holdInviteLinks` takes those.
               filter: (url) => !codeIn(url),
-              config: { initialRouteName: 'Tabs' },
+              // A link is ignored if the screen that goes under it is out of reach.
+              config: { initialRouteName: hasTabs ? 'Tabs' : undefined },
             }}
             documentTitle={{ formatter: () => current?.club.name ?? 'Racket League' }}
           />

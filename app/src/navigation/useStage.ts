@@ -1,4 +1,4 @@
-import { isSubscribed } from '@league/contract';
+import { isSubscribed, type Membership } from '@league/contract';
 import { useSession } from '../features/accounts/useSession';
 import { useCurrentMembership } from '../features/clubs/currentClub';
 
@@ -7,7 +7,10 @@ export type Stage = 'signedOut' | 'noClub' | 'applying' | 'unsubscribed' | 'inCl
 
 export function useStage(): Stage {
   const isSignedIn = useSession(({ token }) => token !== null);
-  const membership = useCurrentMembership();
+  return stageOf(isSignedIn, useCurrentMembership());
+}
+
+export function stageOf(isSignedIn: boolean, membership: Membership | undefined): Stage {
   if (!isSignedIn) return 'signedOut';
   if (!membership) return 'noClub';
   if (membership.status !== 'active') return 'applying';

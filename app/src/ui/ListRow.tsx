@@ -41,9 +41,15 @@ export function ListRow({
   danger,
   onPress,
 }: Props): ReactNode {
+  // Large text needs the room that the icons take.
+  const hasIcons = PixelRatio.getFontScale() < 1.5;
   const content = (
     <Row>
-      {glyph ? <Icon glyph={glyph} colour={danger ? 'danger' : 'accent'} size={22} /> : leading}
+      {glyph && hasIcons ? (
+        <Icon glyph={glyph} colour={danger ? 'danger' : 'accent'} size={22} />
+      ) : (
+        leading
+      )}
       <Stack gap="none" fill>
         <Text variant="strong" colour={danger ? 'danger' : 'text'}>
           {title}
@@ -55,7 +61,7 @@ export function ListRow({
         ) : null}
       </Stack>
       {count ? <Badge tone="warning" label={String(count)} /> : null}
-      {onPress && !actions && <Icon glyph={ChevronRight} colour="outline" />}
+      {onPress && !actions && hasIcons && <Icon glyph={ChevronRight} colour="outline" />}
     </Row>
   );
   const label = [title, detail, count && `${count} waiting`].filter(Boolean).join(', ');

@@ -2,6 +2,7 @@ import type { Page } from '@league/contract';
 import { FlashList } from '@shopify/flash-list';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { JoinedContext } from './Card';
 import { useReportFetchTime } from './fetchTimes';
 import { Stack } from './layout';
 import { KEYBOARD_SCROLLING } from './ScreenScroll';
@@ -21,6 +22,8 @@ interface Props<Item> {
   renderItem: (item: Item, previous: Item | undefined) => ReactElement;
   empty: EmptyProps;
   header?: ReactNode;
+  /** Each item is a `RowGroup`, and together they read as one card. */
+  joined?: boolean;
 }
 
 /** A list of any length, which fetches as it is scrolled. Put it in a `Screen` that is `fixed`. */
@@ -29,6 +32,7 @@ export function PagedList<Item extends { id: string }>({
   renderItem,
   empty,
   header,
+  joined,
 }: Props<Item>): ReactNode {
   const items = useMemo(() => itemsOf(read.data), [read.data]);
   useReportFetchTime(read.dataUpdatedAt);
@@ -39,9 +43,12 @@ export function PagedList<Item extends { id: string }>({
         {...usePullToRefresh()}
         data={items}
         keyExtractor={({ id }) => id}
-        renderItem={({ item, index }) => (
-          <View style={styles.item}>{renderItem(item, items[index - 1])}</View>
-        )}
+        renderItem={({ item, index }) => {
+          const row = renderItem(item, items[index - 1]);
+          if (!joined) return <View style={styles.item}>{row}</View>;
+          const neighbours = { above: index > 0, below: index < items.length - 1 };
+          return <JoinedContext value={neighbours}>{row}</JoinedContext>;
+        }}
         ListHeaderComponent={header ? <Stack style={styles.header}>{header}</Stack> : null}
         ListEmptyComponent={read.data ? <Empty {...empty} /> : <NotLoaded read={read} />}
         ListFooterComponent={

@@ -25,6 +25,8 @@ export function Text({
   const color = useTheme()[colour];
   return (
     <NativeText
+      // Small words double in size. Large ones need less, and would break across lines.
+      maxFontSizeMultiplier={typeScale[variant].fontSize > 20 ? 1.5 : 2}
       {...rest}
       style={[
         styles.text,
@@ -41,7 +43,7 @@ export function Text({
 
 const styles = StyleSheet.create({
   ...typeScale,
-  text: { flexShrink: 1 },
+  text: { flexShrink: 1, minWidth: 0 },
   centred: { textAlign: 'center' },
   figures: { fontVariant: ['tabular-nums'] },
   fill: { flex: 1 },

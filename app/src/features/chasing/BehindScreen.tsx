@@ -16,6 +16,7 @@ export function BehindScreen(): ReactNode {
   return (
     <Screen title="Who is behind" subtitle="The app reminds them near each deadline" fixed>
       <PagedList
+        joined
         read={players}
         empty={{
           glyph: CircleCheck,

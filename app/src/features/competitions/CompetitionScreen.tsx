@@ -31,7 +31,10 @@ export function CompetitionScreen({ route }: StaticScreenProps<{ id: string }>):
       title={data?.name ?? 'Competition'}
       subtitle={data && dotted(describeKind(data), namePeriod(data))}
       action={
-        data?.canManage ? <ManageButton competition={data} /> : <RulesButton id={route.params.id} />
+        <>
+          <RulesButton id={route.params.id} asIcon={data?.canManage} />
+          {data?.canManage && <ManageButton competition={data} />}
+        </>
       }
       fixed
       footer={

@@ -3,7 +3,6 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { Button, Row } from '../../ui';
 import { GenerateFixturesButton } from '../fixtures/GenerateFixturesButton';
-import { RulesButton } from '../houseRules/RulesButton';
 
 export function CompetitionTools({ competition }: { competition: Competition }): ReactNode {
   const navigation = useNavigation();
@@ -17,7 +16,6 @@ export function CompetitionTools({ competition }: { competition: Competition }):
         label="Edit"
         onPress={() => navigation.navigate('EditCompetition', { id })}
       />
-      <RulesButton {...look} id={id} />
       {status !== 'finished' && (
         <Button
           {...look}

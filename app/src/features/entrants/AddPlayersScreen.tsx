@@ -74,6 +74,7 @@ function AddPlayers({ competition: { id, format } }: { competition: Competition 
     >
       <MemberSearchInput value={search} onChangeText={setSearch} />
       <PagedList
+        joined
         read={members}
         empty={{
           glyph: Users,

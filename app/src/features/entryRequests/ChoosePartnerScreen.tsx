@@ -33,6 +33,7 @@ export function ChoosePartnerScreen({ route }: StaticScreenProps<{ id: string }>
     >
       <MemberSearchInput value={search} onChangeText={setSearch} />
       <PagedList
+        joined
         read={partners}
         empty={{
           glyph: Users,

@@ -44,7 +44,10 @@ export function HomeScreen(): ReactNode {
             {admin && <FirstSteps {...admin} />}
             <CourtCalls nights={nights} />
             <HomeAnnouncements {...announcements} />
-            <UpcomingFixtures fixtures={fixtures} />
+            <UpcomingFixtures
+              fixtures={fixtures}
+              brief={unsettled.some(({ can }) => can.confirm)}
+            />
             <ResultsToConfirm matches={unsettled} />
             <TimesToAgree fixtures={fixtures} />
             {admin && <AdminPrompts summary={admin} />}

@@ -5,15 +5,19 @@ import { Button, Card, RowGroup, Section, Text } from '../../ui';
 import { FixtureRow } from '../fixtures/FixtureRow';
 import { AllFixturesButton } from './AllFixturesButton';
 
-const SHOWN_AT_FIRST = 3;
+interface Props {
+  fixtures: Match[];
+  /** Leaves room on the screen for what comes under it. */
+  brief: boolean;
+}
 
-export function UpcomingFixtures({ fixtures }: { fixtures: Match[] }): ReactNode {
+export function UpcomingFixtures({ fixtures, brief }: Props): ReactNode {
   const [isUnfolded, setUnfolded] = useState(false);
   const queued = useResultQueue(({ results }) => results);
   const unplayed = fixtures.filter(
     ({ id }) => !queued.some(({ match, refusal }) => match.id === id && !refusal),
   );
-  const shown = isUnfolded ? unplayed : unplayed.slice(0, SHOWN_AT_FIRST);
+  const shown = isUnfolded ? unplayed : unplayed.slice(0, brief ? 2 : 3);
 
   const unfold = (
     <Button

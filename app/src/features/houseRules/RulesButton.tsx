@@ -1,18 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
+import BookOpen from 'lucide-react-native/icons/book-open';
 import type { ReactNode } from 'react';
-import { Button, type ButtonProps } from '../../ui';
+import { Button, IconButton } from '../../ui';
 
-type Props = Pick<ButtonProps, 'kind' | 'fill'> & { id: string };
-
-export function RulesButton({ id, kind = 'plain', fill }: Props): ReactNode {
+export function RulesButton({ id, asIcon }: { id: string; asIcon?: boolean }): ReactNode {
   const navigation = useNavigation();
-  return (
-    <Button
-      compact
-      kind={kind}
-      fill={fill}
-      label="Rules"
-      onPress={() => navigation.navigate('Rules', { id })}
-    />
+  const button = { label: 'Rules', onPress: () => navigation.navigate('Rules', { id }) };
+  return asIcon ? (
+    <IconButton {...button} glyph={BookOpen} colour="accent" />
+  ) : (
+    <Button {...button} compact kind="plain" />
   );
 }

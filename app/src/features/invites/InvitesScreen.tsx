@@ -53,6 +53,7 @@ export function InvitesScreen(): ReactNode {
       }
     >
       <PagedList
+        joined
         read={invites}
         empty={{
           glyph: QrCode,

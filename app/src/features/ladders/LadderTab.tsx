@@ -35,6 +35,7 @@ export function LadderTab({ competition: { id } }: { competition: Competition })
   return (
     <>
       <PagedList
+        joined
         read={rungs}
         header={aroundMe}
         empty={{

@@ -21,6 +21,9 @@ export function Scoreline({ meeting, score, linked }: Props): ReactNode {
   const concession =
     score.concededBy &&
     `${addressSide(meeting, score.concededBy)} ${isWalkover ? 'gave a walkover' : 'retired'}`;
+  // A share of a total is already there in the large figures.
+  const games = !meeting.competition.pointsTotal && describeGames(score.games, sides[0]);
+  const note = dotted(games, concession, !winner && 'Draw');
 
   return (
     <Stack gap="sm">
@@ -57,9 +60,11 @@ export function Scoreline({ meeting, score, linked }: Props): ReactNode {
           line
         );
       })}
-      <Text variant="small" colour="muted" figures>
-        {dotted(describeGames(score.games, sides[0]), concession, !winner && 'Draw')}
-      </Text>
+      {note ? (
+        <Text variant="small" colour="muted" figures>
+          {note}
+        </Text>
+      ) : null}
     </Stack>
   );
 }

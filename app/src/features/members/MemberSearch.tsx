@@ -23,6 +23,7 @@ export function MemberSearch({ clubId, canChoose = () => true, onChoose }: Props
     <>
       <MemberSearchInput value={search} onChangeText={setSearch} />
       <PagedList
+        joined
         read={members}
         empty={{ glyph: Users, title: 'Nobody of that name', detail: 'Try a part of it.' }}
         renderItem={(member) => (

@@ -66,6 +66,7 @@ export function PlayerPicker({
         </>
       }
       empty={{ glyph: Users, title: 'Nobody of that name', detail: 'Add them as a guest.' }}
+      joined
       renderItem={(person) => (
         <RowGroup>
           <CheckRow

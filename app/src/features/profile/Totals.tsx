@@ -37,4 +37,4 @@ export function Totals({ sports }: { sports: SportRecord[] }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ total: { flexGrow: 1, minWidth: 64, alignItems: 'center' } });
+const styles = StyleSheet.create({ total: { flexGrow: 1, minWidth: 48, alignItems: 'center' } });

@@ -72,7 +72,7 @@ export function ScorePad({ meeting, index, tieBreak, onPick }: Props): ReactNode
                   },
                 ]}
               >
-                <Text variant="label" colour={column === 0 ? 'accent' : 'text'} figures centred>
+                <Text variant="strong" colour={column === 0 ? 'accent' : 'text'} figures centred>
                   {winning}–{losing}
                 </Text>
               </Touchable>

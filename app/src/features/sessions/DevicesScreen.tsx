@@ -19,6 +19,7 @@ export function DevicesScreen(): ReactNode {
       footer={<Button kind="danger" label="Sign out everywhere" onPress={() => setAsking(true)} />}
     >
       <PagedList
+        joined
         read={devices}
         empty={{ glyph: MonitorSmartphone, title: 'No device is signed in' }}
         renderItem={(device) => {
