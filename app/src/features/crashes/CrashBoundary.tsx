@@ -1,4 +1,5 @@
-import { Component, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
 import { useServices } from '../../services';
 
 interface Props {
@@ -8,27 +9,14 @@ interface Props {
 }
 
 /** Reports a crash while drawing, and keeps it from taking the rest of the app down. */
-export function CrashBoundary(props: Props): ReactNode {
-  return <Boundary {...props} onCrash={useServices().ports.crashReporter?.report} />;
-}
-
-interface State {
-  hasCrashed: boolean;
-}
-
-class Boundary extends Component<Props & { onCrash?: (error: unknown) => void }, State> {
-  override state = { hasCrashed: false };
-
-  static getDerivedStateFromError(): State {
-    return { hasCrashed: true };
-  }
-
-  override componentDidCatch(error: unknown): void {
-    this.props.onCrash?.(error);
-  }
-
-  override render(): ReactNode {
-    const { fallback, children } = this.props;
-    return this.state.hasCrashed ? fallback(() => this.setState({ hasCrashed: false })) : children;
-  }
+export function CrashBoundary({ fallback, children }: Props): ReactNode {
+  const { crashReporter } = useServices().ports;
+  return (
+    <ErrorBoundary
+      fallbackRender={({ resetErrorBoundary }) => fallback(resetErrorBoundary)}
+      onError={(error) => crashReporter?.report(error)}
+    >
+      {children}
+    </ErrorBoundary>
+  );
 }
