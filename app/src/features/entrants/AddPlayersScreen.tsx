@@ -1,14 +1,14 @@
 import { api, nameSide, type Competition } from '@league/contract';
 import type { StaticScreenProps } from '@react-navigation/native';
 import Users from 'lucide-react-native/icons/users';
-import { useDeferredValue, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { usePagedRead, useWrite } from '../../api';
 import { Button, count, itemsOf, NotLoaded, PagedList, Screen, useGoBack } from '../../ui';
 import { useClub } from '../clubs/currentClub';
 import { useCompetition } from '../competitions/useCompetition';
-import { MemberSearchInput } from '../members/MemberSearchInput';
-import { PickRow } from './PickRow';
-import { withEveryone, withToggled, type Picks } from './picks';
+import { PickRow } from '../members/PickRow';
+import { useSearchBox } from '../members/useSearchBox';
+import { describePairing, pickOf, withEveryone, withToggled, type Picks } from './picks';
 import { SelectAllButton } from './SelectAllButton';
 
 const TITLE = 'Add players';
@@ -25,11 +25,11 @@ export function AddPlayersScreen({ route }: StaticScreenProps<{ id: string }>): 
 
 function AddPlayers({ competition: { id, format } }: { competition: Competition }): ReactNode {
   const club = useClub();
-  const [search, setSearch] = useState('');
+  const { search, searchBox } = useSearchBox();
   const [picks, setPicks] = useState<Picks>([]);
   const members = usePagedRead(api.listMembers, {
     id: club.id,
-    query: { notInCompetition: id, search: useDeferredValue(search) },
+    query: { notInCompetition: id, search },
   });
   const add = useWrite(api.addEntrants, useGoBack());
 
@@ -72,7 +72,7 @@ function AddPlayers({ competition: { id, format } }: { competition: Competition 
         />
       }
     >
-      <MemberSearchInput value={search} onChangeText={setSearch} />
+      {searchBox}
       <PagedList
         joined
         read={members}
@@ -84,8 +84,8 @@ function AddPlayers({ competition: { id, format } }: { competition: Competition 
         renderItem={(person) => (
           <PickRow
             person={person}
-            picks={picks}
-            inPairs={inPairs}
+            detail={inPairs ? describePairing(picks, person) : undefined}
+            checked={pickOf(picks, person) !== undefined}
             onPress={() => setPicks(withToggled(picks, person, size))}
           />
         )}

@@ -7,6 +7,12 @@ export function pickOf(picks: Picks, { id }: Person): readonly Person[] | undefi
   return picks.find((pick) => pick.some((person) => person.id === id));
 }
 
+export function describePairing(picks: Picks, person: Person): string | undefined {
+  const pick = pickOf(picks, person);
+  const partner = pick?.find(({ id }) => id !== person.id);
+  return pick && (partner ? `With ${partner.name}` : 'Needs a partner');
+}
+
 /** Unticks someone, or ticks them: into the first pick that is short of `size`, or else a new one. */
 export function withToggled(picks: Picks, person: Person, size: number): Picks {
   if (pickOf(picks, person)) {

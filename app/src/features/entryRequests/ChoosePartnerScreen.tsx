@@ -1,19 +1,19 @@
 import { api, type Person } from '@league/contract';
 import type { StaticScreenProps } from '@react-navigation/native';
 import Users from 'lucide-react-native/icons/users';
-import { useDeferredValue, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { usePagedRead, useWrite } from '../../api';
 import { Button, PagedList, Screen, useGoBack } from '../../ui';
-import { PickRow } from '../entrants/PickRow';
-import { MemberSearchInput } from '../members/MemberSearchInput';
+import { PickRow } from '../members/PickRow';
+import { useSearchBox } from '../members/useSearchBox';
 
 export function ChoosePartnerScreen({ route }: StaticScreenProps<{ id: string }>): ReactNode {
   const { id } = route.params;
-  const [search, setSearch] = useState('');
+  const { search, searchBox } = useSearchBox();
   const [partner, setPartner] = useState<Person>();
   const partners = usePagedRead(api.listPartners, {
     id,
-    query: { search: useDeferredValue(search) },
+    query: { search },
   });
   const ask = useWrite(api.askToEnter, useGoBack());
 
@@ -31,7 +31,7 @@ export function ChoosePartnerScreen({ route }: StaticScreenProps<{ id: string }>
         />
       }
     >
-      <MemberSearchInput value={search} onChangeText={setSearch} />
+      {searchBox}
       <PagedList
         joined
         read={partners}
@@ -43,8 +43,7 @@ export function ChoosePartnerScreen({ route }: StaticScreenProps<{ id: string }>
         renderItem={(person) => (
           <PickRow
             person={person}
-            picks={partner ? [[partner]] : []}
-            inPairs={false}
+            checked={person.id === partner?.id}
             onPress={() => setPartner(person.id === partner?.id ? undefined : person)}
           />
         )}

@@ -1,11 +1,11 @@
 import { api, type Applicant } from '@league/contract';
 import { keepPreviousData } from '@tanstack/react-query';
-import { useDeferredValue, useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useRead } from '../../api';
 import { Avatar, Button, ListRow, NotLoaded, RowGroup, Sheet, Text } from '../../ui';
 import { useClub } from '../clubs/currentClub';
 import type { Counterpart } from './links';
-import { MemberSearchInput } from './MemberSearchInput';
+import { useSearchBox } from './useSearchBox';
 
 interface Props {
   applicant: Applicant;
@@ -16,10 +16,10 @@ interface Props {
 const MOST_SHOWN = 5;
 
 export function LinkSheet({ applicant, onChoose, onClose }: Props): ReactNode {
-  const [search, setSearch] = useState('');
+  const { search, searchBox } = useSearchBox();
   const members = useRead(
     api.listMembers,
-    { id: useClub().id, query: { search: useDeferredValue(search), account: 'none' } },
+    { id: useClub().id, query: { search, account: 'none' } },
     { placeholderData: keepPreviousData },
   );
   const found = members.data?.items ?? [];
@@ -30,7 +30,7 @@ export function LinkSheet({ applicant, onChoose, onClose }: Props): ReactNode {
         Pick the name that they have played under. Once they are approved, this can&apos;t be
         undone.
       </Text>
-      <MemberSearchInput value={search} onChangeText={setSearch} />
+      {searchBox}
       {!members.data && <NotLoaded read={members} />}
       {members.data && found.length === 0 && <Text>Nobody without an account has that name.</Text>}
       {found.length > 0 && (

@@ -1,9 +1,9 @@
 import { api, type Member } from '@league/contract';
 import Users from 'lucide-react-native/icons/users';
-import { useDeferredValue, useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { usePagedRead } from '../../api';
 import { Avatar, dotted, ListRow, PagedList, RowGroup } from '../../ui';
-import { MemberSearchInput } from './MemberSearchInput';
+import { useSearchBox } from './useSearchBox';
 
 interface Props {
   clubId: string;
@@ -13,15 +13,15 @@ interface Props {
 
 /** A club's members, narrowed as a name is typed. Put it in a `Screen` that is `fixed`. */
 export function MemberSearch({ clubId, canChoose = () => true, onChoose }: Props): ReactNode {
-  const [search, setSearch] = useState('');
+  const { search, searchBox } = useSearchBox();
   const members = usePagedRead(api.listMembers, {
     id: clubId,
-    query: { search: useDeferredValue(search) },
+    query: { search },
   });
 
   return (
     <>
-      <MemberSearchInput value={search} onChangeText={setSearch} />
+      {searchBox}
       <PagedList
         joined
         read={members}

@@ -3,8 +3,9 @@ import UserPlus from 'lucide-react-native/icons/user-plus';
 import Users from 'lucide-react-native/icons/users';
 import { useDeferredValue, useState, type ReactNode } from 'react';
 import { usePagedRead } from '../../api';
-import { Avatar, Button, CheckRow, Input, PagedList, RowGroup } from '../../ui';
-import { useClub } from '../clubs/currentClub';
+import { Button, Input, PagedList } from '../../ui';
+import { useDraftClub } from '../clubs/currentClub';
+import { PickRow } from '../members/PickRow';
 
 type Candidate = Person & Partial<NightPlayer>;
 
@@ -30,7 +31,7 @@ export function PlayerPicker({
   const [typed, setTyped] = useState('');
   const name = typed.trim();
   const search = useDeferredValue(name);
-  const everyone = usePagedRead(api.listNightPlayers, { id: useClub().id, query: { search } });
+  const everyone = usePagedRead(api.listNightPlayers, { id: useDraftClub().id, query: { search } });
   const ahead = { items: search ? [] : first, next: null };
 
   function addGuest(): void {
@@ -68,15 +69,12 @@ export function PlayerPicker({
       empty={{ glyph: Users, title: 'Nobody of that name', detail: 'Add them as a guest.' }}
       joined
       renderItem={(person) => (
-        <RowGroup>
-          <CheckRow
-            label={person.name}
-            detail={person.isGuest ? 'Guest' : undefined}
-            leading={<Avatar person={person} size={32} />}
-            checked={tickedIds.includes(person.id)}
-            onPress={() => onToggle(person.id)}
-          />
-        </RowGroup>
+        <PickRow
+          person={person}
+          detail={person.isGuest ? 'Guest' : undefined}
+          checked={tickedIds.includes(person.id)}
+          onPress={() => onToggle(person.id)}
+        />
       )}
     />
   );

@@ -2,10 +2,10 @@ import { api, type Sponsor } from '@league/contract';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Pause from 'lucide-react-native/icons/pause';
 import type { ReactNode } from 'react';
-import { Linking, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useRead } from '../../api';
-import { Card, IconButton, Row, showFailure, space, Stack, Text, Touchable } from '../../ui';
+import { Card, IconButton, openLink, Row, space, Stack, Text, Touchable } from '../../ui';
 import { useClub } from '../clubs/currentClub';
 import { SponsorLogo } from './SponsorLogo';
 import { useRotation } from './useRotation';
@@ -56,11 +56,7 @@ function SponsorTurn({ sponsor: { name, logoUrl, link } }: { sponsor: Sponsor })
   );
   if (!link) return content;
   return (
-    <Touchable
-      role="link"
-      label={`Sponsored by ${name}`}
-      onPress={() => void Linking.openURL(link).catch(showFailure)}
-    >
+    <Touchable role="link" label={`Sponsored by ${name}`} onPress={() => openLink(link)}>
       {content}
     </Touchable>
   );

@@ -1,7 +1,6 @@
 import Mail from 'lucide-react-native/icons/mail';
 import type { ReactNode } from 'react';
-import { Linking } from 'react-native';
-import { Button, Card, showFailure, Text } from '../../ui';
+import { Button, Card, openLink, Text } from '../../ui';
 import { useClub } from '../clubs/currentClub';
 
 /** For a server that takes no cards, whose operator extends each club by hand. */
@@ -22,11 +21,7 @@ export function HowToRenew({ email }: { email: string | null }): ReactNode {
           kind="secondary"
           glyph={Mail}
           label="Ask by email"
-          onPress={() =>
-            void Linking.openURL(`mailto:${email}?subject=${subject}&body=${body}`).catch(
-              showFailure,
-            )
-          }
+          onPress={() => openLink(`mailto:${email}?subject=${subject}&body=${body}`)}
         />
       )}
     </Card>
