@@ -6,7 +6,8 @@ import { parseQueuedResult, QUEUE_VERSION, type QueuedResult } from './queuedRes
 
 export interface ResultQueue {
   /** Oldest first. */
-  results: QueuedResult[];
+  unsent: QueuedResult[];
+  refused: QueuedResult[];
   /** How many stored entries this release can't read. They stay until the player discards them. */
   unreadable: number;
   /** It is on disk before it is on screen or sent, and replaces any unsent one for its match. */
@@ -40,8 +41,8 @@ export async function countUnsentResults(): Promise<number> {
   return (await readStored(PREFIX)).filter((result) => result && !result.refusal).length;
 }
 
-function isCorrectedBy(later: QueuedResult, { match, queuedAt, refusal }: QueuedResult): boolean {
-  return !refusal && match.id === later.match.id && queuedAt < later.queuedAt;
+function isCorrectedBy(later: QueuedResult, { match, queuedAt }: QueuedResult): boolean {
+  return match.id === later.match.id && queuedAt < later.queuedAt;
 }
 
 export function createResultQueue(userId: string | null): ResultQueueStore {
@@ -55,8 +56,15 @@ export function createResultQueue(userId: string | null): ResultQueueStore {
     const readable = stored
       .filter((result) => result !== null)
       .sort((one, other) => one.queuedAt - other.queuedAt);
-    store.setState(({ results }) => ({
-      results: replaceEqualDeep(results, readable),
+    store.setState(({ unsent, refused }) => ({
+      unsent: replaceEqualDeep(
+        unsent,
+        readable.filter(({ refusal }) => !refusal),
+      ),
+      refused: replaceEqualDeep(
+        refused,
+        readable.filter(({ refusal }) => refusal),
+      ),
       unreadable: stored.length - readable.length,
     }));
   }
@@ -65,13 +73,14 @@ export function createResultQueue(userId: string | null): ResultQueueStore {
   const reload = (): Promise<void> => (lastRead = lastRead.then(read, read));
 
   const store: ResultQueueStore = createStore<ResultQueue>(() => ({
-    results: [],
+    unsent: [],
+    refused: [],
     unreadable: 0,
     reload,
     add(result) {
-      const { results, save } = store.getState();
+      const { unsent, save } = store.getState();
       // A phone's clock can go back, and a correction must still come after what it corrects.
-      const queuedAt = Math.max(Date.now(), (results.at(-1)?.queuedAt ?? 0) + 1);
+      const queuedAt = Math.max(Date.now(), (unsent.at(-1)?.queuedAt ?? 0) + 1);
       return save({ ...result, version: QUEUE_VERSION, queuedAt, refusal: null });
     },
     async save(result) {
@@ -80,7 +89,7 @@ export function createResultQueue(userId: string | null): ResultQueueStore {
       // When storage is full the cache gives way, because it can be fetched again.
       await write().catch(() => dropStoredCache().then(write));
       // A mistyped score that was sent ahead of its correction could start a dispute.
-      for (const earlier of store.getState().results) {
+      for (const earlier of store.getState().unsent) {
         if (isCorrectedBy(result, earlier)) await AsyncStorage.removeItem(keyOf(earlier));
       }
       await reload();

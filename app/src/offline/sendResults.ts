@@ -19,7 +19,7 @@ export function startSending(
   let failures = 0;
   let retry: ReturnType<typeof setTimeout> | undefined;
 
-  const unsent = (): QueuedResult[] => queue.getState().results.filter(({ refusal }) => !refusal);
+  const unsent = (): QueuedResult[] => queue.getState().unsent;
 
   async function send(result: QueuedResult): Promise<'accepted' | 'refused' | 'putOff'> {
     // Whoever is signed in by now didn't enter it.

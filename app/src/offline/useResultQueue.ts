@@ -13,7 +13,5 @@ export function useResultQueue<Slice>(select: (queue: ResultQueue) => Slice): Sl
 
 /** The result for this match that is still to be sent, if there is one. */
 export function usePendingResult(matchId: string): QueuedResult | undefined {
-  return useResultQueue(({ results }) =>
-    results.findLast(({ match, refusal }) => match.id === matchId && !refusal),
-  );
+  return useResultQueue(({ unsent }) => unsent.findLast(({ match }) => match.id === matchId));
 }

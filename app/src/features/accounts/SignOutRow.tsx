@@ -8,7 +8,7 @@ import { useSignOut } from './useSession';
 export function SignOutRow(): ReactNode {
   const email = useAccount().data?.user.email;
   const signOut = useSignOut();
-  const unsent = useResultQueue(({ results }) => results.filter(({ refusal }) => !refusal).length);
+  const unsent = useResultQueue((queue) => queue.unsent.length);
   const [askedAbout, setAskedAbout] = useState(0);
 
   return (

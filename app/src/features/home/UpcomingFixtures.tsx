@@ -13,10 +13,8 @@ interface Props {
 
 export function UpcomingFixtures({ fixtures, brief }: Props): ReactNode {
   const [isUnfolded, setUnfolded] = useState(false);
-  const queued = useResultQueue(({ results }) => results);
-  const unplayed = fixtures.filter(
-    ({ id }) => !queued.some(({ match, refusal }) => match.id === id && !refusal),
-  );
+  const unsent = useResultQueue((queue) => queue.unsent);
+  const unplayed = fixtures.filter(({ id }) => !unsent.some(({ match }) => match.id === id));
   const shown = isUnfolded ? unplayed : unplayed.slice(0, brief ? 2 : 3);
 
   const unfold = (

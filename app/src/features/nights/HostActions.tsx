@@ -14,8 +14,8 @@ export function HostActions({ night: { id, round, canRedraw } }: { night: Night 
   const drawNext = (): void => draw.mutate({ id, body: { round: round.number + 1 } });
   const unscored = round.matches.filter(({ result }) => !result).length;
   // A mexicano is drawn from the table, so this phone's scores have to get there first.
-  const isSending = useResultQueue(({ results }) =>
-    results.some(({ match, refusal }) => match.competition.id === id && !refusal),
+  const isSending = useResultQueue(({ unsent }) =>
+    unsent.some(({ match }) => match.competition.id === id),
   );
 
   return (

@@ -15,7 +15,8 @@ export function DeleteAccountButton({ account }: { account: Account }): ReactNod
     useDeletionErrand.setState({ step: 'deleted' });
     // No account is left that could send them.
     await Promise.all([
-      ...resultQueue.results.map(resultQueue.remove),
+      ...resultQueue.unsent.map(resultQueue.remove),
+      ...resultQueue.refused.map(resultQueue.remove),
       ...photoQueue.photos.map(photoQueue.remove),
     ]);
   });

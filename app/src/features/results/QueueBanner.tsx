@@ -11,7 +11,7 @@ import { RefusedResults } from './RefusedResults';
 export function QueueBanner(): ReactNode {
   const screen = use(NavigationRouteContext)?.name;
   const isSignedIn = useSession(({ token }) => token !== null);
-  const refused = useResultQueue(({ results }) => results.filter(({ refusal }) => refusal).length);
+  const refused = useResultQueue((queue) => queue.refused.length);
   if (!isSignedIn) return <AwaitingSignIn />;
   return refused > 0 && screen !== 'Home' && <Refused total={refused} />;
 }

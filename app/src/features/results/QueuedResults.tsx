@@ -9,13 +9,13 @@ import { UnreadableResults } from './UnreadableResults';
 /** Results that are still on this phone: refused, or waiting to be sent. */
 export function QueuedResults(): ReactNode {
   const club = useClub();
-  const results = useResultQueue((queue) => queue.results);
+  const unsent = useResultQueue((queue) => queue.unsent);
 
   return (
     <>
       <RefusedResults />
-      {results
-        .filter(({ clubId, refusal }) => clubId === club.id && !refusal)
+      {unsent
+        .filter(({ clubId }) => clubId === club.id)
         .map(({ match, entry }) => (
           <ResultCard
             key={entry.entryId}

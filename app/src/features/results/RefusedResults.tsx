@@ -8,9 +8,9 @@ import { Scoreline } from '../matches/Scoreline';
 
 /** Of every club, since being removed from one is a reason for refusal. */
 export function RefusedResults(): ReactNode {
-  return useResultQueue(({ results }) => results)
-    .filter(({ refusal }) => refusal)
-    .map((queued) => <RefusedResult key={queued.entry.entryId} queued={queued} />);
+  return useResultQueue(({ refused }) => refused).map((queued) => (
+    <RefusedResult key={queued.entry.entryId} queued={queued} />
+  ));
 }
 
 function RefusedResult({ queued }: { queued: QueuedResult }): ReactNode {

@@ -21,8 +21,7 @@ export function startSendingPhotos(
   let retry: ReturnType<typeof setTimeout> | undefined;
 
   const isDue = ({ failure, matchId }: QueuedPhoto): boolean =>
-    !failure &&
-    !results.getState().results.some(({ match, refusal }) => match.id === matchId && !refusal);
+    !failure && !results.getState().unsent.some(({ match }) => match.id === matchId);
 
   async function send(photo: QueuedPhoto): Promise<'sent' | 'postponed' | 'failed'> {
     try {
