@@ -32,6 +32,27 @@ const importDirections = Object.entries(MAY_IMPORT).map(([workspace, allowed]) =
   };
 });
 
+// The types allow these and the browser journeys would pass, but a phone has none of them.
+const BROWSER_GLOBALS = ['crypto', 'document', 'localStorage', 'location', 'navigator', 'window'];
+const BROWSER_INTL = [
+  'DisplayNames',
+  'ListFormat',
+  'PluralRules',
+  'RelativeTimeFormat',
+  'Segmenter',
+];
+const runsOnPhones = {
+  files: ['{rules,contract,app}/src/**'],
+  ignores: [...TESTS, '**/*.web.*'],
+  rules: {
+    'no-restricted-globals': ['error', ...BROWSER_GLOBALS],
+    'no-restricted-properties': [
+      'error',
+      ...BROWSER_INTL.map((property) => ({ object: 'Intl', property })),
+    ],
+  },
+};
+
 export default defineConfig(
   globalIgnores(['**/dist/', '**/.expo/', '**/.data/', '**/test-results/']),
   js.configs.recommended,
@@ -47,6 +68,7 @@ export default defineConfig(
   },
   { files: ['app/**', 'dev/app/**'], extends: [reactHooks.configs.flat.recommended] },
   importDirections,
+  runsOnPhones,
   // Tests carry no type annotations, so there is nothing for the typed rules to read.
   { files: [...TESTS, '**/*.{js,cjs,mjs}'], extends: [typescript.configs.disableTypeChecked] },
 );
