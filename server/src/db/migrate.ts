@@ -6,12 +6,7 @@ const FOLDER = new URL('migrations/', import.meta.url);
 
 /** Applies what is new in `migrations/`. Kysely holds a lock, so servers may start together. */
 export async function migrate(db: Db): Promise<void> {
-  // A merged branch can bring a migration with a lower number than one already applied.
-  const migrator = new Migrator({
-    db,
-    provider: { getMigrations },
-    allowUnorderedMigrations: true,
-  });
+  const migrator = new Migrator({ db, provider: { getMigrations } });
   const { error } = await migrator.migrateToLatest();
   if (error) throw new Error('A migration failed, and none was applied', { cause: error });
 }
