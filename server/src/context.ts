@@ -52,3 +52,18 @@ export function inTransaction<C extends Context, Result>(
   if (ctx.db.isTransaction) return work(ctx);
   return ctx.db.transaction().execute((db) => work({ ...ctx, db }));
 }
+
+/** For a sweep: each item has its own transaction, and one that fails doesn't hold up the rest. */
+export async function eachInTransaction<Item>(
+  ctx: Context,
+  items: readonly Item[],
+  work: (ctx: Context, item: Item) => Promise<void>,
+): Promise<void> {
+  const failures: unknown[] = [];
+  for (const item of items)
+    await inTransaction(ctx, (atomic) => work(atomic, item)).catch((error: unknown) =>
+      failures.push(error),
+    );
+  if (failures.length > 0)
+    throw new AggregateError(failures, `${failures.length} of ${items.length} failed`);
+}

@@ -7,7 +7,8 @@ const PATIENCE_SECONDS = 30;
 
 export function* membershipsAreAsAcknowledged({ members }: Club, stored: Stored): Findings {
   const playable = stored.matches.filter(
-    ({ status, isChallenge }) => status === 'scheduled' || (status === 'void' && !isChallenge),
+    ({ status, isChallenge, box }) =>
+      status === 'scheduled' || (status === 'void' && !isChallenge && box > 0),
   );
   const stillPlaying = [
     ...stored.entrants.flatMap(({ withdrawn, memberIds }) => (withdrawn ? [] : memberIds)),

@@ -1,9 +1,10 @@
 import type { CompetitionStatus, Match, Person } from '@league/contract';
 import type { ClubContext } from '../../context.ts';
+import { isPlayable, type Playability } from '../matches/playable.ts';
 import type { MatchRow } from '../matches/tables.ts';
-import { isPlayable, sideOf } from '../results/abilities.ts';
+import { sideOf } from '../results/abilities.ts';
 
-type Arrangeable = Pick<MatchRow, 'sideA' | 'sideB' | 'status' | 'isChallenge' | 'proposal'>;
+type Arrangeable = Playability & Pick<MatchRow, 'sideA' | 'sideB' | 'proposal'>;
 
 /** Null unless the viewer is to play this match, and so can arrange it. */
 export function presentArrangement(

@@ -2,7 +2,7 @@ import { NEAR_DEADLINE_DAYS, type Club, type ReminderKind } from '@league/contra
 import { addDays, DAY_MS, dayIn, HOUR_MS, later } from '@league/rules';
 import { sql, type RawBuilder } from 'kysely';
 import type { Context } from '../../context.ts';
-import { isOutstanding } from './outstanding.ts';
+import { isNobodyAway, isOutstanding } from './outstanding.ts';
 import type { Reminder } from './tables.ts';
 
 interface Rule {
@@ -12,6 +12,7 @@ interface Rule {
   occasion?: RawBuilder<string>;
 }
 
+/** Being away stops no clock, so someone who is away still hears of what waits for their answer. */
 function rulesAt(now: Date, timeZone: string): Record<ReminderKind, Rule> {
   const today = dayIn(timeZone, now);
   const hasTheirProposal = sql`(m.proposal ->> 'by')::uuid = any(seat.opponents)`;
@@ -34,8 +35,7 @@ function rulesAt(now: Date, timeZone: string): Record<ReminderKind, Rule> {
     },
     // Not on its first day: nobody is late for a match that they have only just been given.
     unplayed: {
-      isDue: sql`${isOutstanding(now)}
-        and c.start_date < ${today} and m.updated_at <= ${later(now, -DAY_MS)}
+      isDue: sql`${isOutstanding(now)} and ${isNobodyAway(today)} and c.start_date < ${today} and m.updated_at <= ${later(now, -DAY_MS)}
         and m.due_on between ${today} and ${addDays(today, NEAR_DEADLINE_DAYS)}`,
     },
   };

@@ -55,3 +55,13 @@ test('on a ladder, both sides of an overdue challenge are behind', async () => {
     ['Ben', 1, 1],
   ]);
 });
+
+test('a match against someone who is away puts nobody behind until they are back', async () => {
+  const { club, asha } = await smallBox(world, { startDate, endDate: '2027-03-20' }, ['Cara']);
+  await asha.call(api.setAway, { id: club.id, body: { until: '2027-03-16' } });
+  expect(await behindOn('16', club)).toEqual([
+    ['Ben', 1, 0],
+    ['Cara', 1, 0],
+  ]);
+  expect(await behindOn('17', club)).toHaveLength(3);
+});

@@ -3,7 +3,7 @@ import { dayIn } from '@league/rules';
 import { sql, type RawBuilder } from 'kysely';
 import type { ClubContext } from '../../context.ts';
 import { pageThrough, type PageQuery } from '../../db/page.ts';
-import { isOutstanding } from './outstanding.ts';
+import { isNobodyAway, isOutstanding } from './outstanding.ts';
 
 export async function listPlayersBehind(
   ctx: ClubContext,
@@ -39,7 +39,9 @@ function shortfalls({
   club,
   now,
 }: ClubContext): RawBuilder<{ memberId: string; shortfall: number; backlogs: Backlog[] }> {
-  const today = sql`${dayIn(club.timeZone, now)}::date`;
+  const day = dayIn(club.timeZone, now);
+  const today = sql`${day}::date`;
+  const isOwed = sql`${isOutstanding(now)} and ${isNobodyAway(day)}`;
   return sql`(
     select member_id, sum(shortfall) as shortfall,
       json_agg(json_build_object(
@@ -49,8 +51,8 @@ function shortfalls({
     from competitions c,
       lateral (
         select member_id, count(*) as total,
-          count(*) filter (where ${isOutstanding(now)}) as outstanding,
-          count(*) filter (where ${isOutstanding(now)} and m.due_on < ${today}) as overdue
+          count(*) filter (where ${isOwed}) as outstanding,
+          count(*) filter (where m.due_on < ${today} and ${isOwed}) as overdue
         from matches m, unnest(m.players) as member_id
         where m.competition_id = c.id and (m.status = 'scheduled' or not m.is_challenge)
         group by member_id

@@ -1,5 +1,6 @@
 import type { api, Body, Reply } from '@league/contract';
-import type { Context, UserContext } from '../../context.ts';
+import type { UserContext } from '../../context.ts';
+import { hasPush } from '../notifications/devices.ts';
 
 export async function getReminders(ctx: UserContext): Promise<Reply<typeof api.getReminders>> {
   const muted = await ctx.db
@@ -24,15 +25,4 @@ export async function setReminder(
         .values({ userId, kind })
         .onConflict((conflict) => conflict.doNothing());
   await change.execute();
-}
-
-export async function hasPush({ db, now }: Context, userId: string): Promise<boolean> {
-  const device = await db
-    .selectFrom('sessions as s')
-    .innerJoin('pushDevices as d', 'd.sessionId', 's.id')
-    .select('s.id')
-    .where('s.userId', '=', userId)
-    .where('s.expiresAt', '>', now.toISOString())
-    .executeTakeFirst();
-  return device !== undefined;
 }

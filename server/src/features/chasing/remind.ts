@@ -3,9 +3,9 @@ import { sql } from 'kysely';
 import { inTransaction, type Context } from '../../context.ts';
 import type { Email } from '../../ports/mailer.ts';
 import { peopleIn } from '../members/people.ts';
+import { hasPush } from '../notifications/devices.ts';
 import { notifyMembers } from '../notifications/notifyMembers.ts';
 import { dueReminders } from './due.ts';
-import { hasPush } from './preferences.ts';
 import { writeEmail, writePush, type Chore } from './wording.ts';
 
 /** Sends a player one message about all that is due. */

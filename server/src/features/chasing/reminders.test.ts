@@ -127,3 +127,12 @@ test('an email that failed is tried again, and servers that race to do so send i
   await Promise.all([1, 2, 3].map(() => remind(ctx, chased, ben.id)));
   expect(subjectsFor(ben)).toEqual(['2 matches to play']);
 });
+
+test('neither side is chased to play while one is away', async () => {
+  const { club, asha, ben } = await smallBox(world, MARCH);
+  await asha.call(api.setAway, { id: club.id, body: { until: '2027-03-09' } });
+  await reach('09T12:00');
+  expect([asha, ben].flatMap(subjectsFor)).toEqual([]);
+  await reach('10T12:00');
+  expect([asha, ben].flatMap(subjectsFor)).toEqual(['1 match to play', '1 match to play']);
+});

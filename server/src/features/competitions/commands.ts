@@ -1,5 +1,8 @@
 import { Refusal, type Competition, type CompetitionSettings } from '@league/contract';
 import type { ClubContext } from '../../context.ts';
+import { callOffArranged } from '../arranging/callOff.ts';
+import { lockClub } from '../clubs/queries.ts';
+import { withdrawEntrant } from '../entrants/commands.ts';
 import { refuseIfFollowed } from '../periods/series.ts';
 import { lockCompetition } from './lock.ts';
 import { getCompetition } from './queries.ts';
@@ -23,17 +26,35 @@ export async function setCompetitionStatus(
   id: string,
   status: 'live' | 'finished',
 ): Promise<Competition> {
+  // A removal passes over a finished competition, so none may be under way as it reopens.
+  await lockClub(ctx, ctx.club.id);
   const competition = await lockCompetition(ctx, ctx.club.id, id);
   if (competition.status === 'draft')
     throw new Refusal('conflict', "This competition hasn't started yet");
   if (status === 'live') await refuseIfFollowed(ctx, competition);
+
   const finishedAt = status === 'finished' ? (competition.finishedAt ?? ctx.now) : null;
   await ctx.db
     .updateTable('competitions')
     .set({ status, finishedAt })
     .where('id', '=', id)
     .execute();
+  if (status === 'live') await withdrawLeavers(ctx, id);
   return getCompetition(ctx, id);
+}
+
+async function withdrawLeavers(ctx: ClubContext, competitionId: string): Promise<void> {
+  const leavers = await ctx.db
+    .selectFrom('entrants as e')
+    .innerJoin('entrantMembers as em', 'em.entrantId', 'e.id')
+    .innerJoin('memberships as m', 'm.id', 'em.memberId')
+    .select('e.id')
+    .distinct()
+    .where('e.competitionId', '=', competitionId)
+    .where('e.withdrawn', 'is', false)
+    .where('m.status', 'not in', ['active', 'guest'])
+    .execute();
+  for (const { id } of leavers) await withdrawEntrant(ctx, ctx.club.id, id);
 }
 
 export async function deleteCompetition(ctx: ClubContext, id: string): Promise<void> {
@@ -42,6 +63,7 @@ export async function deleteCompetition(ctx: ClubContext, id: string): Promise<v
   if ((await getCompetition(ctx, id)).hasResults) {
     throw new Refusal('conflict', 'A competition with results can be finished, but not deleted');
   }
+  await callOffArranged(ctx, competition);
   await ctx.db.deleteFrom('competitions').where('id', '=', id).execute();
   if (competition.period === 1)
     await ctx.db.deleteFrom('entryRequests').where('seriesId', '=', competition.seriesId).execute();

@@ -2,6 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 import { LOCKED_SETTINGS, Refusal } from '@league/contract';
 import type { Competition, CompetitionSettings } from '@league/contract';
 import type { ClubContext, Context } from '../../context.ts';
+import { callOffArranged } from '../arranging/callOff.ts';
 import { arrangeDraft } from '../entrants/arrange.ts';
 import { refuseTooMany } from '../entrants/limits.ts';
 import { drawFixtures } from '../fixtures/draw.ts';
@@ -52,6 +53,7 @@ export async function editCompetition(
 
 async function returnToDraft(ctx: Context, competition: CompetitionRow): Promise<void> {
   const { id } = competition;
+  await callOffArranged(ctx, competition);
   await ctx.db.deleteFrom('matches').where('competitionId', '=', id).execute();
   await forgetLadder(ctx, id);
   await ctx.db

@@ -48,6 +48,7 @@ export async function holdMembers(
     .where('clubId', '=', club.id)
     .where('status', '=', anyOf(welcome))
     .where('id', '=', anyOf(ids))
+    .orderBy('id')
     .forShare()
     .execute();
   if (members.length < new Set(ids).size) refuse('Only current members of the club can be entered');

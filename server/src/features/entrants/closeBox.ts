@@ -1,9 +1,7 @@
 import { sql } from 'kysely';
 import type { Context } from '../../context.ts';
+import { NO_BOX } from '../matches/playable.ts';
 import { loadEntrants } from './queries.ts';
-
-/** Where the played matches of a box that has closed are kept: in History, and in no table. */
-const NO_BOX = 0;
 
 /** If nobody is left in `box`, those below it move up, so that boxes stay numbered from 1. */
 export async function closeBoxIfEmpty(

@@ -4,6 +4,7 @@ import type { ClubContext, Context } from '../../context.ts';
 import { lockCompetition, refuseIfFinished } from '../competitions/lock.ts';
 import type { CompetitionRow } from '../competitions/tables.ts';
 import { drawFixtures } from '../fixtures/draw.ts';
+import { dropUnplayed } from '../fixtures/dropUnplayed.ts';
 import { recomputeStandings } from '../standings/recompute.ts';
 import { arrangeDraft, countEntrants, refuseIfStarted } from './arrange.ts';
 import { closeBoxIfEmpty } from './closeBox.ts';
@@ -23,12 +24,13 @@ export async function withdrawEntrant(ctx: Context, clubId: string, id: string):
   const { competition, entrant } = await lockEntrant(ctx, clubId, id);
   const isTheirs = sql<boolean>`competition_id = ${competition.id} and players && ${entrant.memberIds}`;
 
-  if (conductOf(competition).isDrawnAhead)
-    await db.deleteFrom('matches').where(isTheirs).where('result', 'is', null).execute();
+  const { isDrawnAhead } = conductOf(competition);
+  if (isDrawnAhead) await dropUnplayed(ctx, competition, isTheirs);
   const played = await db
     .selectFrom('matches')
     .select('id')
     .where(isTheirs)
+    .$if(isDrawnAhead, (theirs) => theirs.where('result', 'is not', null))
     .limit(1)
     .executeTakeFirst();
   if (played)

@@ -37,13 +37,14 @@ export async function importMembers(
   });
 }
 
-/** A list changes nothing of someone with an account, and nobody's name. */
+/** A list changes nothing of someone with an account, and nobody's name. Rows lock in id order. */
 async function storeMembers({ db, club, now }: ClubContext, rows: Listed[]): Promise<void> {
   await sql`
     insert into memberships as m (id, club_id, name, listed_name, listed_email, status, joined_at)
     select "memberId", ${club.id}, name, name, email, 'active', ${now}
     from ${recordSet(rows)} as listed ("memberId" uuid, name text, email text)
     where "memberId" is not null
+    order by "memberId"
     on conflict (id) do update
       set status = 'active', listed_email = coalesce(excluded.listed_email, m.listed_email)
       where m.user_id is null and not m.account_deleted

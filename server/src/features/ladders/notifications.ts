@@ -1,6 +1,7 @@
-import { nameSide, type Match } from '@league/contract';
+import { nameSide, type Match, type Notification } from '@league/contract';
 import type { ClubContext } from '../../context.ts';
-import { notifyMembers } from '../notifications/notifyMembers.ts';
+import { othersIn } from '../arranging/notifications.ts';
+import { notifyMembers, notifyOrEmail } from '../notifications/notifyMembers.ts';
 import type { LockedMatch } from '../results/transitions.ts';
 
 export function announceChallenge(ctx: ClubContext, match: Match): Promise<void> {
@@ -16,13 +17,13 @@ export function announceChallenge(ctx: ClubContext, match: Match): Promise<void>
 }
 
 export function announceWithdrawal(ctx: ClubContext, match: LockedMatch): Promise<void> {
-  return notifyMembers(
-    ctx,
-    { memberIds: match.players.filter((id) => id !== ctx.member.id) },
-    {
-      title: 'Challenge withdrawn',
-      body: `${ctx.member.name} withdrew the challenge in ${match.competition.name}.`,
-      data: { type: 'challenge', id: match.id, clubId: ctx.club.id },
-    },
-  );
+  const memberIds = othersIn(ctx, match);
+  const news: Notification = {
+    title: 'Challenge withdrawn',
+    body: `${ctx.member.name} withdrew the challenge in ${match.competition.name}.`,
+    data: { type: 'challenge', id: match.id, clubId: ctx.club.id },
+  };
+  return match.scheduledAt
+    ? notifyOrEmail(ctx, memberIds, news)
+    : notifyMembers(ctx, { memberIds }, news);
 }

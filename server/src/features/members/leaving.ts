@@ -32,7 +32,6 @@ export async function endMembership(ctx: Context, place: Place): Promise<void> {
     .set({ status: 'removed', role: 'member', awayUntil: null, listedEmail: null })
     .where('id', '=', place.id)
     .execute();
-  await forgetPlansToPlay(ctx, place);
   await withdrawEverywhere(ctx, place);
   await forgetNumber(ctx, place.id);
   // In this order, so that the last thing their app hears makes it look at its clubs again.
@@ -54,6 +53,8 @@ async function withdrawEverywhere(ctx: Context, { id, clubId }: Place): Promise<
 
   for (const { competitionId } of await entries.execute())
     await lockCompetition(ctx, clubId, competitionId);
+  // After the locks, as a period that closes or starts takes these rows in that order too.
+  await forgetPlansToPlay(ctx, { id, clubId });
   // Read again: while we waited, a competition may have finished or an entrant been withdrawn.
   for (const { entrantId } of await entries.execute())
     await withdrawEntrant(ctx, clubId, entrantId);

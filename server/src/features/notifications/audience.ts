@@ -38,3 +38,14 @@ export function countAudience(
     .select(({ fn }) => fn.countAll<number>().as('members'))
     .executeTakeFirstOrThrow();
 }
+
+export function listAudience(
+  ctx: Context,
+  clubId: string,
+  audience: Audience,
+): Promise<{ memberId: string; userId: string; email: string }[]> {
+  return selectAudience(ctx, clubId, audience)
+    .innerJoin('users as u', 'u.id', 'm.userId')
+    .select(['m.id as memberId', 'u.id as userId', 'u.email'])
+    .execute();
+}

@@ -33,3 +33,14 @@ export async function noteFailure(
     .where('registeredAt', '<=', sentAt)
     .execute();
 }
+
+export async function hasPush({ db, now }: Context, userId: string): Promise<boolean> {
+  const device = await db
+    .selectFrom('sessions as s')
+    .innerJoin('pushDevices as d', 'd.sessionId', 's.id')
+    .select('s.id')
+    .where('s.userId', '=', userId)
+    .where('s.expiresAt', '>', now.toISOString())
+    .executeTakeFirst();
+  return device !== undefined;
+}

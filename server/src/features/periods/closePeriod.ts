@@ -3,6 +3,7 @@ import { fewestEntrants, Refusal, type Competition } from '@league/contract';
 import { dayIn, nextBoxes, nextDates, type Day } from '@league/rules';
 import { sql } from 'kysely';
 import type { ClubContext, Context } from '../../context.ts';
+import { lockClub } from '../clubs/queries.ts';
 import { lockCompetition } from '../competitions/lock.ts';
 import { getCompetition } from '../competitions/queries.ts';
 import type { CompetitionRow } from '../competitions/tables.ts';
@@ -13,6 +14,8 @@ import { gatherClaims } from './claims.ts';
 import { findNextPeriod, refuseUnlessBoxes } from './series.ts';
 
 export async function closePeriod(ctx: ClubContext, id: string): Promise<Competition> {
+  // A removal doesn't wait for a period that has finished, and could miss the new draft.
+  await lockClub(ctx, ctx.club.id);
   const closing = await lockCompetition(ctx, ctx.club.id, id);
   refuseUnlessBoxes(closing);
   if (closing.status === 'draft') throw new Refusal('conflict', "This period hasn't started yet");

@@ -1,21 +1,17 @@
 import { fewestEntrants } from '@league/contract';
 import { dayIn } from '@league/rules';
 import { sql } from 'kysely';
-import { inTransaction, type Context } from '../../context.ts';
+import { eachInTransaction, type Context } from '../../context.ts';
 import { lockCompetition } from '../competitions/lock.ts';
 import { goLive } from '../fixtures/commands.ts';
 import { notifyMembers } from '../notifications/notifyMembers.ts';
 import { proposeNextPeriod } from './closePeriod.ts';
 
-/** Starts the next period of each league that is due one. One that fails doesn't hold up the rest. */
+/** Starts the next period of each league that is due one. */
 export async function rollOverPeriods(ctx: Context): Promise<void> {
-  const failures: unknown[] = [];
-  for (const { id, clubId } of await duePeriods(ctx).execute()) {
-    await inTransaction(ctx, (atomic) => rollOver(atomic, clubId, id)).catch((error: unknown) =>
-      failures.push(error),
-    );
-  }
-  if (failures.length > 0) throw new AggregateError(failures, 'Some periods did not roll over');
+  await eachInTransaction(ctx, await duePeriods(ctx).execute(), (atomic, { id, clubId }) =>
+    rollOver(atomic, clubId, id),
+  );
 }
 
 function duePeriods({ db, now }: Context) {

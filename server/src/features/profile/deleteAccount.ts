@@ -14,7 +14,7 @@ export async function deleteAccount(ctx: UserContext): Promise<void> {
     .selectFrom('users')
     .select('email')
     .where('id', '=', userId)
-    .forUpdate()
+    .forNoKeyUpdate()
     .executeTakeFirst();
   if (!user) return;
 

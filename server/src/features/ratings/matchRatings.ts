@@ -1,8 +1,8 @@
 import { Refusal, type MatchRatings } from '@league/contract';
 import { dayIn, foretell, isProvisional, ratingOf, type Skill } from '@league/rules';
 import type { ClubContext } from '../../context.ts';
+import { isPlayable } from '../matches/playable.ts';
 import { COMPETITION_BRIEF } from '../matches/present.ts';
-import { isPlayable } from '../results/abilities.ts';
 import { loadSkills } from './skills.ts';
 
 const NONE: MatchRatings = { chanceOfA: null, players: [] };
@@ -13,7 +13,7 @@ export async function getMatchRatings(ctx: ClubContext, id: string): Promise<Mat
     .selectFrom('matches as m')
     .innerJoin('competitions as c', 'c.id', 'm.competitionId')
     .innerJoin('clubs', 'clubs.id', 'm.clubId')
-    .select(['m.sideA', 'm.sideB', 'm.players', 'm.status', 'm.isChallenge'])
+    .select(['m.sideA', 'm.sideB', 'm.players', 'm.status', 'm.isChallenge', 'm.box'])
     .select(['clubs.showsRatings', COMPETITION_BRIEF])
     .where('m.clubId', '=', club.id)
     .where('m.id', '=', id)

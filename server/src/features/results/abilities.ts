@@ -1,9 +1,10 @@
 import type { Match } from '@league/contract';
 import type { Side } from '@league/rules';
 import type { Viewer } from '../../context.ts';
+import { isPlayable, type Playability } from '../matches/playable.ts';
 import type { MatchRow } from '../matches/tables.ts';
 
-type MatchState = Pick<MatchRow, 'sideA' | 'sideB' | 'status' | 'result' | 'isChallenge'>;
+type MatchState = Playability & Pick<MatchRow, 'sideA' | 'sideB' | 'result'>;
 
 /**
  * What someone is to a match. An admin who played in it is a player like any other, and the
@@ -23,14 +24,6 @@ export function partOf(match: MatchState, viewer: Viewer): Part {
   const side = sideOf(match, viewer.id);
   if (!side) return viewer.role === 'admin' ? 'referee' : 'onlooker';
   return !match.result || sideOf(match, match.result.enteredBy) === side ? 'reporter' : 'opponent';
-}
-
-/** A voided fixture can be played again, and a voided challenge can't. */
-export function isPlayable({
-  status,
-  isChallenge,
-}: Pick<MatchState, 'status' | 'isChallenge'>): boolean {
-  return status === 'scheduled' || (status === 'void' && !isChallenge);
 }
 
 /** What the viewer may do next. Commands enforce it, and replies carry it to the app. */

@@ -1,8 +1,8 @@
 import { sql } from 'kysely';
-import { inTransaction, type Context } from '../../context.ts';
+import { eachInTransaction, type Context } from '../../context.ts';
 import { lockMatch, moveMatch } from './transitions.ts';
 
-/** Confirms each result whose 48 hours are up. One that fails doesn't hold up the rest. */
+/** Confirms each result whose 48 hours are up. */
 export async function confirmOverdueResults(ctx: Context): Promise<void> {
   const overdue = await ctx.db
     .selectFrom('matches as m')
@@ -14,13 +14,9 @@ export async function confirmOverdueResults(ctx: Context): Promise<void> {
     .orderBy('m.autoConfirmAt')
     .execute();
 
-  const failures: unknown[] = [];
-  for (const { id, clubId } of overdue) {
-    await inTransaction(ctx, (atomic) => confirmIfOverdue(atomic, clubId, id)).catch(
-      (error: unknown) => failures.push(error),
-    );
-  }
-  if (failures.length > 0) throw new AggregateError(failures, 'Some results were not confirmed');
+  await eachInTransaction(ctx, overdue, (atomic, { id, clubId }) =>
+    confirmIfOverdue(atomic, clubId, id),
+  );
 }
 
 /** Gives each waiting result back the time for which its club was inactive. */

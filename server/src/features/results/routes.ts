@@ -11,7 +11,10 @@ export const resultRoutes = [
   atomicRoute(api.confirmResult, thenShowMatch(confirmResult)),
   atomicRoute(api.disputeResult, thenShowMatch(disputeResult)),
   atomicRoute(api.correctResult, thenShowMatch(correctResult)),
-  atomicRoute(api.voidResult, (ctx, { id, query }) => voidResult(ctx, id, query)),
+  atomicRoute(api.voidResult, async (ctx, { id, query }) => {
+    await voidResult(ctx, id, query);
+    return getMatch(ctx, id);
+  }),
 ];
 
 export function thenShowMatch<Body>(

@@ -1,7 +1,8 @@
-import type { api, Match, Query } from '@league/contract';
+import { conductOf, type api, type Query } from '@league/contract';
+import { sql } from 'kysely';
 import type { ClubContext } from '../../context.ts';
 import { isCurrent, loadEntrants } from '../entrants/queries.ts';
-import { getMatch } from '../matches/queries.ts';
+import { dropUnplayed } from '../fixtures/dropUnplayed.ts';
 import { resultAsSeen } from './settleResult.ts';
 import { lockMatch, moveMatch, type LockedMatch } from './transitions.ts';
 
@@ -9,17 +10,16 @@ export async function voidResult(
   ctx: ClubContext,
   matchId: string,
   { entryId }: Query<typeof api.voidResult>,
-): Promise<Match> {
+): Promise<void> {
   const match = await lockMatch(ctx, ctx.club.id, matchId);
-  if (match.status === 'void') return getMatch(ctx, matchId);
+  if (match.status === 'void') return;
   resultAsSeen(match, entryId);
   await moveMatch(ctx, match, { status: 'void' }, { kind: 'voided', actorId: ctx.member.id });
 
-  const voided = await getMatch(ctx, matchId);
+  const isInDraw = !match.isChallenge && conductOf(match.competition).isDrawnAhead;
   // It goes the way of their other unplayed matches, or a score could be entered against nobody.
-  if (!match.isChallenge && (await hasLostPlayer(ctx, match)))
-    await ctx.db.deleteFrom('matches').where('id', '=', matchId).execute();
-  return voided;
+  if (isInDraw && (await hasLostPlayer(ctx, match)))
+    await dropUnplayed(ctx, match.competition, sql`id = ${matchId}`);
 }
 
 async function hasLostPlayer(ctx: ClubContext, match: LockedMatch): Promise<boolean> {

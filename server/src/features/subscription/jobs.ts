@@ -2,7 +2,7 @@ import type { Context } from '../../context.ts';
 import type { Job } from '../../db/jobQueue.ts';
 import { lookUpSubscription } from './lookUp.ts';
 import { paymentsOf } from './queries.ts';
-import { emailAdmin, remindOfEndings } from './reminders.ts';
+import { remindOfEndings } from './reminders.ts';
 
 type CustomerJob = Job<{ customerId: string }>;
 
@@ -55,7 +55,6 @@ async function enqueueFor(
 
 export const subscriptionJobs = [
   closeCustomer,
-  emailAdmin,
   lookUpCustomer,
   lookUpDuePayments,
   remindOfEndings,

@@ -1,9 +1,11 @@
 import { lastDayOf, namePrice, type Club } from '@league/contract';
 import { DAY_MS, later } from '@league/rules';
-import { inTransaction, type Context } from '../../context.ts';
+import { eachInTransaction, type Context } from '../../context.ts';
 import type { Job } from '../../db/jobQueue.ts';
 import type { PaidSubscription } from '../../ports/payments.ts';
 import { lockClub } from '../clubs/queries.ts';
+import { listAudience } from '../notifications/audience.ts';
+import { emailMember } from '../notifications/jobs.ts';
 import { notifyMembers } from '../notifications/notifyMembers.ts';
 import { SUBSCRIPTION_PAGE } from './hostedPages.ts';
 import { findPayment, type Cover } from './queries.ts';
@@ -23,24 +25,14 @@ export const remindOfEndings: Job = {
       .where('endsAt', '>', ctx.now.toISOString())
       .where('endsAt', '<=', later(ctx.now, NOTICE_MS))
       .execute();
-    for (const { clubId, endsAt } of ending)
-      await inTransaction(ctx, (atomic) => remind(atomic, clubId, endsAt));
+    await eachInTransaction(ctx, ending, remind);
   },
 };
 
-/** One job for each admin, so that trying a failed email again repeats nobody else's. */
-export const emailAdmin: Job<{ memberId: string; subject: string; text: string }> = {
-  name: 'email-admin',
-  async run(ctx, { memberId, subject, text }) {
-    const admin = await admins(ctx)
-      .select('u.email')
-      .where('m.id', '=', memberId)
-      .executeTakeFirst();
-    if (admin) await ctx.ports.mailer.send({ to: admin.email, subject, text });
-  },
-};
-
-async function remind(ctx: Context, clubId: string, endsAt: string): Promise<void> {
+async function remind(
+  ctx: Context,
+  { clubId, endsAt }: { clubId: string; endsAt: string },
+): Promise<void> {
   const club = await lockClub(ctx, clubId);
   const grant = await ctx.db
     .updateTable('subscriptionGrants')
@@ -57,17 +49,18 @@ async function remind(ctx: Context, clubId: string, endsAt: string): Promise<voi
 
   const { headline, nextStep } = describeEnding(club, grant, payment);
   const body = `${headline}. ${nextStep}`;
-  await notifyMembers(
-    ctx,
-    { role: 'admin' },
-    { title: club.name, body, data: { type: 'subscription', id: clubId, clubId } },
-  );
-  const email = {
+  const audience = { role: 'admin' } as const;
+  await notifyMembers(ctx, audience, {
+    title: club.name,
+    body,
+    data: { type: 'subscription', id: clubId, clubId },
+  });
+  const message = {
     subject: `${club.name}: ${headline}`,
     text: `${body}\n\nSee your club's subscription: ${ctx.settings.PUBLIC_URL}${SUBSCRIPTION_PAGE}`,
   };
-  for (const { id } of await admins(ctx).select('m.id').where('m.clubId', '=', clubId).execute())
-    await ctx.jobs.enqueue(ctx.db, emailAdmin, { memberId: id, ...email });
+  for (const { memberId } of await listAudience(ctx, clubId, audience))
+    await ctx.jobs.enqueue(ctx.db, emailMember, { clubId, audience, memberId, message });
 }
 
 function describeEnding(
@@ -83,12 +76,4 @@ function describeEnding(
         ? `Your first payment of ${namePrice(payment.pricePence)} follows, unless you cancel.`
         : 'After that, results can’t be entered until it is renewed.',
   };
-}
-
-function admins({ db }: Context) {
-  return db
-    .selectFrom('memberships as m')
-    .innerJoin('users as u', 'u.id', 'm.userId')
-    .where('m.role', '=', 'admin')
-    .where('m.status', '=', 'active');
 }
