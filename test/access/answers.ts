@@ -19,7 +19,7 @@ export type Caller = (typeof CALLERS)[number];
 /** A status, or `ignored` for a 200 that must change nothing. */
 export type Answer = number | 'ignored';
 
-/** Written by hand, and never worked out from an endpoint's `access`. */
+/** Stated outright, and never worked out from an endpoint's `access`. */
 export type Answers = Record<Caller, Answer>;
 
 export const NOBODY: Answers = { ...always(404), signedOut: 401 };

@@ -14,7 +14,7 @@ const club = await world.club(['Al', 'Bo', 'Cy', 'Di', 'Ed', 'Fi', 'Gus', 'Hal']
 const { admin, players } = club;
 const [al, bo, cy, di] = players;
 
-// Worked out by hand: each pair of figures is the winner's, then the loser's.
+// Worked out without the rules package: each pair of figures is the winner's, then the loser's.
 const SPORTS = [
   { sport: 'tennis', score: '6-4 3-6 7-5', points: [5, 2], games: [16, 15] },
   { sport: 'padel', score: '6-3 4-6 10-8', points: [5, 2], games: [11, 9] },
