@@ -220,4 +220,9 @@ test('neither full storage, unreadable entries nor a failing result holds up ano
   await expect(phone.text('Pending upload')).toHaveCount(1);
   await expect(phone.text("This version can't read 2 saved results")).toBeVisible();
   expect(await storedOn(phone)).toMatchObject(unreadable);
+
+  await phone.tap('Discard 2 saved results');
+  await phone.tap('Discard');
+  await expect(phone.text(/^This version can't read/)).toBeHidden();
+  await expect(phone.text('Pending upload')).toHaveCount(1);
 });

@@ -2,6 +2,7 @@ import { initialsOf, type Person } from '@league/contract';
 import { use, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Picture, PictureAccessContext } from './Picture';
+import { isCramped } from './room';
 import { Text } from './Text';
 import { useTheme } from './theme';
 import { radius } from './tokens';
@@ -45,6 +46,7 @@ export function SideAvatar({
   people: readonly Person[];
   size?: number;
 }): ReactNode {
+  if (isCramped()) return null;
   return (
     <View style={{ width: size, height: size }}>
       {people.map((person, index) => (

@@ -1,9 +1,10 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { PixelRatio, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Badge } from './Badge';
 import { Icon, type Glyph } from './Icon';
 import { Row, Stack } from './layout';
+import { isCramped, roomFor } from './room';
 import { Text } from './Text';
 import { space } from './tokens';
 import { Touchable } from './Touchable';
@@ -21,15 +22,7 @@ interface Props {
   onPress?: () => void;
 }
 
-const LETTER_WIDTH = 9;
 const PICTURE_WIDTH = 52;
-const FEWEST_LETTERS = 14;
-
-/** Room for the title's longest word, so that buttons give way before a name is broken. */
-function roomFor(title: string): number {
-  const letters = Math.max(FEWEST_LETTERS, ...title.split(/[\s-]/).map(({ length }) => length));
-  return letters * LETTER_WIDTH * PixelRatio.getFontScale();
-}
 
 export function ListRow({
   title,
@@ -41,8 +34,7 @@ export function ListRow({
   danger,
   onPress,
 }: Props): ReactNode {
-  // Large text needs the room that the icons take.
-  const hasIcons = PixelRatio.getFontScale() < 1.5;
+  const hasIcons = !isCramped();
   const content = (
     <Row>
       {glyph && hasIcons ? (

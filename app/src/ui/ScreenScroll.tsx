@@ -45,6 +45,8 @@ export function ScreenScroll({ refreshable, children }: Props): ReactNode {
     <ScrollView
       {...KEYBOARD_SCROLLING}
       ref={scroller}
+      // So that a keyboard can scroll a screen that is only words.
+      tabIndex={0}
       refreshControl={refreshable ? <RefreshControl {...refresh} /> : undefined}
       contentContainerStyle={styles.tall}
       scrollEventThrottle={100}

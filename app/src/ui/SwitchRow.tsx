@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, Switch } from 'react-native';
 import { Icon, type Glyph } from './Icon';
 import { Row, Stack } from './layout';
+import { isCramped } from './room';
 import { Text } from './Text';
 import { useTheme } from './theme';
 import { space } from './tokens';
@@ -21,7 +22,7 @@ export function SwitchRow({ title, detail, glyph, onChange, ...state }: Props): 
   const thumb = { thumbColor: '#fff', activeThumbColor: '#fff' };
   return (
     <Row style={styles.row}>
-      <Icon glyph={glyph} colour="accent" size={22} />
+      {!isCramped() && <Icon glyph={glyph} colour="accent" size={22} />}
       <Stack gap="none" fill>
         <Text variant="strong">{title}</Text>
         <Text variant="small" colour="muted">

@@ -27,6 +27,7 @@ export * from './PagedList';
 export * from './Picture';
 export * from './printPage';
 export * from './QrCode';
+export * from './room';
 export * from './Screen';
 export * from './shareText';
 export * from './Sheet';

@@ -1,6 +1,6 @@
 import type { PlayerProfile } from '@league/contract';
 import type { ReactNode } from 'react';
-import { Card, Divider, Row, Stack, Text } from '../../ui';
+import { Card, Divider, roomFor, Row, Stack, Text, TOUCH } from '../../ui';
 import { useClub } from '../clubs/currentClub';
 
 const STANDINGS: Record<PlayerProfile['standing'], string> = {
@@ -24,17 +24,19 @@ export function PlayerSummary({ player, photo, action, children }: Props): React
   const club = useClub();
   return (
     <Card gap="lg">
-      <Row>
+      <Row wrap>
         {photo}
-        <Stack gap="none" fill>
-          <Text variant="heading" role="heading" aria-level={2}>
-            {player.name}
-          </Text>
-          <Text variant="small" colour="muted">
-            {STANDINGS[player.standing]} {club.name}
-          </Text>
-        </Stack>
-        {action}
+        <Row style={{ flexGrow: 1, flexShrink: 1, flexBasis: roomFor(player.name) + TOUCH }}>
+          <Stack gap="none" fill>
+            <Text variant="heading" role="heading" aria-level={2}>
+              {player.name}
+            </Text>
+            <Text variant="small" colour="muted">
+              {STANDINGS[player.standing]} {club.name}
+            </Text>
+          </Stack>
+          {action}
+        </Row>
       </Row>
       <Divider />
       {children}
