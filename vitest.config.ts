@@ -1,14 +1,31 @@
-import { defineConfig } from 'vitest/config';
+import { defaultExclude, defineConfig } from 'vitest/config';
+import { WORKERS } from './test/support/workers.ts';
+
+// These change what a module sees as it loads. The rest share one load of the server a worker.
+const LOADED_AFRESH = [
+  'server/src/adapters/expoNotifier.test.ts',
+  'server/src/features/pictures/pictures.test.ts',
+];
 
 export default defineConfig({
   test: {
-    include: ['{rules,contract,server,app,dev,test}/**/*.test.ts'],
     globalSetup: ['test/support/checkPostgres.ts'],
     setupFiles: ['test/support/seedProperties.ts'],
-    // Each server test file holds a pool, and PostgreSQL allows 100 connections by default.
-    maxWorkers: 3,
+    maxWorkers: WORKERS,
     // These only end a hung run. No test depends on how long it takes.
     testTimeout: 120_000,
     hookTimeout: 120_000,
+    projects: [
+      { extends: true, test: { name: 'alone', include: LOADED_AFRESH } },
+      {
+        extends: true,
+        test: {
+          name: 'shared',
+          include: ['{rules,contract,server,app,dev,test}/**/*.test.ts'],
+          exclude: [...defaultExclude, ...LOADED_AFRESH],
+          isolate: false,
+        },
+      },
+    ],
   },
 });

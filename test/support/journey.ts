@@ -1,4 +1,5 @@
 import type { Actor } from '@league/dev/actors/index.ts';
+import { dropDatabase } from '@league/dev/databases.ts';
 import {
   test as base,
   expect,
@@ -7,12 +8,12 @@ import {
 } from '@playwright/test';
 import { WEB_DIR } from './buildWebApp.ts';
 import { Phone } from './phone.ts';
-import { startWorld, type World } from './world.ts';
+import { createThrowawayDatabase, startWorld, type World } from './world.ts';
 
 interface Fixtures {
   /** For a journey's server, beyond the usual. */
   settings: Record<string, string>;
-  /** A server and database of this journey's own. */
+  /** A server of this journey's own, on an empty database. */
   world: World;
   /** Opens the app in a browser context of its own: signed in as `actor`, or signed out. */
   phoneOf: (
@@ -28,12 +29,25 @@ interface Fixtures {
   allowCrash: (message: RegExp) => void;
 }
 
-export const test = base.extend<Fixtures & { allowedErrors: RegExp[] }>({
+export const test = base.extend<
+  Fixtures & { allowedErrors: RegExp[] },
+  { borrowedDatabase: string }
+>({
+  borrowedDatabase: [
+    // eslint-disable-next-line no-empty-pattern
+    async ({}, provide) => {
+      const url = await createThrowawayDatabase();
+      await provide(url);
+      await dropDatabase(url);
+    },
+    { scope: 'worker' },
+  ],
+
   // eslint-disable-next-line no-empty-pattern -- Playwright reads what a fixture needs from here
   settings: ({}, provide) => provide({}),
 
-  async world({ settings }, provide) {
-    const world = await startWorld({ settings: { WEB_DIR, ...settings } });
+  async world({ settings, borrowedDatabase }, provide) {
+    const world = await startWorld({ settings: { WEB_DIR, ...settings }, borrowedDatabase });
     await provide(world);
     await world.close();
   },

@@ -12,6 +12,7 @@ import { createServer, type Server } from '@league/server/createServer.ts';
 import { jobs } from '@league/server/features/index.ts';
 import type { Ports } from '@league/server/ports/index.ts';
 import { readSettings, type Settings } from '@league/server/settings.ts';
+import { emptyDatabase } from './emptyDatabase.ts';
 
 /** A real server on a throwaway database. */
 export interface World extends Stage {
@@ -36,6 +37,8 @@ export interface WorldOptions {
   settings?: Record<string, string>;
   /** Real adapters to use in place of stand-ins. */
   ports?: Partial<Ports>;
+  /** A database to use and leave empty, which is quicker than making and dropping one. */
+  borrowedDatabase?: string;
   /** Runs while the database and the photo folder are still empty. */
   beforeStart?: (settings: Settings) => Promise<void>;
 }
@@ -47,7 +50,7 @@ export async function createThrowawayDatabase(): Promise<string> {
 }
 
 export async function startWorld(options: WorldOptions = {}): Promise<World> {
-  const databaseUrl = await createThrowawayDatabase();
+  const databaseUrl = options.borrowedDatabase ?? (await createThrowawayDatabase());
   const photoDir = await mkdtemp(join(tmpdir(), 'league-photos-'));
   const standIns = createStandIns();
   const settings = readSettings({
@@ -99,7 +102,7 @@ export async function startWorld(options: WorldOptions = {}): Promise<World> {
     async close() {
       await server.close();
       await stripe.close();
-      await dropDatabase(databaseUrl);
+      await (options.borrowedDatabase ? emptyDatabase : dropDatabase)(databaseUrl);
       await rm(photoDir, { recursive: true });
     },
   };
