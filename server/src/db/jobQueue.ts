@@ -8,6 +8,8 @@ export interface Job<Payload extends object = object> {
   name: string;
   /** Also runs on this schedule, in one process only. */
   cron?: string;
+  /** Of those that are waiting with the same payload, one run serves for all. */
+  mergesRepeats?: true;
   run: (ctx: Context, payload: Payload) => Promise<void>;
 }
 
@@ -57,8 +59,10 @@ export async function openJobQueue(connectionString: string, log: Logger): Promi
       for (const job of jobs) await boss.createQueue(job.name, QUEUE);
       for (const job of jobs) {
         if (job.cron) await boss.schedule(job.name, job.cron, {});
-        await boss.work<never>(job.name, WORKER, async (batch) => {
-          for (const { data } of batch) await runJob(context(), job, data);
+        const batchSize = job.mergesRepeats ? 100 : 1;
+        await boss.work<never>(job.name, { ...WORKER, batchSize }, async (batch) => {
+          const payloads = new Map(batch.map(({ data }) => [JSON.stringify(data), data]));
+          for (const payload of payloads.values()) await runJob(context(), job, payload);
         });
       }
     },

@@ -11,7 +11,8 @@ const award = record({ winner: points, loser: points }).test(
   (sent?: { winner: number; loser: number } | null) => !(sent && sent.loser > sent.winner),
 );
 
-export const pointsTable = record({ played: list(award), walkover: award });
+// One award for each number of games that a loser can have won: 0 to 2 in the longest match.
+export const pointsTable = record({ played: list(award).max(3), walkover: award });
 
 export const challengeRuleFields = { reach: whole(), daysToPlay: whole(), rematchDays: whole() };
 

@@ -95,4 +95,4 @@ test('80 players go through six periods, with joiners and leavers, and no admin 
   const { items } = await admin.call(api.listPastPeriods, { id: period.id });
   expect(items.map((past) => past.period)).toEqual([6, 5, 4, 3, 2, 1]);
   expect(items[0].champions, 'the best player, who began in box 6').toMatchObject([[best]]);
-}, 180_000);
+});

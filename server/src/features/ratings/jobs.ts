@@ -4,7 +4,7 @@ import type { Job } from '../../db/jobQueue.ts';
 import type { LockedMatch, MatchState } from '../results/transitions.ts';
 import { rerate, type Stretch } from './rerate.ts';
 
-const rateResults: Job<Stretch> = { name: 'rate-results', run: rerate };
+const rateResults: Job<Stretch> = { name: 'rate-results', mergesRepeats: true, run: rerate };
 
 /** Mends what a job that ran out of tries left undone. */
 const rateMissedResults: Job = {
