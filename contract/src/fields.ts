@@ -101,3 +101,6 @@ export interface Page<Item> {
   items: Item[];
   next: string | null;
 }
+
+/** Made on the phone, so that a request that is sent twice creates one thing. */
+export const sentOnce = { draftId: id().optional() };

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { api, type ClubDetails } from '@league/contract';
 import { accessCase } from '../accessCase.ts';
 import { ADMINS, NOBODY, SIGNED_IN, SUBSCRIBED_ADMINS } from '../answers.ts';
@@ -6,7 +7,7 @@ import { ofClub } from '../scene.ts';
 const body: ClubDetails = { name: 'Hill Club', sports: ['squash'], timeZone: 'Europe/Dublin' };
 
 export const cases = [
-  accessCase(api.createClub, SIGNED_IN, () => ({ body })),
+  accessCase(api.createClub, SIGNED_IN, () => ({ body: { ...body, draftId: randomUUID() } })),
   accessCase(api.editClub, SUBSCRIBED_ADMINS, ({ club }) => ({ id: club.id, body })),
   accessCase(
     api.closeClub,

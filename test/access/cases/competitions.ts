@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { api, competitionSettings, type CompetitionSettings } from '@league/contract';
 import { confirm, draftCompetition } from '@league/dev/actors/index.ts';
 import { accessCase } from '../accessCase.ts';
@@ -16,7 +17,7 @@ export const cases = [
   accessCase(api.listCompetitions, MEMBERS, ofClub),
   accessCase(api.createCompetition, SUBSCRIBED_ADMINS, (scene) => ({
     id: scene.club.id,
-    body: settingsLike(scene),
+    body: { ...settingsLike(scene), draftId: randomUUID() },
   })),
   accessCase(api.getCompetition, MEMBERS, ofBox),
   accessCase(

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { api } from '@league/contract';
 import { accessCase } from '../accessCase.ts';
 import { ADMINS, SIGNED_IN, SUBSCRIBED_ADMINS } from '../answers.ts';
@@ -7,7 +8,7 @@ export const cases = [
   accessCase(api.listInvites, ADMINS, ofClub),
   accessCase(api.createInvite, SUBSCRIBED_ADMINS, ({ club }) => ({
     id: club.id,
-    body: { validForDays: 7 },
+    body: { validForDays: 7, draftId: randomUUID() },
   })),
   accessCase(api.revokeInvite, SUBSCRIBED_ADMINS, async ({ club, admin }) => ({
     id: (await admin.call(api.createInvite, { id: club.id, body: {} })).id,

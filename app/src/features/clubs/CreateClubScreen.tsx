@@ -1,15 +1,16 @@
 import { api, clubDetails } from '@league/contract';
-import type { ReactNode } from 'react';
-import { useCheckedForm, useSend } from '../../api';
+import { useState, type ReactNode } from 'react';
+import { newId, useCheckedForm, useSend } from '../../api';
 import { Screen, SubmitButton } from '../../ui';
 import { useSession } from '../accounts/useSession';
 import { ClubFields } from './ClubFields';
 
 export function CreateClubScreen(): ReactNode {
   const send = useSend();
+  const [draftId] = useState(newId);
   const chooseClub = useSession((session) => session.chooseClub);
   const form = useCheckedForm(clubDetails, { name: '', sports: [] }, async (body) => {
-    chooseClub((await send(api.createClub, { body })).club.id);
+    chooseClub((await send(api.createClub, { body: { ...body, draftId } })).club.id);
   });
 
   return (

@@ -1,8 +1,8 @@
 import { api, BOX_SIZE, competitionSettings } from '@league/contract';
 import { USUAL_CHALLENGE, usualScoring } from '@league/rules';
 import { StackActions, useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
-import { useCheckedForm, useSend } from '../../api';
+import { useState, type ReactNode } from 'react';
+import { newId, useCheckedForm, useSend } from '../../api';
 import { DiscardGuard, Screen, SubmitButton } from '../../ui';
 import { useDraftClub, useToday } from '../clubs/currentClub';
 import { CompetitionFields } from './CompetitionFields';
@@ -10,6 +10,7 @@ import { CompetitionFields } from './CompetitionFields';
 export function NewCompetitionScreen(): ReactNode {
   const navigation = useNavigation();
   const send = useSend();
+  const [draftId] = useState(newId);
   const club = useDraftClub();
   const startDate = useToday();
   const [sport = 'squash'] = club.sports;
@@ -31,7 +32,7 @@ export function NewCompetitionScreen(): ReactNode {
       ...USUAL_CHALLENGE,
     },
     async (body) => {
-      const { id } = await send(api.createCompetition, { id: club.id, body });
+      const { id } = await send(api.createCompetition, { id: club.id, body: { ...body, draftId } });
       // Choosing the players comes next, and leads back to the draft rather than to this form.
       navigation.dispatch(StackActions.replace('Competition', { id }));
       navigation.navigate('AddPlayers', { id });

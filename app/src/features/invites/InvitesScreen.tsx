@@ -3,7 +3,7 @@ import { dayIn } from '@league/rules';
 import Plus from 'lucide-react-native/icons/plus';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import { useState, type ReactNode } from 'react';
-import { usePagedRead, useWrite } from '../../api';
+import { newId, usePagedRead, useWrite } from '../../api';
 import {
   Button,
   Chips,
@@ -29,7 +29,11 @@ export function InvitesScreen(): ReactNode {
   const [validForDays, setValidForDays] = useState<number | null>(null);
   const [shown, setShown] = useState<Invite | null>(null);
   const invites = usePagedRead(api.listInvites, { id });
-  const create = useWrite(api.createInvite, (invite) => setShown(invite));
+  const [draftId, setDraftId] = useState(newId);
+  const create = useWrite(api.createInvite, (invite) => {
+    setShown(invite);
+    setDraftId(newId());
+  });
 
   return (
     <Screen
@@ -47,7 +51,7 @@ export function InvitesScreen(): ReactNode {
             label="Create invite"
             glyph={Plus}
             busy={create.isPending}
-            onPress={() => create.mutate({ id, body: { validForDays } })}
+            onPress={() => create.mutate({ id, body: { validForDays, draftId } })}
           />
         </>
       }

@@ -1,5 +1,5 @@
 import { endpoint } from '../../endpoint.ts';
-import { nothing } from '../../fields.ts';
+import { nothing, sentOnce } from '../../fields.ts';
 import { club, clubDetails, membership } from './schemas.ts';
 
 export const createClub = endpoint({
@@ -7,7 +7,7 @@ export const createClub = endpoint({
   path: '/clubs',
   access: 'user',
   summary: 'Creates a club, with you as its admin',
-  body: clubDetails,
+  body: clubDetails.shape(sentOnce),
   reply: membership,
 });
 

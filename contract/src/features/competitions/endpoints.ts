@@ -1,6 +1,6 @@
 import { SPORTS } from '@league/rules';
 import { endpoint } from '../../endpoint.ts';
-import { choice, nothing, pageOf, paging, record } from '../../fields.ts';
+import { choice, nothing, pageOf, paging, record, sentOnce } from '../../fields.ts';
 import { competition, competitionSettings } from './schemas.ts';
 
 export const listCompetitions = endpoint({
@@ -18,7 +18,7 @@ export const createCompetition = endpoint({
   path: '/clubs/:id/competitions',
   access: 'admin',
   summary: 'Creates a draft competition',
-  body: competitionSettings,
+  body: competitionSettings.shape(sentOnce),
   reply: competition,
 });
 

@@ -1,5 +1,5 @@
 import { endpoint } from '../../endpoint.ts';
-import { nothing, pageOf, paging, record, whole } from '../../fields.ts';
+import { nothing, pageOf, paging, record, sentOnce, whole } from '../../fields.ts';
 import { membership } from '../clubs/schemas.ts';
 import { invite, inviteCode } from './schemas.ts';
 
@@ -18,7 +18,7 @@ export const createInvite = endpoint({
   path: '/clubs/:id/invites',
   access: 'admin',
   summary: 'Makes a code that any number of people can use',
-  body: record({ validForDays: whole().min(1).max(365).nullable().optional() }),
+  body: record({ ...sentOnce, validForDays: whole().min(1).max(365).nullable().optional() }),
   reply: invite,
 });
 

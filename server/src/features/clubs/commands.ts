@@ -3,26 +3,37 @@ import {
   nameSport,
   Refusal,
   type Club,
+  type api,
+  type Body,
   type ClubDetails,
   type Membership,
 } from '@league/contract';
 import type { ClubContext, UserContext } from '../../context.ts';
+import { idForDraft } from '../../db/idForDraft.ts';
 import { publishChange } from '../live/signals.ts';
 import { displayNameOf } from '../members/people.ts';
 import { getMembership } from './queries.ts';
 
-export async function createClub(ctx: UserContext, details: ClubDetails): Promise<Membership> {
+export async function createClub(
+  ctx: UserContext,
+  { draftId, ...details }: Body<typeof api.createClub>,
+): Promise<Membership> {
   const { db, now, userId } = ctx;
-  const { id: clubId } = await db
+  const clubId = idForDraft(draftId, userId, details);
+  const created = await db
     .insertInto('clubs')
     .values({
       ...details,
+      id: clubId,
       timeZone: details.timeZone ?? DEFAULT_TIME_ZONE,
       ownerId: userId,
       createdAt: now,
     })
+    .onConflict((conflict) => conflict.doNothing())
     .returning('id')
-    .executeTakeFirstOrThrow();
+    .executeTakeFirst();
+  if (!created) return getMembership(ctx, clubId);
+
   await db
     .insertInto('memberships')
     .values({

@@ -1,5 +1,6 @@
-import { Refusal, type Competition, type CompetitionSettings } from '@league/contract';
+import { Refusal, type api, type Body, type Competition } from '@league/contract';
 import type { ClubContext } from '../../context.ts';
+import { idForDraft } from '../../db/idForDraft.ts';
 import { callOffArranged } from '../arranging/callOff.ts';
 import { lockClub } from '../clubs/queries.ts';
 import { withdrawEntrant } from '../entrants/commands.ts';
@@ -10,14 +11,15 @@ import { refuseUnplayedSport, withDefaults } from './settings.ts';
 
 export async function createCompetition(
   ctx: ClubContext,
-  settings: CompetitionSettings,
+  { draftId, ...settings }: Body<typeof api.createCompetition>,
 ): Promise<Competition> {
   refuseUnplayedSport(ctx, settings);
-  const { id } = await ctx.db
+  const id = idForDraft(draftId, ctx.member.id, settings);
+  await ctx.db
     .insertInto('competitions')
-    .values({ ...withDefaults(settings), clubId: ctx.club.id, createdAt: ctx.now })
-    .returning('id')
-    .executeTakeFirstOrThrow();
+    .values({ ...withDefaults(settings), id, clubId: ctx.club.id, createdAt: ctx.now })
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
   return getCompetition(ctx, id);
 }
 

@@ -1,6 +1,7 @@
 import { INVITE_CODE_LENGTH, type api, type Body, type Invite } from '@league/contract';
 import { DAY_MS, later } from '@league/rules';
 import type { ClubContext } from '../../context.ts';
+import { idForDraft } from '../../db/idForDraft.ts';
 import { newCode } from '../accounts/secrets.ts';
 import { publishChange } from '../live/signals.ts';
 import { presentInvite } from './queries.ts';
@@ -10,18 +11,21 @@ const UNAMBIGUOUS = 'ABCDEFGHJKMNPQRSTUVWXYZ23456789';
 
 export async function createInvite(
   ctx: ClubContext,
-  { validForDays }: Body<typeof api.createInvite>,
+  { draftId, validForDays }: Body<typeof api.createInvite>,
 ): Promise<Invite> {
   const { db, club, member, now } = ctx;
+  const id = idForDraft(draftId, member.id, validForDays);
   const row = await db
     .insertInto('invites')
     .values({
+      id,
       clubId: club.id,
       code: newCode(UNAMBIGUOUS, INVITE_CODE_LENGTH),
       createdBy: member.id,
       createdAt: now,
       expiresAt: validForDays ? later(now, validForDays * DAY_MS) : null,
     })
+    .onConflict((conflict) => conflict.column('id').doUpdateSet({ id }))
     .returningAll()
     .executeTakeFirstOrThrow();
   await publishChange(ctx, club.id, { topic: 'invites' });

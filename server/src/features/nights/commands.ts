@@ -1,7 +1,7 @@
 import { Refusal, type api, type Arrivals, type Body, type NightChanges } from '@league/contract';
 import { dayIn, usualScoring } from '@league/rules';
-import { sql } from 'kysely';
 import type { ClubContext } from '../../context.ts';
+import { idForDraft } from '../../db/idForDraft.ts';
 import { getCompetition } from '../competitions/queries.ts';
 import { refuseUnplayedSport } from '../competitions/settings.ts';
 import { addEntrants } from '../entrants/addEntrants.ts';
@@ -16,10 +16,7 @@ export async function startNight(
 ): Promise<string> {
   const { db, club, now } = ctx;
   refuseUnplayedSport(ctx, settings);
-  // The same request names the same night, and never one of another club's.
-  const { id } = await db
-    .selectNoFrom(sql<string>`md5(${club.id + requestId})::uuid`.as('id'))
-    .executeTakeFirstOrThrow();
+  const id = idForDraft(requestId, club.id);
   const created = await db
     .insertInto('competitions')
     .values({
