@@ -1,5 +1,6 @@
 import { Refusal } from '@league/contract';
-import { getCountries, parsePhoneNumberFromString, type CountryCode } from 'libphonenumber-js';
+import { parsePhoneNumberFromString } from 'libphonenumber-js';
+import { countryOf } from '../clubs/countryOf.ts';
 
 /** A number however it was typed, in international form. With no country code, it is the club's. */
 export function readNumber(typed: string, timeZone: string): string {
@@ -12,12 +13,4 @@ export function readNumber(typed: string, timeZone: string): string {
     );
   }
   return number.formatInternational();
-}
-
-function countryOf(timeZone: string): CountryCode | undefined {
-  // A zone can have several names, and a country lists only one of them.
-  const listedName = new Intl.DateTimeFormat('en', { timeZone }).resolvedOptions().timeZone;
-  return getCountries().find((region) =>
-    new Intl.Locale('en', { region }).getTimeZones()?.includes(listedName),
-  );
 }

@@ -12,7 +12,7 @@ const LISTS: Throttle = { name: 'member-list', tries: 60, perMinutes: 15 };
 /** Reading is slow, so it is throttled, and done before a transaction and never inside one. */
 export async function receiveList(ctx: ClubContext, file: Buffer): ReturnType<typeof readList> {
   await ctx.throttles.count(LISTS, ctx.userId);
-  return readList(file);
+  return readList(file, ctx.club.timeZone);
 }
 
 /** Decides each row's fate. The preview and the import both do so here, and so agree. */

@@ -1,6 +1,6 @@
-import { analyse } from 'chardet';
 import Papa from 'papaparse';
 import { Refusal } from '@league/contract';
+import { decode } from './decode.ts';
 import { readWorkbook } from './readWorkbook.ts';
 import { unreadable } from './refusals.ts';
 
@@ -11,14 +11,12 @@ export interface Cells {
 
 const ZIP_MARK = Buffer.from([0x50, 0x4b, 3, 4]);
 const SEPARATORS = ['\t', ';', '|', ','];
-/** chardet's confidence in text that is well-formed Unicode. */
-const WELL_FORMED = 80;
 
 /** A file's cells as text. What it holds decides how it is read, since a name can mislead. */
-export async function readCells(file: Buffer): Promise<Cells> {
+export async function readCells(file: Buffer, timeZone: string): Promise<Cells> {
   if (file.subarray(0, ZIP_MARK.length).equals(ZIP_MARK)) return readWorkbook(file);
 
-  const text = decode(file).replace(/\r\n?/g, '\n');
+  const text = decode(file, timeZone).replace(/\r\n?/g, '\n');
   if (text.includes('\0') || text.startsWith('%PDF')) throw unreadable();
   const { data, errors } = Papa.parse<string[]>(text, { delimiter: separatorOf, newline: '\n' });
   if (errors[0]) {
@@ -26,14 +24,6 @@ export async function readCells(file: Buffer): Promise<Cells> {
     throw Refusal.ofField('file', `Row ${line} has a stray quotation mark. Remove it`);
   }
   return { rows: data, notes: [] };
-}
-
-/** Names are too little text to tell code pages apart by, so the one that Excel uses here is taken. */
-function decode(file: Buffer): string {
-  const unicode = analyse(file).find(
-    ({ name, confidence }) => /^UTF-(8|16)/.test(name) && confidence >= WELL_FORMED,
-  );
-  return new TextDecoder(unicode?.name ?? 'windows-1252').decode(file);
 }
 
 /** The one on the most lines. Papa Parse's own guess is thrown by a title row. */

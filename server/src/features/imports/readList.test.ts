@@ -18,7 +18,8 @@ const PEOPLE = [
 const BODY = CLEAN.replace(/.*\n/, '');
 
 const workbook = (rows) => writeXlsxFile(rows).toBuffer();
-const rowsOf = async (list) => (await readList(Buffer.from(list))).rows;
+const rowsOf = async (list, timeZone = 'Europe/London') =>
+  (await readList(Buffer.from(list), timeZone)).rows;
 const peopleOf = async (list) =>
   (await rowsOf(list))
     .filter(({ fate }) => fate !== 'skip')
@@ -63,6 +64,14 @@ test("Windows' curly apostrophe survives", async () => {
   expect(await peopleOf(Buffer.from('Name\nAnn O\x92Neill', 'latin1'))).toEqual([
     ['Ann O’Neill', null, null],
   ]);
+});
+
+test.each([
+  ['Europe/Warsaw', 'a3756b61737a204b72f36c', 'Łukasz Król'],
+  ['Europe/Kyiv', 'ceebe5e320c1eee9eaee', 'Олег Бойко'],
+  ['Asia/Tokyo', '8e5293632091be9859', '山田 太郎'],
+])("a club in %s has its own country's code page read", async (timeZone, bytes, name) => {
+  expect(await rowsOf(Buffer.from(bytes, 'hex'), timeZone)).toMatchObject([{ name }]);
 });
 
 test('boxes may stand side by side, and a numbered list is a ladder', async () => {

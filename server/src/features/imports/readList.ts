@@ -15,8 +15,11 @@ const LONGEST_CELL = 300;
 const LINES_ABOVE_HEADER = 20;
 
 /** The people in a member list, however it is laid out. */
-export async function readList(file: Buffer): Promise<{ rows: Listed[]; notes: string[] }> {
-  const sheet = await readCells(file);
+export async function readList(
+  file: Buffer,
+  timeZone: string,
+): Promise<{ rows: Listed[]; notes: string[] }> {
+  const sheet = await readCells(file, timeZone);
   const lines = sheet.rows
     .flatMap((cells, index) =>
       cells.some(Boolean) ? { line: index + 1, cells: cells.map(tidy) } : [],
