@@ -1,6 +1,6 @@
 import { dayIn } from '@league/rules';
 import type { ClubContext } from '../../context.ts';
-import { sheetOf, type Sheet } from './writeSheet.ts';
+import { sheetOf, type Sheet } from './sheet.ts';
 
 /** It holds only the emails that admins gave. An account's is its owner's to share. */
 export async function membersSheet({ db, club }: ClubContext): Promise<Sheet> {

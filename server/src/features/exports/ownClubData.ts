@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import type { Context } from '../../context.ts';
 import { resultsSheet } from './resultsSheet.ts';
 import { tablesSheet } from './tablesSheet.ts';
-import { recordsOf } from './writeSheet.ts';
+import { recordsOf } from './sheet.ts';
 
 /** What one membership holds. Of other people, it gives only the names on the person's own records. */
 export async function ownClubData(ctx: Context, clubId: string, memberId: string): Promise<object> {

@@ -4,7 +4,7 @@ import type { Expression, NotNull } from 'kysely';
 import type { Context } from '../../context.ts';
 import { COMPETITION_BRIEF } from '../matches/present.ts';
 import { peopleIn } from '../members/people.ts';
-import { sheetOf, type Sheet } from './writeSheet.ts';
+import { sheetOf, type Sheet } from './sheet.ts';
 
 const STATUSES: Partial<Record<MatchStatus, string>> = {
   confirmed: 'Confirmed',

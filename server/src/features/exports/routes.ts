@@ -6,8 +6,9 @@ import { route } from '../../http/route.ts';
 import { membersSheet } from './membersSheet.ts';
 import { ownData } from './ownData.ts';
 import { resultsSheet } from './resultsSheet.ts';
+import type { Sheet } from './sheet.ts';
 import { tablesSheet } from './tablesSheet.ts';
-import { WRITERS, type Sheet } from './writeSheet.ts';
+import { WRITERS } from './writeSheet.ts';
 
 const EXPORTS: Throttle = { name: 'export', tries: 60, perMinutes: 15 };
 

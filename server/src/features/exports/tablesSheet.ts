@@ -2,7 +2,7 @@ import { isNight, nameSide, nameSport } from '@league/contract';
 import type { Expression } from 'kysely';
 import type { Context } from '../../context.ts';
 import { peopleIn } from '../members/people.ts';
-import { sheetOf, type Sheet } from './writeSheet.ts';
+import { sheetOf, type Sheet } from './sheet.ts';
 
 /** The table rows of the entrants `e`, in competitions `c`, that are `wanted`. The newest come first. */
 export async function tablesSheet({ db }: Context, wanted: Expression<boolean>): Promise<Sheet> {
