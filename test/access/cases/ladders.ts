@@ -27,7 +27,8 @@ export const cases = [
     async (scene) => {
       const ladder = await startLadder(scene);
       const { id: opponentId } = await rungOf(ladder, scene.opponent);
-      return { id: ladder.id, body: { opponentId, draftId: randomUUID() } };
+      const { id: challengerId } = await rungOf(ladder, scene.participant);
+      return { id: ladder.id, body: { opponentId, challengerId, draftId: randomUUID() } };
     },
   ),
   accessCase(api.withdrawChallenge, { ...SUBSCRIBED_MEMBERS, member: 403 }, async (scene) => ({

@@ -1,4 +1,4 @@
-import { api, type Foothold } from '@league/contract';
+import { api, nameSide, type Foothold } from '@league/contract';
 import { addDays, describeReach } from '@league/rules';
 import { useState, type ReactNode } from 'react';
 import { newId, useWrite } from '../../api';
@@ -11,10 +11,12 @@ interface Props {
   foothold: Foothold;
   /** Without one, the sheet starts by asking whom. */
   opponentId?: string;
+  /** The foothold is somebody else's. */
+  onBehalf?: boolean;
   onClose: () => void;
 }
 
-export function ChallengeSheet({ foothold, opponentId, onClose }: Props): ReactNode {
+export function ChallengeSheet({ foothold, opponentId, onBehalf, onClose }: Props): ReactNode {
   const { competition, rules, mine, inReach } = foothold;
   const { id, name, endDate } = competition;
   const today = useToday();
@@ -32,7 +34,10 @@ export function ChallengeSheet({ foothold, opponentId, onClose }: Props): ReactN
       : `You have ${count(rules.daysToPlay, 'day')} to play.`;
 
   return (
-    <Sheet title="Challenge" onClose={onClose}>
+    <Sheet
+      title={onBehalf ? `Challenge as ${nameSide(mine.members)}` : 'Challenge'}
+      onClose={onClose}
+    >
       {chosen ? (
         <>
           <RowGroup>
@@ -47,7 +52,9 @@ export function ChallengeSheet({ foothold, opponentId, onClose }: Props): ReactN
             label="Send challenge"
             busy={send.isPending}
             disabled={chosen.whyNot !== null}
-            onPress={() => send.mutate({ id, body: { opponentId: chosen.id, draftId } })}
+            onPress={() =>
+              send.mutate({ id, body: { opponentId: chosen.id, challengerId: mine.id, draftId } })
+            }
           />
           {inReach.length > 1 && (
             <Button kind="plain" label="Choose someone else" onPress={() => choose(undefined)} />

@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 import { usePagedRead } from '../../api';
 import { ListRow, Loaded, PagedList, RowGroup, Screen } from '../../ui';
 import { MatchCard } from '../matches/MatchCard';
+import { ChallengeForButton } from './ChallengeForButton';
 import { MoveRungButton } from './MoveRungButton';
 import { RungRow } from './RungRow';
 
@@ -28,6 +29,7 @@ export function RungScreen({ route }: StaticScreenProps<{ id: string }>): ReactN
           />
         ))}
       </RowGroup>
+      {first.foothold && <ChallengeForButton foothold={first.foothold} />}
       {first.competition.canManage && first.competition.status === 'live' && (
         <MoveRungButton from={first.rung} ladder={first.competition} />
       )}

@@ -20,7 +20,14 @@ export const getRung = endpoint({
   access: 'member',
   summary: "An entrant's rung, and their matches on that ladder, latest first",
   query: record(paging),
-  reply: record({ rung, competition, items: list(match), next: words().nullable() }),
+  reply: record({
+    rung,
+    competition,
+    /** Theirs, if you may challenge for them: you are an admin, and they have no account. */
+    foothold: foothold.nullable(),
+    items: list(match),
+    next: words().nullable(),
+  }),
   follows: ['competitions', 'members'],
 });
 
@@ -40,6 +47,8 @@ export const sendChallenge = endpoint({
   summary: 'Challenges an entrant within reach above. The challenger is side A of the match',
   body: record({
     opponentId: id(),
+    /** Your own entrant, unless given. An admin may give one that has no account. */
+    challengerId: id().optional(),
     /** Made on the phone. A challenge that arrives again, however late, is not opened twice. */
     draftId: id().optional(),
   }),

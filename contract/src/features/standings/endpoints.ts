@@ -7,7 +7,7 @@ export const getTable = endpoint({
   method: 'GET',
   path: '/competitions/:id/table',
   access: 'member',
-  summary: "One box's table",
+  summary: "One box's table. Of a long ladder it has only the top, and listRungs has the rest",
   query: record(boxQuery),
   reply: table,
   follows: ['competitions', 'members'],

@@ -40,3 +40,9 @@ test('removing a member from the club closes their gap and frees their opponent'
     challengeId: null,
   });
 });
+
+test("a long ladder's table stops at its top", async () => {
+  const { bo, ladder } = await ladderOf70();
+  const { rows } = await bo.call(api.getTable, { id: ladder.id });
+  expect(rows.map(({ rank }) => rank)).toEqual(Array.from({ length: 64 }, (_, index) => index + 1));
+});

@@ -1,4 +1,4 @@
-import type { api, Reply } from '@league/contract';
+import type { api, Foothold, Reply, Rung } from '@league/contract';
 import { sql } from 'kysely';
 import type { ClubContext } from '../../context.ts';
 import { preparePage, type PageQuery } from '../../db/page.ts';
@@ -53,5 +53,34 @@ export async function getRung(
     ...presentMatches(ctx, await matchesOfEntrant(ctx, query, competitionId, memberIds)),
     rung,
     competition: await getCompetition(ctx, competitionId),
+    foothold: await footholdOnBehalf(ctx, competitionId, rung),
   };
+}
+
+/** The viewer's own place on a ladder, or that of an entrant whom they may challenge for. */
+export async function findChallenger(
+  ctx: ClubContext,
+  ladderId: string,
+  entrantId: string | undefined,
+): Promise<Foothold | null> {
+  const [own = null] = await loadFootholds(ctx, ladderId);
+  if (!entrantId || entrantId === own?.mine.id) return own;
+  const [rung] = await selectRung(ctx, entrantId);
+  return rung?.competitionId === ladderId ? footholdOnBehalf(ctx, ladderId, rung) : null;
+}
+
+/** Without an admin to challenge for them, someone with no account could only ever go down. */
+async function footholdOnBehalf(
+  ctx: ClubContext,
+  ladderId: string,
+  { members }: Rung,
+): Promise<Foothold | null> {
+  const [player] = members;
+  if (!player || ctx.member.role !== 'admin' || members.some(({ hasAccount }) => hasAccount))
+    return null;
+  const [theirs = null] = await loadFootholds(
+    { ...ctx, member: { ...player, role: 'member' } },
+    ladderId,
+  );
+  return theirs;
 }

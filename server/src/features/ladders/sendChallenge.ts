@@ -1,27 +1,27 @@
-import { hash } from 'node:crypto';
 import { isChallengeLadder, nameSide, Refusal } from '@league/contract';
 import type { api, Body, Match, Rung } from '@league/contract';
 import { dayIn, describeReach, walkoverDay } from '@league/rules';
 import type { ClubContext } from '../../context.ts';
+import { idForDraft } from '../../db/idForDraft.ts';
 import { lockCompetition, refuseIfFinished } from '../competitions/lock.ts';
 import type { CompetitionRow } from '../competitions/tables.ts';
 import { getMatch } from '../matches/queries.ts';
 import { lastDayToPlay } from './deadlines.ts';
-import { loadFootholds } from './footholds.ts';
 import { announceChallenge } from './notifications.ts';
+import { findChallenger } from './queries.ts';
 
 export async function sendChallenge(
   ctx: ClubContext,
   competitionId: string,
-  { opponentId, draftId }: Body<typeof api.sendChallenge>,
+  { opponentId, challengerId, draftId }: Body<typeof api.sendChallenge>,
 ): Promise<Match> {
   const ladder = await lockCompetition(ctx, ctx.club.id, competitionId);
-  const id = draftId && matchIdFor(ctx, ladder, draftId);
-  if (id && (await wasOpened(ctx, id))) return getMatch(ctx, id);
+  const id = idForDraft(draftId, ctx.member.id, ladder.id);
+  if (await wasOpened(ctx, id)) return getMatch(ctx, id);
   refuseIfFinished(ladder);
   if (!isChallengeLadder(ladder))
     throw new Refusal('conflict', 'This competition has fixtures instead of challenges');
-  const [foothold] = await loadFootholds(ctx, competitionId);
+  const foothold = await findChallenger(ctx, competitionId, challengerId);
   if (!foothold) throw new Refusal('forbidden', "You don't have a rung on this ladder");
 
   const { mine, inReach } = foothold;
@@ -35,17 +35,10 @@ export async function sendChallenge(
     throw new Refusal('conflict', `You can't challenge ${name}. ${opponent.whyNot}`);
   }
 
-  const match = await getMatch(ctx, await openChallenge(ctx, ladder, mine, opponent, id));
+  await openChallenge(ctx, ladder, mine, opponent, id);
+  const match = await getMatch(ctx, id);
   await announceChallenge(ctx, match);
   return match;
-}
-
-/** The same for each copy of a request, and never one that its sender could choose. */
-function matchIdFor({ member }: ClubContext, ladder: CompetitionRow, draftId: string): string {
-  return hash('sha256', member.id + ladder.id + draftId).replace(
-    /^(.{8})(.{4})(.{3})(.{3})(.{12}).*/,
-    '$1-$2-4$3-8$4-$5',
-  );
 }
 
 async function wasOpened({ db, club }: ClubContext, id: string): Promise<boolean> {
@@ -58,13 +51,13 @@ async function openChallenge(
   ladder: CompetitionRow,
   challenger: Rung,
   opponent: Rung,
-  id: string | undefined,
-): Promise<string> {
+  matchId: string,
+): Promise<void> {
   const walkoverFrom = walkoverDay(ladder, dayIn(club.timeZone, now));
-  const { id: matchId } = await db
+  await db
     .insertInto('matches')
     .values({
-      id,
+      id: matchId,
       clubId: club.id,
       competitionId: ladder.id,
       isChallenge: true,
@@ -74,8 +67,7 @@ async function openChallenge(
       dueOn: lastDayToPlay(ladder, walkoverFrom),
       updatedAt: now,
     })
-    .returning('id')
-    .executeTakeFirstOrThrow();
+    .execute();
   await db
     .insertInto('openChallenges')
     .values([
@@ -83,5 +75,4 @@ async function openChallenge(
       { matchId, entrantId: opponent.id, side: 'B' },
     ])
     .execute();
-  return matchId;
 }

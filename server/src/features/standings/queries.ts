@@ -1,5 +1,6 @@
-import type { GridMatch, Table } from '@league/contract';
+import { LIMITS, type GridMatch, type Table } from '@league/contract';
 import { summarise } from '@league/rules';
+import { sql } from 'kysely';
 import type { ClubContext } from '../../context.ts';
 import { prepareInClub } from '../../db/prepare.ts';
 import type { Slot } from '../../db/slot.ts';
@@ -7,6 +8,11 @@ import { isVisibleTo } from '../competitions/queries.ts';
 import { boxInView } from '../entrants/queries.ts';
 import { COMPETITION_BRIEF } from '../matches/present.ts';
 import { peopleIn } from '../members/people.ts';
+
+/** Only a challenge ladder can have more in one table than a draw takes. */
+const FITS_ONE_REPLY = sql<boolean>`(
+  c.type != 'ladder' or c.format = 'doublesRotating' or e.rank <= ${sql.lit(LIMITS.entrantsInOneDraw)}
+)`;
 
 const selectTable = prepareInClub(
   (scope, competitionId: Slot<string>, box: Slot<number | undefined>) =>
@@ -19,6 +25,7 @@ const selectTable = prepareInClub(
       .where(isVisibleTo(scope))
       .where('e.competitionId', '=', competitionId)
       .where('e.box', '=', boxInView(scope, competitionId, box))
+      .where(FITS_ONE_REPLY)
       .orderBy('e.rank')
       .orderBy('e.seed'),
 );
