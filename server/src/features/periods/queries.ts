@@ -6,6 +6,7 @@ import type { ClubContext } from '../../context.ts';
 import { pageThrough, type PageQuery } from '../../db/page.ts';
 import type { ClubScope } from '../../db/prepare.ts';
 import { derive } from '../../db/slot.ts';
+import { IS_PLAYABLE } from '../matches/playable.ts';
 import { peopleIn } from '../members/people.ts';
 
 /** Of the entrant aliased `e`. In a box where nothing was played, all are first and none won. */
@@ -58,9 +59,9 @@ export function getLooseEnds(
   competitionId: string,
 ): Promise<Reply<typeof api.getLooseEnds>> {
   return db
-    .selectFrom('matches')
+    .selectFrom('matches as m')
     .select([
-      sql<number>`count(*) filter (where result is null)`.as('unplayed'),
+      sql<number>`count(*) filter (where ${IS_PLAYABLE})`.as('unplayed'),
       sql<number>`count(result)`.as('unconfirmed'),
     ])
     .where('clubId', '=', club.id)

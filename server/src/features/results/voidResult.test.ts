@@ -44,6 +44,7 @@ test("a match voided after one of its players withdrew keeps its history, and ca
   expect((await club.admin.call(api.voidResult, { id: match.id })).status).toBe('void');
 
   expect(await fixturesOf(asha, league)).toHaveLength(1);
+  expect((await asha.call(api.getHome, { id: club.id })).fixtures).toHaveLength(1);
   await expect(enter(asha, match, WIN)).rejects.toThrow('This result was voided');
   await club.admin.call(api.generateFixtures, { id: league.id });
   expect(await historyOf(asha, match)).toEqual(['entered', 'confirmed', 'voided']);

@@ -2,6 +2,7 @@ import { isChallengeLadder, isNight, LIMITS, type MatchResult } from '@league/co
 import { withAverages, type Average } from '@league/rules';
 import { sql, type InferResult } from 'kysely';
 import type { Context } from '../../context.ts';
+import { IS_PLAYABLE } from '../matches/playable.ts';
 import { peopleIn } from '../members/people.ts';
 import { confirmedMatches, type ConfirmedMatch } from '../standings/confirmed.ts';
 import type { Wall } from './findWall.ts';
@@ -78,7 +79,7 @@ function listLatest(ctx: Context, wall: Wall): Promise<WallContent['latest']> {
 
 function listToPlay(ctx: Context, wall: Wall): Promise<Pairing[]> {
   return pairingsOf(ctx, wall)
-    .where('status', '=', 'scheduled')
+    .where(IS_PLAYABLE)
     .orderBy('box')
     .orderBy('round')
     .orderBy('id')
