@@ -59,5 +59,3 @@ export class Unreachable extends Error {
     super("Can't reach the server", { cause });
   }
 }
-
-export type Failure = Refusal | Unreachable;

@@ -12,7 +12,7 @@ export const slot = record({
 });
 export type Slot = InferType<typeof slot>;
 
-export const proposedTimes = record({
+const proposedTimes = record({
   proposerName: words(),
   /** Those that are still to come, soonest first. */
   times: list(instant()),

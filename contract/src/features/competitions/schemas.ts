@@ -7,13 +7,13 @@ import { bestOf, challengeRuleFields, houseRuleFields, pointsTable } from './hou
 export const LEAGUE_TYPES = ['box', 'ladder', 'fixtures'] as const;
 export type LeagueType = (typeof LEAGUE_TYPES)[number];
 
-export const COMPETITION_TYPES = [...LEAGUE_TYPES, 'night'] as const;
+const COMPETITION_TYPES = [...LEAGUE_TYPES, 'night'] as const;
 export type CompetitionType = (typeof COMPETITION_TYPES)[number];
 
 export const FORMATS = ['singles', 'doublesFixed', 'doublesRotating'] as const;
 export type Format = (typeof FORMATS)[number];
 
-export const COMPETITION_STATUSES = ['draft', 'live', 'finished'] as const;
+const COMPETITION_STATUSES = ['draft', 'live', 'finished'] as const;
 export type CompetitionStatus = (typeof COMPETITION_STATUSES)[number];
 
 export const BOX_SIZE = { min: 4, usual: 5, max: 8 } as const;

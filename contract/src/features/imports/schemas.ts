@@ -7,7 +7,7 @@ import { competitionSettings } from '../competitions/schemas.ts';
 export const FATES = ['fault', 'skip', 'add', 'known'] as const;
 export type Fate = (typeof FATES)[number];
 
-export const importRow = record({
+const importRow = record({
   /** Counted from 1, as a spreadsheet does. */
   line: whole(),
   name: words(),

@@ -15,7 +15,7 @@ export const MATCH_STATUSES = [
 ] as const;
 export type MatchStatus = (typeof MATCH_STATUSES)[number];
 
-export const MATCH_EVENT_KINDS = [
+const MATCH_EVENT_KINDS = [
   'entered',
   'edited',
   'agreed',

@@ -42,7 +42,7 @@ export type Arrivals = InferType<typeof arrivals>;
 export const nightPlayer = person.shape({ isGuest: flag() });
 export type NightPlayer = InferType<typeof nightPlayer>;
 
-export const nightRow = tableRow.shape({
+const nightRow = tableRow.shape({
   /** Points a match, which orders the table. */
   average: number().required(),
   /** How many draws were counted in it, for someone who has played little. */

@@ -8,11 +8,11 @@ export type PictureKind = keyof typeof LONGEST_SIDE;
 
 export const NOT_A_PICTURE = 'Choose a JPEG, PNG or WebP picture';
 
-export const PHOTO_CONTEXTS = ['profile', 'match'] as const;
+const PHOTO_CONTEXTS = ['profile', 'match'] as const;
 export type PhotoContext = (typeof PHOTO_CONTEXTS)[number];
 
 /** `removed` is one that its uploader took down or replaced. */
-export const PHOTO_STATUSES = ['pending', 'approved', 'rejected', 'removed'] as const;
+const PHOTO_STATUSES = ['pending', 'approved', 'rejected', 'removed'] as const;
 export type PhotoStatus = (typeof PHOTO_STATUSES)[number];
 
 export const REPORT_REASONS = ['offensive', 'noConsent', 'other'] as const;

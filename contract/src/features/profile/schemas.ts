@@ -4,7 +4,7 @@ import { choice, list, record, whole } from '../../fields.ts';
 import { person, ROLES } from '../members/schemas.ts';
 
 /** Confirmed matches in one sport. */
-export const sportRecord = record({
+const sportRecord = record({
   sport: choice(SPORTS),
   played: whole(),
   won: whole(),

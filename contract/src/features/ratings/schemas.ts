@@ -5,7 +5,7 @@ import { person } from '../members/schemas.ts';
 
 const rating = { value: whole(), isProvisional: flag() };
 
-export const ratingTrend = record({
+const ratingTrend = record({
   ...rating,
   /** The day of the first match in `history`. */
   since: day(),

@@ -28,7 +28,7 @@ export async function recordAbsentees(
 }
 
 /** The club's absentees, as `a`, but for any whom an admin has since entered. */
-export function clubAbsentees({ db, club }: ClubContext) {
+function clubAbsentees({ db, club }: ClubContext) {
   return db
     .selectFrom('absentees as a')
     .where('a.clubId', '=', club.id)
