@@ -7,6 +7,7 @@ import { send } from './send.ts';
 import { stageTwoClubs } from './twoClubs.ts';
 
 const IDS_AND_TIMES = /[\da-f]{8}-[\da-f-]{27}|\d\d:\d\d:\d\d\.\d+/g;
+const INVITE_CODES = /\b[A-Z2-9]{8}(?=")/g;
 
 const inClubs = (await loadCases()).filter(
   ({ answers }) => allowedCaller(answers) && isRefusal(answers.signedOut),
@@ -40,7 +41,7 @@ async function compareWithUnknownId({ endpoint, answers, stage }, place) {
     expect(status).toBeLessThan(500);
     expect(rowsWith(clubs.theirs.club.id, stored)).toEqual(rowsWith(clubs.theirs.club.id, before));
     if (isRefusal(status)) expect(changed).toEqual([]);
-    return { status, changed, text: text.replace(IDS_AND_TIMES, '*') };
+    return { status, changed, text: text.replace(IDS_AND_TIMES, '*').replace(INVITE_CODES, '*') };
   }
   expect(await outcomeWith(theirId)).toEqual(await outcomeWith(randomUUID()));
   return true;
