@@ -66,16 +66,20 @@ export async function cancelEntryRequest(ctx: ClubContext, id: string): Promise<
 }
 
 /** The viewer, then their partner if a member. The lock keeps either from leaving meanwhile. */
-function holdSide({ db, club, member }: ClubContext, partnerId = member.id): Promise<Asker[]> {
-  return db
+async function holdSide(
+  { db, club, member }: ClubContext,
+  partnerId = member.id,
+): Promise<Asker[]> {
+  const side = await db
     .selectFrom('memberships')
     .select(['id', 'name'])
     .where('clubId', '=', club.id)
     .where('status', '=', 'active')
     .where('id', '=', anyOf([member.id, partnerId]))
-    .orderBy(sql`id != ${member.id}`)
+    .orderBy('id')
     .forShare()
     .execute();
+  return side[0]?.id === member.id ? side : side.reverse();
 }
 
 async function refuseIfEntered(
