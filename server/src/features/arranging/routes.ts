@@ -1,6 +1,6 @@
 import { api } from '@league/contract';
 import { atomicRoute } from '../../http/route.ts';
-import { thenShowMatch } from '../results/routes.ts';
+import { thenShowMatch } from '../matches/thenShowMatch.ts';
 import { acceptTime, cancelTime, dropProposedTimes, proposeTimes } from './commands.ts';
 
 export const arrangingRoutes = [

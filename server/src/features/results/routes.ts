@@ -1,7 +1,7 @@
-import { api, type Match } from '@league/contract';
-import type { ClubContext } from '../../context.ts';
+import { api } from '@league/contract';
 import { atomicRoute } from '../../http/route.ts';
 import { getMatch } from '../matches/queries.ts';
+import { thenShowMatch } from '../matches/thenShowMatch.ts';
 import { correctResult, enterResult } from './enterResult.ts';
 import { confirmResult, disputeResult } from './settleResult.ts';
 import { voidResult } from './voidResult.ts';
@@ -16,12 +16,3 @@ export const resultRoutes = [
     return getMatch(ctx, id);
   }),
 ];
-
-export function thenShowMatch<Body>(
-  command: (ctx: ClubContext, matchId: string, body: Body) => Promise<void>,
-) {
-  return async (ctx: ClubContext, { id, body }: { id: string; body: Body }): Promise<Match> => {
-    await command(ctx, id, body);
-    return getMatch(ctx, id);
-  };
-}
