@@ -1,5 +1,5 @@
 import { api, isChallengeLadder } from '@league/contract';
-import type { Club } from '../club/club.ts';
+import { hasLeaver, type Club } from '../club/club.ts';
 import { byId, within, type Stored, type StoredMatch } from '../club/stored.ts';
 import { statesOf } from '../model/match.ts';
 import type { Findings } from './check.ts';
@@ -53,11 +53,6 @@ export function* oneOpenChallengeEach(club: Club, stored: Stored): Findings {
     for (const id of busy.filter((each, index) => busy.indexOf(each) < index))
       yield ['doubled', `${byId(club.members, id).name} has two open challenges in ${ladder.name}`];
   }
-}
-
-/** Leaving cancels a challenge: it goes if it has no result, and moves nobody if it has. */
-function hasLeaver({ ledger }: Club, { players }: Pick<StoredMatch, 'players'>): boolean {
-  return ledger.sent(api.removeMember).some(({ input }) => players.includes(input.id));
 }
 
 /** That event's place among all events, or 0 if it has never been confirmed. */

@@ -1,11 +1,16 @@
 import { api } from '@league/contract';
 import type { Club, Member } from '../club/club.ts';
 import type { Stored } from '../club/stored.ts';
+import { SCORING_DEEDS } from '../model/match.ts';
 import type { Rig } from '../rig/rig.ts';
 import { JOB_PATIENCE_SECONDS, stragglers, type Findings, type LaterFindings } from './check.ts';
 
+/** One from before the last day may have expired while it waited, and so is rightly not sent. */
 export async function* everyCodeIsEmailed(club: Club, _: Stored, rig: Rig): LaterFindings {
-  const promised = club.ledger.acknowledged(api.requestCode).map(({ input }) => input.body.email);
+  const promised = club.ledger
+    .acknowledged(api.requestCode)
+    .filter(({ sentAt }) => sentAt > rig.dayBegan)
+    .map(({ input }) => input.body.email);
   const hasAll = ({ email }: Member): boolean =>
     rig.delivered.filter(({ to }) => to === email).length >=
     promised.filter((to) => to === email).length;
@@ -20,7 +25,7 @@ export function* nobodyIsAskedTwice(_: Club, { matches }: Stored, { delivered }:
     ({ about }) => about?.id,
   );
   for (const { id, events } of matches) {
-    const scores = events.filter(({ kind }) => ['entered', 'edited', 'corrected'].includes(kind));
+    const scores = events.filter(({ kind }) => SCORING_DEEDS.includes(kind));
     const byPhone = Map.groupBy(requests.get(id) ?? [], ({ to }) => to);
     if ([...byPhone.values()].some(({ length }) => length > scores.length))
       yield ['doubled', `someone was asked twice to confirm one score of match ${id}`];

@@ -1,9 +1,9 @@
-import { api, isChallengeLadder } from '@league/contract';
+import { api, isChallengeLadder, isNight } from '@league/contract';
 import { rungsOf } from '@league/dev/actors/index.ts';
 import type { Club } from '../club/club.ts';
-import { byId, within, type Stored, type StoredMatch } from '../club/stored.ts';
+import { byId, confirmedIn, within, type Stored } from '../club/stored.ts';
 import { ladderAfter } from '../model/ladder.ts';
-import { figuresOf, tableOf, type Played } from '../model/table.ts';
+import { figuresOf, tableOf } from '../model/table.ts';
 import { firstDifference, type Findings, type LaterFindings } from './check.ts';
 
 type Competition = Stored['competitions'][number];
@@ -61,14 +61,9 @@ export function* everyoneMeetsOnce(_: Club, stored: Stored): Findings {
 function* boxesOf(
   stored: Stored,
 ): Iterable<{ competition: Competition; box: number; entrants: Stored['entrants'] }> {
-  for (const competition of stored.competitions.filter((each) => !isChallengeLadder(each))) {
+  for (const competition of stored.competitions.filter(({ status }) => status !== 'draft')) {
+    if (isChallengeLadder(competition) || isNight(competition)) continue;
     const boxes = Map.groupBy(within(competition, stored.entrants), ({ box }) => box);
     for (const [box, entrants] of boxes) yield { competition, box, entrants };
   }
-}
-
-function confirmedIn(competition: Competition, { matches }: Stored): (StoredMatch & Played)[] {
-  return within(competition, matches).flatMap(({ result, ...match }) =>
-    match.status === 'confirmed' && result ? { ...match, result, sport: competition.sport } : [],
-  );
 }

@@ -12,6 +12,9 @@ export interface MatchState {
 
 export const UNPLAYED: MatchState = { status: 'scheduled', entryId: null };
 
+/** Those that give a match a new score. */
+export const SCORING_DEEDS = ['entered', 'edited', 'corrected'];
+
 const AWAITING = 'awaitingConfirmation';
 const PLAYED = [AWAITING, 'confirmed', 'disputed'];
 
@@ -31,12 +34,16 @@ export function isPossible({ status }: MatchState, { kind }: Deed): boolean {
 }
 
 /** The state after each of a match's events. */
-export function statesOf(match: { players: string[]; events: Deed[] }): MatchState[] {
+export function statesOf(match: {
+  players: string[];
+  courtNumber: number | null;
+  events: Deed[];
+}): MatchState[] {
   let state = UNPLAYED;
   return match.events.map(({ kind, actorId, entryId }) => {
-    const isByPlayer = match.players.some((id) => id === actorId);
-    if (['entered', 'edited', 'corrected'].includes(kind))
-      state = { status: isByPlayer ? AWAITING : 'confirmed', entryId };
+    // Only a club night has courts, and its scores count at once.
+    const waits = !match.courtNumber && match.players.some((id) => id === actorId);
+    if (SCORING_DEEDS.includes(kind)) state = { status: waits ? AWAITING : 'confirmed', entryId };
     if (['confirmed', 'disputed'].includes(kind)) state = { ...state, status: kind };
     if (['voided', 'withdrawn'].includes(kind)) state = { status: 'void', entryId: null };
     return state;

@@ -1,4 +1,4 @@
-import { haulOf, type Score } from './score.ts';
+import { haulOf, type Rules, type Score } from './score.ts';
 
 export interface Entrant {
   id: string;
@@ -7,7 +7,7 @@ export interface Entrant {
 
 /** A confirmed match. Its sides are member ids. */
 export interface Played {
-  sport: string;
+  rules: Rules;
   sideA: string[];
   sideB: string[];
   result: Score;
@@ -17,10 +17,10 @@ type Figures = Record<'points' | 'played' | 'won' | 'lost' | 'gamesFor' | 'games
 
 export function figuresOf(entrant: Entrant, matches: readonly Played[]): Figures {
   const figures = { points: 0, played: 0, won: 0, lost: 0, gamesFor: 0, gamesAgainst: 0 };
-  for (const { sport, sideA, sideB, result } of matches) {
+  for (const { rules, sideA, sideB, result } of matches) {
     if (!isOn([...sideA, ...sideB], entrant)) continue;
-    const own = haulOf(sport, result, isOn(sideA, entrant) ? 'A' : 'B');
-    const other = haulOf(sport, result, isOn(sideA, entrant) ? 'B' : 'A');
+    const own = haulOf(rules, result, isOn(sideA, entrant) ? 'A' : 'B');
+    const other = haulOf(rules, result, isOn(sideA, entrant) ? 'B' : 'A');
     figures.points += own.points;
     figures.played += 1;
     figures[own.isWinner ? 'won' : 'lost'] += 1;

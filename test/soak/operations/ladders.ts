@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { api, isChallengeLadder } from '@league/contract';
 import { rungsOf } from '@league/dev/actors/index.ts';
-import { USUAL_CHALLENGE } from '@league/rules';
 import { byId } from '../club/stored.ts';
 import { OVERTAKEN, type Operation } from './operation.ts';
 
@@ -15,9 +14,7 @@ export const ladderOperations: Operation[] = [
       const ladder = chance.pick(club.competitions.filter(isChallengeLadder));
       const rungs = await rungsOf(club.admin, ladder);
       const inReach = rungs.flatMap((mine, index) =>
-        rungs
-          .slice(Math.max(0, index - USUAL_CHALLENGE.reach), index)
-          .map((above) => ({ mine, above })),
+        rungs.slice(Math.max(0, index - ladder.reach), index).map((above) => ({ mine, above })),
       );
       const free = inReach.filter(({ mine, above }) => !mine.challengeId && !above.challengeId);
       const { mine, above } = chance.pick(free.length > 0 ? free : inReach);

@@ -2,6 +2,7 @@ import { api } from '@league/contract';
 import { addEntries, admit } from '@league/dev/actors/index.ts';
 import type { Club, Member } from '../club/club.ts';
 import type { Operation } from './operation.ts';
+import { singlesIn } from './periods.ts';
 
 // Enough stay for every competition to go on.
 const MOST_AWAY = 3;
@@ -21,8 +22,8 @@ export const memberOperations: Operation[] = [
   {
     name: 'take a member back',
     weight: 2,
-    // The bottom box may be full.
-    refusals: ['invalid'],
+    // The bottom box may be full, or its period over.
+    refusals: ['invalid', 'conflict'],
     start(club, chance) {
       // A stream that outlives its membership is left for the check to find.
       const gone = club.members.filter(
@@ -58,6 +59,5 @@ async function takeBack(club: Club, member: Member): Promise<void> {
   member.status = 'changing';
   await admit(club, member);
   void member.stream.follow(club.id);
-  const singles = club.competitions.filter(({ format }) => format === 'singles');
-  for (const competition of singles) await addEntries(club, competition, [member]);
+  for (const competition of singlesIn(club)) await addEntries(club, competition, [member]);
 }

@@ -6,18 +6,28 @@ import type { Club, Member } from '../club/club.ts';
 import { byId } from '../club/stored.ts';
 import type { Chance } from '../rig/chance.ts';
 
-/** A legal score. One in ten is a walkover, and one a retirement, that `author` concedes. */
+/** A legal score. In a league, one in ten is a walkover, and one a retirement, that `author` concedes. */
 export function newEntry(
   club: Club,
   match: KnownMatch,
   author: Member,
   chance: Chance,
 ): ResultEntry {
-  const entryId = randomUUID();
-  const games = playMatch(byId(club.competitions, match.competitionId), chance.random);
+  const competition = byId(club.competitions, match.competitionId);
+  const { type, startDate, pointsTotal } = competition;
+  // A period or a night may be over by now. An earlier day also has later matches rated again.
+  const playedOn = type === 'box' || type === 'night' ? startDate : undefined;
+  const entry = { entryId: randomUUID(), playedOn };
+  if (pointsTotal) {
+    const a = chance.below(pointsTotal + 1);
+    return { ...entry, games: [{ a, b: pointsTotal - a }] };
+  }
+
+  const games = playMatch(competition, chance.random);
   const concededBy = match.sideA.includes(author.id) ? 'A' : 'B';
   const roll = chance.below(10);
-  if (roll === 0) return { entryId, outcome: 'walkover', concededBy, games: [] };
-  if (roll === 1) return { entryId, outcome: 'retired', concededBy, games: games.slice(0, 1) };
-  return { entryId, games };
+  if (roll === 0) return { ...entry, outcome: 'walkover', concededBy, games: [] };
+  if (roll === 1 && games.length > 1)
+    return { ...entry, outcome: 'retired', concededBy, games: games.slice(0, 1) };
+  return { ...entry, games };
 }

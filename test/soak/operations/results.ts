@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { api, type MatchResult, type MatchStatus } from '@league/contract';
+import { api, isNight, type MatchResult, type MatchStatus } from '@league/contract';
 import type { KnownMatch } from '../club/board.ts';
 import type { Club, Member } from '../club/club.ts';
 import { byId } from '../club/stored.ts';
@@ -17,10 +17,13 @@ export const resultOperations: Operation[] = [
   entering('enter a challenge', 12, ({ board }) =>
     board.showing('scheduled').filter(({ isChallenge }) => isChallenge),
   ),
+  entering('enter a score on a club night', 8, ({ board, competitions }) =>
+    board.showing('scheduled').filter((match) => isNight(byId(competitions, match.competitionId))),
+  ),
   entering('enter a second score', 4, ({ board }) => board.showing(...AWAITING)),
   answering('enter the same score', 4, AWAITING, ({ id, result, opponent }) => {
-    const { games, outcome, concededBy } = result;
-    const body = { entryId: randomUUID(), games, outcome, concededBy };
+    const { games, outcome, concededBy, playedOn } = result;
+    const body = { entryId: randomUUID(), games, outcome, concededBy, playedOn };
     return opponent.call(api.enterResult, { id, body });
   }),
   answering('confirm', 24, AWAITING, ({ id, result: { entryId }, opponent }) =>
@@ -41,12 +44,17 @@ function correct(match: Scene, club: Club, chance: Chance): Promise<unknown> {
   return admin.call(api.correctResult, { id, body: newEntry(club, match, admin, chance) });
 }
 
+/** A guest has no phone, so the admin acts for them. */
+function actingFor({ members, admin }: Club, playerId: string): Member {
+  return members.find(({ id }) => id === playerId) ?? byId(members, admin.id);
+}
+
 /** One of a match's players enters a score for it, or now and then an admin does. */
 function entering(name: string, weight: number, among: (club: Club) => KnownMatch[]): Operation {
   const start: Operation['start'] = (club, chance) => {
     const [match] = chance.some(among(club), 1);
     if (!match) return;
-    const player = byId(club.members, chance.pick([...match.sideA, ...match.sideB]));
+    const player = actingFor(club, chance.pick([...match.sideA, ...match.sideB]));
     const author = chance.below(8) === 0 ? chance.pick(club.admins) : player;
     const body = newEntry(club, match, author, chance);
     return author.call(api.enterResult, { id: match.id, body });
@@ -72,7 +80,7 @@ function answering(
     if (!match?.result) return;
     const { result, sideA, sideB } = match;
     const otherSide = sideA.includes(result.enteredBy) ? sideB : sideA;
-    const opponent = byId(club.members, chance.pick(otherSide));
+    const opponent = actingFor(club, chance.pick(otherSide));
     return answer({ ...match, result, opponent, admin: chance.pick(club.admins) }, club, chance);
   };
   return { name, weight, refusals: OVERTAKEN, start };

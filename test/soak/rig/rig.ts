@@ -2,6 +2,7 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { dropDatabase } from '@league/dev/databases.ts';
+import { createMovableClock, type MovableClock } from '@league/dev/standIns/movableClock.ts';
 import { connect, type Db } from '@league/server/db/connect.ts';
 import { createLog } from '@league/server/log.ts';
 import { createThrowawayDatabase } from '../../support/world.ts';
@@ -14,6 +15,9 @@ export interface Rig {
   /** The run's own way into the database, which no fault touches. */
   db: Db;
   servers: SoakServer[];
+  /** The servers' clocks are set by it. */
+  clock: MovableClock;
+  dayBegan: Date;
   /** The emails and notifications that got through. */
   delivered: Delivery[];
   /** Whether database connections were cut in this round, which alone excuses a 503. */
@@ -31,8 +35,8 @@ export async function openRig(
   cleanUp: AsyncDisposableStack,
 ): Promise<Rig> {
   const databaseUrl = cleanUp.adopt(await createThrowawayDatabase(), dropDatabase);
-  const photoDir = await mkdtemp(join(tmpdir(), 'league-photos-'));
-  cleanUp.defer(() => rm(photoDir, { recursive: true }));
+  const folder = await mkdtemp(join(tmpdir(), 'league-soak-'));
+  cleanUp.defer(() => rm(folder, { recursive: true }));
 
   const ownUrl = new URL(databaseUrl);
   ownUrl.searchParams.set('application_name', 'soak');
@@ -45,9 +49,14 @@ export async function openRig(
     if ('injected' in news) report.injected(news.injected);
     if ('failure' in news) report.found('wrong', news.failure);
   }
+  const clock = createMovableClock();
+  // Tomorrow at noon, because no reminder goes at night.
+  clock.set(new Date(new Date().setUTCHours(24 + 12, 0)));
+  const setup = { databaseUrl, folder, clock, onNews };
   const servers = await Promise.all(
-    [1, 2].map((nth) => startServer({ databaseUrl, photoDir, seed: seed + nth, onNews }, cleanUp)),
+    [1, 2].map((nth) => startServer({ ...setup, seed: seed + nth }, cleanUp)),
   );
+  const calm = { isOutageExpected: false, isSignalPoor: false };
   const chance = createChance(seed);
-  return { db, servers, delivered, isOutageExpected: false, isSignalPoor: false, chance, report };
+  return { ...calm, db, servers, clock, dayBegan: clock.now(), delivered, chance, report };
 }
