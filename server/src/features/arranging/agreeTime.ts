@@ -10,6 +10,7 @@ import { announceAgreement } from './notifications.ts';
 const CLASH_MS = 30 * MINUTE_MS;
 
 export async function agreeTime(ctx: ClubContext, match: LockedMatch, at: string): Promise<void> {
+  await lockAgreedTimes(ctx);
   await refuseClash(ctx, match, new Date(at));
   await ctx.db
     .updateTable('matches')
@@ -17,6 +18,11 @@ export async function agreeTime(ctx: ClubContext, match: LockedMatch, at: string
     .where('id', '=', match.id)
     .execute();
   await announceAgreement(ctx, match, at);
+}
+
+/** A clash may be with another competition's match, which the lock on this one doesn't hold back. */
+async function lockAgreedTimes({ db, club }: ClubContext): Promise<void> {
+  await sql`select pg_advisory_xact_lock(hashtextextended(${`times ${club.id}`}, 0))`.execute(db);
 }
 
 /** People offer their free evening to several opponents, and only the first can have it. */

@@ -116,6 +116,20 @@ test('an evening that is offered to two opponents goes to the first', async () =
   expect((await accept(cara, second, '2027-03-22T19:40:00Z')).scheduledAt).not.toBeNull();
 });
 
+test('an evening that is accepted in several competitions at once goes to one', async () => {
+  const { club, asha, ben } = await smallBox(world, SPRING);
+  const matches = [];
+  for (const name of ['Cup', 'Plate', 'Shield', 'Bowl']) {
+    const competition = await startCompetition(club, [asha, ben], { ...SPRING, name });
+    const match = await fixtureBetween(competition, asha, ben);
+    matches.push(await proposeTimes(asha, match, '2027-03-22 19:00'));
+  }
+  const answers = await Promise.allSettled(
+    matches.map((match) => accept(ben, match, '2027-03-22T19:00:00Z')),
+  );
+  expect(answers.filter(({ status }) => status === 'fulfilled')).toHaveLength(1);
+});
+
 test('a result ends the arranging, and voiding it starts afresh', async () => {
   const { admin, asha, ben, match } = await smallBox(world, SPRING);
   const { scheduledAt } = await arrange(asha, ben, match, '2027-03-20 13:00');
