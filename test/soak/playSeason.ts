@@ -1,7 +1,8 @@
 import type { Check } from './checks/check.ts';
+import { isReminder } from './checks/clock.ts';
 import { CHECKS, CLOSING_CHECKS } from './checks/index.ts';
 import type { Club } from './club/club.ts';
-import { CLUB_SIZE, stageClub } from './club/stageClub.ts';
+import { CLUB_SIZE, MOST_REMOVED, stageClub } from './club/stageClub.ts';
 import { readStored } from './club/stored.ts';
 import { playRound, ROUND } from './playRound.ts';
 import { catchUp } from './rig/days.ts';
@@ -15,7 +16,8 @@ export async function playSeason(
   size: { operations: number; streams: number },
 ): Promise<void> {
   const clubs: Club[] = [];
-  const numbers = Array.from({ length: Math.ceil(size.streams / CLUB_SIZE) }, (_, nth) => nth + 1);
+  const clubCount = Math.ceil(size.streams / (CLUB_SIZE - MOST_REMOVED));
+  const numbers = Array.from({ length: clubCount }, (_, nth) => nth + 1);
   await severalAtOnce(numbers, async (number) => {
     const club = await stageClub(rig, number);
     await inspect(rig, club, []);
@@ -35,6 +37,17 @@ export async function playSeason(
   for (const checks of [CHECKS, CLOSING_CHECKS])
     await severalAtOnce(clubs, (club) => inspect(rig, club, checks));
   showProgress(rig, clubs, 'Checked');
+  await showClockWork(rig);
+}
+
+/** The checks on these two prove nothing unless there were some. */
+async function showClockWork({ db, delivered }: Rig): Promise<void> {
+  const confirmations = db.selectFrom('matchEvents').select('id').where('kind', '=', 'confirmed');
+  const swept = await confirmations.where('actorId', 'is', null).execute();
+  const reminders = delivered.filter(isReminder);
+  console.log(
+    `${swept.length} results confirmed themselves, and ${reminders.length} reminders went`,
+  );
 }
 
 async function inspect(rig: Rig, club: Club, checks: readonly Check[]): Promise<void> {

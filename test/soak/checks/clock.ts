@@ -5,6 +5,7 @@ import type { Club, Member } from '../club/club.ts';
 import { byId, type Stored } from '../club/stored.ts';
 import { SCORING_DEEDS } from '../model/match.ts';
 import type { Rig } from '../rig/rig.ts';
+import type { Delivery } from '../rig/serverProcess.ts';
 import type { Findings } from './check.ts';
 
 const WAIT_MS = 48 * HOUR_MS;
@@ -27,7 +28,7 @@ export function* resultsWaitTwoDays(_: Club, { matches }: Stored, { clock }: Rig
 export function* nobodyIsRemindedTwice(club: Club, _: Stored, { delivered }: Rig): Findings {
   for (const member of club.members) {
     const lines = delivered
-      .filter(({ to, about }) => to === member.pushToken && about?.type.startsWith('reminder'))
+      .filter((each) => each.to === member.pushToken && isReminder(each))
       .flatMap(({ body = '' }) => body.split('\n'));
     for (const [line, { length }] of Map.groupBy(lines, String)) {
       const matches = club.board.everSeen().filter((match) => isAbout(line, match, member, club));
@@ -35,6 +36,10 @@ export function* nobodyIsRemindedTwice(club: Club, _: Stored, { delivered }: Rig
         yield ['doubled', `${member.name} was told ${length} times: ${line}`];
     }
   }
+}
+
+export function isReminder({ about }: Delivery): boolean {
+  return about?.type === 'reminder' || about?.type === 'reminders';
 }
 
 function isAbout(line: string, match: KnownMatch, { id }: Member, club: Club): boolean {

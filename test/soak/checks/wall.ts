@@ -1,4 +1,4 @@
-import { api } from '@league/contract';
+import { api, isChallengeLadder } from '@league/contract';
 import type { Club } from '../club/club.ts';
 import { periodsOf, within, type Stored } from '../club/stored.ts';
 import type { Rig } from '../rig/rig.ts';
@@ -21,9 +21,9 @@ export async function* wallsShowTheTable(
       .filter(({ input }) => periods.some(({ id }) => id === input.id));
     const response = await fetch(new URL(path, rig.chance.pick(rig.servers).url ?? undefined));
     const points = (await response.text()).match(/(?<=<td class="points">)\d+/g) ?? [];
-    const table = within(shown, stored.entrants).toSorted(
-      (a, b) => a.box - b.box || a.rank - b.rank,
-    );
+    const table = within(shown, stored.entrants)
+      .filter(({ rung }) => rung !== null || !isChallengeLadder(shown))
+      .sort((a, b) => a.box - b.box || (a.rung ?? a.rank) - (b.rung ?? b.rank));
 
     if (!response.ok) {
       if (!revokings.some(({ answeredAt }) => answeredAt >= link.sentAt))

@@ -4,6 +4,7 @@ import type { Day } from '@league/rules';
 import type { Stream } from '../rig/stream.ts';
 import type { Board } from './board.ts';
 import type { Ledger } from './ledger.ts';
+import { byId } from './stored.ts';
 
 /** Their `call` resends, and keeps the club's ledger and board. */
 export interface Member extends Player {
@@ -32,6 +33,11 @@ export interface Club extends StagedClub {
 /** The members who could play now. */
 export function activeIn({ members, admin }: Club): Member[] {
   return members.filter(({ id, status }) => status === 'active' && id !== admin.id);
+}
+
+/** A guest has no phone, so the admin acts for them. */
+export function actingFor({ members, admin }: Club, playerId: string): Member {
+  return members.find(({ id }) => id === playerId) ?? byId(members, admin.id);
 }
 
 export function liveIn({ competitions }: Club): KnownCompetition[] {

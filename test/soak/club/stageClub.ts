@@ -13,6 +13,8 @@ import { createLedger } from './ledger.ts';
 import { PROGRAMME } from './programme.ts';
 
 export const CLUB_SIZE = 25;
+/** At one time, so that enough stay for every competition to go on. */
+export const MOST_REMOVED = 3;
 
 /** People go straight into the database, since so many from one address would be throttled. */
 export async function stageClub(rig: Rig, number: number): Promise<Club> {

@@ -1,6 +1,7 @@
 import { api } from '@league/contract';
 import { proposeTimes } from '@league/dev/actors/index.ts';
 import { addDays } from '@league/rules';
+import { actingFor } from '../club/club.ts';
 import { byId } from '../club/stored.ts';
 import { OVERTAKEN, type Operation } from './operation.ts';
 
@@ -14,11 +15,11 @@ export const arrangingOperations: Operation[] = [
     weight: 6,
     // One of them may be agreed already.
     refusals: [...OVERTAKEN, 'invalid'],
-    start({ board, members, today }, chance) {
-      const [match] = chance.some(board.showing('scheduled'), 1);
+    start(club, chance) {
+      const [match] = chance.some(club.board.showing('scheduled'), 1);
       if (!match) return;
-      const times = chance.some(TIMES, 2).map((time) => `${addDays(today(), 3)} ${time}`);
-      return proposeTimes(byId(members, chance.pick(match.sideA)), match, ...times);
+      const times = chance.some(TIMES, 2).map((time) => `${addDays(club.today(), 3)} ${time}`);
+      return proposeTimes(actingFor(club, chance.pick(match.sideA)), match, ...times);
     },
   },
   {

@@ -1,11 +1,9 @@
 import { api } from '@league/contract';
 import { addEntries, admit } from '@league/dev/actors/index.ts';
 import type { Club, Member } from '../club/club.ts';
+import { MOST_REMOVED } from '../club/stageClub.ts';
 import type { Operation } from './operation.ts';
 import { singlesIn } from './periods.ts';
-
-// Enough stay for every competition to go on.
-const MOST_AWAY = 3;
 
 export const memberOperations: Operation[] = [
   {
@@ -14,7 +12,7 @@ export const memberOperations: Operation[] = [
     refusals: [],
     start(club, chance) {
       const active = club.members.filter(({ status }) => status === 'active');
-      if (club.members.length - active.length >= MOST_AWAY) return;
+      if (club.members.length - active.length >= MOST_REMOVED) return;
       const member = chance.pick(active.filter((each) => !club.admins.includes(each)));
       return remove(club, chance.pick(club.admins), member);
     },

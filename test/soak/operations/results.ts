@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { api, isNight, type MatchResult, type MatchStatus } from '@league/contract';
 import type { KnownMatch } from '../club/board.ts';
-import type { Club, Member } from '../club/club.ts';
+import { actingFor, type Club, type Member } from '../club/club.ts';
 import { byId } from '../club/stored.ts';
 import type { Chance } from '../rig/chance.ts';
 import { newEntry } from './newEntry.ts';
@@ -42,11 +42,6 @@ export const resultOperations: Operation[] = [
 function correct(match: Scene, club: Club, chance: Chance): Promise<unknown> {
   const { id, admin } = match;
   return admin.call(api.correctResult, { id, body: newEntry(club, match, admin, chance) });
-}
-
-/** A guest has no phone, so the admin acts for them. */
-function actingFor({ members, admin }: Club, playerId: string): Member {
-  return members.find(({ id }) => id === playerId) ?? byId(members, admin.id);
 }
 
 /** One of a match's players enters a score for it, or now and then an admin does. */
