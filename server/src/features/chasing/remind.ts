@@ -55,6 +55,9 @@ async function takeDue(
     .where('player.id', '=', memberId)
     .orderBy('m.dueOn')
     .orderBy('m.round')
+    // A match that is being redrawn or deleted is left for the next hour's look.
+    .forKeyShare('m')
+    .skipLocked()
     .execute();
   const sent = due.map(({ matchId, kind, occasion }) => ({
     memberId,

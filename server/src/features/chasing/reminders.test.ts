@@ -47,6 +47,17 @@ test('four unplayed matches are one message, sent once: by push, or else by emai
   expect(emailsTo(ben)[0].text).toContain('- Play Asha in Winter Boxes by Fri 12 Mar.');
 });
 
+test('a match that is going at that moment is left out of a reminder', async () => {
+  const { club, ben, match } = await smallBox(world, MARCH, ['Cara']);
+  world.clock.set(new Date('2027-03-08T12:00Z'));
+  const [daytimeClub] = await clubsToChase(world.server.context(), club.id);
+  await db.transaction().execute(async (redraw) => {
+    await redraw.deleteFrom('matches').where('id', '=', match.id).execute();
+    await remind(world.server.context(), daytimeClub, ben.id);
+  });
+  expect(subjectsFor(ben)).toEqual(['1 match to play']);
+});
+
 test("nothing is sent at night in the club's own zone", async () => {
   const club = await world.club(['Asha', 'Ben'], { timeZone: 'Australia/Sydney' });
   await startCompetition(club, club.players, MARCH);
