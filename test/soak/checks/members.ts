@@ -1,17 +1,21 @@
-import { api } from '@league/contract';
+import { api, isNight } from '@league/contract';
 import type { Club, Member } from '../club/club.ts';
-import { byId, type Stored } from '../club/stored.ts';
+import { byId, within, type Stored } from '../club/stored.ts';
 import { stragglers, type Findings, type LaterFindings } from './check.ts';
 
 const PATIENCE_SECONDS = 30;
 
 export function* membershipsAreAsAcknowledged({ members }: Club, stored: Stored): Findings {
-  const playable = stored.matches.filter(
+  const open = stored.competitions.filter(({ status }) => status !== 'finished');
+  const entrants = open.flatMap((competition) => within(competition, stored.entrants));
+  // A night's rounds stay as they were drawn.
+  const fixtures = open.flatMap((each) => (isNight(each) ? [] : within(each, stored.matches)));
+  const playable = fixtures.filter(
     ({ status, isChallenge, box }) =>
       status === 'scheduled' || (status === 'void' && !isChallenge && box > 0),
   );
   const stillPlaying = [
-    ...stored.entrants.flatMap(({ withdrawn, memberIds }) => (withdrawn ? [] : memberIds)),
+    ...entrants.flatMap(({ withdrawn, memberIds }) => (withdrawn ? [] : memberIds)),
     ...playable.flatMap(({ players }) => players),
   ];
   for (const { id, name, status } of members) {
