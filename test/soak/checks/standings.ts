@@ -45,7 +45,7 @@ export async function* laddersMatchModel({ admin }: Club, stored: Stored): Later
 export function* everyoneMeetsOnce(_: Club, stored: Stored): Findings {
   for (const { competition, box, entrants } of boxesOf(stored)) {
     if (competition.format === 'doublesRotating') continue;
-    const matches = within(competition, stored.matches);
+    const matches = within(competition, stored.matches).filter((match) => match.box === box);
     const current = entrants.filter(({ withdrawn }) => !withdrawn);
     const meetings = current.flatMap((one, index) =>
       current.slice(0, index).map((other) => [...one.memberIds, ...other.memberIds]),
