@@ -14,3 +14,11 @@ export function anyOf<Value extends string | number>(
 export function recordSet(rows: Given<readonly object[]>): RawBuilder<unknown> {
   return sql`json_to_recordset(${derive(toJson, rows)})`;
 }
+
+/**
+ * Holds rows that are found some other way, such as by player, to the club. Given a plain `=`,
+ * PostgreSQL takes every club to be of average size, and reads all of a large one's index.
+ */
+export function isInClub(alias: string, clubId: Given<string>): RawBuilder<boolean> {
+  return sql`coalesce(${sql.id(alias, 'clubId')} = ${clubId}, false)`;
+}

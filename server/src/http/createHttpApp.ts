@@ -1,10 +1,11 @@
 import cors from '@koa/cors';
-import { Router, type RouterMiddleware } from '@koa/router';
+import type { RouterMiddleware } from '@koa/router';
 import { Refusal, SERVER_MARK } from '@league/contract';
 import Koa from 'koa';
 import { newContext, type Services } from '../context.ts';
 import { answerFailures } from './answerFailures.ts';
 import { authorise } from './authorise.ts';
+import { dispatch } from './dispatch.ts';
 import { logRequests, type RequestState } from './logRequests.ts';
 import { readBody, readParams, readQuery } from './readInput.ts';
 import type { Route } from './route.ts';
@@ -14,26 +15,22 @@ import { serveWebApp } from './serveWebApp.ts';
 
 export function createHttpApp(services: Services, routes: readonly Route[]): Koa {
   const { PUBLIC_URL, TRUSTED_PROXIES, WEB_DIR } = services.settings;
-  const router = new Router();
-  for (const route of routes) {
-    router.register(route.endpoint.path, [route.endpoint.method], serve(services, route));
-  }
-
   const app = new Koa({ proxy: TRUSTED_PROXIES > 0, maxIpsCount: TRUSTED_PROXIES });
   app.on('error', (error: unknown) =>
     services.log.debug({ reason: String(error) }, 'reply cut short'),
   );
-  return app
+  app
     .use(logRequests(services.log))
     .use(securityHeaders(services.settings))
     .use(cors({ origin: new URL(PUBLIC_URL).origin, exposeHeaders: [SERVER_MARK], maxAge: 7200 }))
     .use(answerFailures(services))
-    .use(router.routes())
+    .use(dispatch(routes, (route) => serve(services, route)))
     .use(serveServiceWorker(WEB_DIR, routes))
     .use(serveWebApp(WEB_DIR))
     .use(() => {
       throw new Refusal('notFound', 'There is no such endpoint');
     });
+  return app;
 }
 
 /** Every request takes this way: authorise, validate, handle, reply. */

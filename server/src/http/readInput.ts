@@ -24,8 +24,14 @@ export function readParams(params: Record<string, string>): Record<string, strin
   );
 }
 
+const checkedWhenEmpty = new WeakMap<AnyObjectSchema, unknown>();
+
 export function readQuery({ query }: Endpoint, http: Koa.Context): unknown {
-  return query && checked(query, { ...http.query });
+  if (!query) return undefined;
+  if (http.querystring) return checked(query, { ...http.query });
+  // Every first page is asked for with none, and yup would say the same of it each time.
+  if (!checkedWhenEmpty.has(query)) checkedWhenEmpty.set(query, Object.freeze(checked(query, {})));
+  return checkedWhenEmpty.get(query);
 }
 
 export async function readBody({ body, upload }: Endpoint, http: Koa.Context): Promise<unknown> {

@@ -1,8 +1,8 @@
 import { sql, type RawBuilder } from 'kysely';
 import type { Context } from '../../context.ts';
-import { anyOf } from '../../db/expressions.ts';
+import { anyOf, isInClub } from '../../db/expressions.ts';
 import { preparePage } from '../../db/page.ts';
-import type { ClubScope } from '../../db/prepare.ts';
+import { prepare, type ClubScope, type Scope } from '../../db/prepare.ts';
 import type { Slot } from '../../db/slot.ts';
 import { peopleIn } from '../members/people.ts';
 
@@ -14,19 +14,30 @@ export interface Placed {
   withdrawn: boolean;
 }
 
-/** Entrants by box and seed, withdrawn ones too: those of `boxes`, or all. */
-export function loadEntrants(
-  { db }: Context,
-  competitionId: string,
-  boxes?: readonly number[],
-): Promise<Placed[]> {
-  const entrants = db
+function placedEntrants({ db }: Scope, competitionId: Slot<string>) {
+  return db
     .selectFrom('entrants')
     .select(['id', 'memberIds', 'seed', 'box', 'withdrawn'])
     .where('competitionId', '=', competitionId)
     .orderBy('box')
     .orderBy('seed');
-  return (boxes ? entrants.where('box', '=', anyOf(boxes)) : entrants).execute();
+}
+
+const selectAllEntrants = prepare(placedEntrants);
+const selectEntrantsOfBoxes = prepare(
+  (scope, competitionId: Slot<string>, boxes: Slot<readonly number[]>) =>
+    placedEntrants(scope, competitionId).where('box', '=', anyOf(boxes)),
+);
+
+/** Entrants by box and seed, withdrawn ones too: those of `boxes`, or all. */
+export function loadEntrants(
+  ctx: Context,
+  competitionId: string,
+  boxes?: readonly number[],
+): Promise<Placed[]> {
+  return boxes
+    ? selectEntrantsOfBoxes(ctx, competitionId, boxes)
+    : selectAllEntrants(ctx, competitionId);
 }
 
 export function isCurrent({ withdrawn }: Placed): boolean {
@@ -50,7 +61,7 @@ export const listEntrants = preparePage(({ db, club }, competitionId: Slot<strin
     .selectFrom('entrants as e')
     .select(['e.id', 'e.box', 'e.seed', 'e.withdrawn', 'e.proposal'])
     .select(peopleIn('e.memberIds').as('members'))
-    .where('e.clubId', '=', club.id)
+    .where(isInClub('e', club.id))
     .where('e.competitionId', '=', competitionId)
     .where('e.withdrawn', 'is', false)
     .orderBy('e.box')

@@ -41,15 +41,21 @@ const selectAdminSummary = prepareInClub((scope) => {
 });
 
 export async function getHome(ctx: ClubContext): Promise<Home> {
-  const rows = await selectOpenMatches(ctx);
+  const [rows, announcements, nights, ladders, admin] = await Promise.all([
+    selectOpenMatches(ctx),
+    getLatestAnnouncements(ctx),
+    listCurrentNights(ctx),
+    listOpenFootholds(ctx),
+    ctx.member.role === 'admin' ? selectAdminSummary(ctx).then(found) : null,
+  ]);
   const matches = rows.map((row) => presentMatch(ctx, row));
 
   return {
-    announcements: await getLatestAnnouncements(ctx),
+    announcements,
     fixtures: matches.filter(({ result }) => !result),
     unsettled: matches.filter(({ result }) => result),
-    nights: await listCurrentNights(ctx),
-    ladders: await listOpenFootholds(ctx),
-    admin: ctx.member.role === 'admin' ? found(await selectAdminSummary(ctx)) : null,
+    nights,
+    ladders,
+    admin,
   };
 }

@@ -1,6 +1,7 @@
 import { MOVEMENT_DAYS } from '@league/contract';
 import { DAY_MS, later } from '@league/rules';
 import { sql, type NotNull } from 'kysely';
+import { isInClub } from '../../db/expressions.ts';
 import type { ClubScope } from '../../db/prepare.ts';
 import { derive } from '../../db/slot.ts';
 import { lastDayAway } from '../away/away.ts';
@@ -24,7 +25,7 @@ export function clubRungs(scope: ClubScope) {
         .where(sql<boolean>`(select status from competitions where id = e.competition_id) = 'live'`)
         .as('challengeId'),
     ])
-    .where('e.clubId', '=', club.id)
+    .where(isInClub('e', club.id))
     .where('e.rung', 'is not', null)
     .$narrowType<{ rung: NotNull }>();
 }

@@ -2,6 +2,7 @@ import { isNight } from '@league/contract';
 import type { CompetitionBrief, CompetitionStatus, Match, Page } from '@league/contract';
 import { sql } from 'kysely';
 import type { ClubContext } from '../../context.ts';
+import { isInClub } from '../../db/expressions.ts';
 import type { ClubScope } from '../../db/prepare.ts';
 import { presentArrangement } from '../arranging/present.ts';
 import { presentChallenge } from '../ladders/abilities.ts';
@@ -17,14 +18,20 @@ export const COMPETITION_BRIEF = sql<CompetitionBrief>`json_build_object(
 
 /** The club's matches, as `m` with their competition as `c`, for a caller to narrow and order. */
 export function clubMatches({ db, club }: ClubScope) {
+  const itsCompetition = db
+    .selectFrom('competitions as c')
+    .select(['c.type', 'c.status', COMPETITION_BRIEF])
+    .where(sql<boolean>`c.id = m.competition_id`)
+    // Keeps PostgreSQL from starting at the competitions, and reading all the matches of each.
+    .limit(sql.lit(1));
   return db
     .selectFrom('matches as m')
-    .innerJoin('competitions as c', 'c.id', 'm.competitionId')
+    .crossJoinLateral(itsCompetition.as('c'))
     .select(['m.id', 'm.box', 'm.round', 'm.dueOn', 'm.scheduledAt', 'm.isChallenge', 'm.status'])
     .select(['m.result', 'm.counterResult', 'm.disputeReason', 'm.autoConfirmAt', 'm.walkoverFrom'])
-    .select(['m.proposal', 'c.status as competitionStatus'])
-    .select([peopleIn('m.sideA').as('sideA'), peopleIn('m.sideB').as('sideB'), COMPETITION_BRIEF])
-    .where('m.clubId', '=', club.id);
+    .select(['m.proposal', 'c.competition', 'c.status as competitionStatus'])
+    .select([peopleIn('m.sideA').as('sideA'), peopleIn('m.sideB').as('sideB')])
+    .where(isInClub('m', club.id));
 }
 
 type StoredMatch = Omit<Match, 'mySide' | 'can' | 'challenge' | 'arrangement'> &

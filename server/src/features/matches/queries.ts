@@ -45,6 +45,7 @@ export function confirmedLatestFirst(scope: ClubScope): ReturnType<typeof clubMa
 
 const disputesPage = preparePage((scope) =>
   clubMatches(scope)
+    .where('m.clubId', '=', scope.club.id)
     .where('m.disputeReason', 'is not', null)
     .orderBy('m.updatedAt')
     .orderBy('m.id'),

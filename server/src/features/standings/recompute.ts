@@ -1,12 +1,11 @@
 import { isChallengeLadder } from '@league/contract';
 import { nightStandings, standings } from '@league/rules';
 import type { Context } from '../../context.ts';
-import { anyOf } from '../../db/expressions.ts';
 import type { CompetitionRow } from '../competitions/tables.ts';
 import { loadEntrants } from '../entrants/queries.ts';
 import { rebuildLadder } from '../ladders/rebuildLadder.ts';
 import { isNightCompetition } from '../nights/tables.ts';
-import { confirmedMatches, resultsOf } from './confirmed.ts';
+import { loadConfirmed, resultsOf } from './confirmed.ts';
 import { storeStandings } from './store.ts';
 
 /** Works the tables of `boxes`, or of all, out afresh from confirmed matches. It needs the lock. */
@@ -17,9 +16,8 @@ export async function recomputeStandings(
 ): Promise<void> {
   if (isChallengeLadder(competition)) return rebuildLadder(ctx, competition);
   const entrants = Map.groupBy(await loadEntrants(ctx, competition.id, boxes), ({ box }) => box);
-  const confirmed = confirmedMatches(ctx, competition.id);
-  const inBoxes = boxes ? confirmed.where('box', '=', anyOf(boxes)) : confirmed;
-  const matches = Map.groupBy(await inBoxes.execute(), ({ box }) => box);
+  const confirmed = await loadConfirmed(ctx, competition.id, boxes);
+  const matches = Map.groupBy(confirmed, ({ box }) => box);
 
   const rows = [...entrants].flatMap(([box, inBox]) => {
     const ids = inBox.map(({ id }) => id);
