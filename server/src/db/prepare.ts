@@ -36,7 +36,7 @@ const CLUB = {
 };
 
 /**
- * A query whose SQL is written once, since writing it costs more than running it. `build` is given
+ * A query whose SQL is written once, since that costs as much as running it. `build` is given
  * slots and never a request's values, so nothing of one request can stay for the next.
  */
 export function prepare<Args extends unknown[], Row>(
