@@ -25,6 +25,11 @@ const UNPRINTABLE = /[^\P{Cc}\n\t]|\p{Cs}/u;
 /** Undoes yup's casting, so that "3" is never taken for a number nor 3 for text. */
 const asSent = (_cast: unknown, sent: unknown): unknown => sent;
 
+/** A schema never changes, so one serves every field. Building hundreds slows the app's launch. */
+function shared<Schema>(schema: Schema): () => Schema {
+  return () => schema;
+}
+
 /** Text that `tidy` brings to the one form in which it is checked and stored. */
 export function typed(tidy: (text: string) => string) {
   return string()
@@ -53,19 +58,22 @@ export const email = () =>
     .email('Enter an email address, like sam@example.com')
     .required('Enter an email address');
 
-export const id = () => string().transform(asSent).matches(ID_PATTERN, 'Must be an id').required();
+export const id = shared(
+  string().transform(asSent).matches(ID_PATTERN, 'Must be an id').required(),
+);
 
-export const day = () =>
+export const day = shared(
   string()
     .transform(asSent)
     .test('day', 'Choose a real date', (text) => text == null || isDay(text))
-    .required('Choose a date');
+    .required('Choose a date'),
+);
 
-export const instant = () => string().transform(asSent).datetime('Must be a UTC time').required();
+export const instant = shared(string().transform(asSent).datetime('Must be a UTC time').required());
 
-export const flag = () => boolean().transform(asSent).required();
+export const flag = shared(boolean().transform(asSent).required());
 
-export const whole = () => number().transform(asSent).integer().required();
+export const whole = shared(number().transform(asSent).integer().required());
 
 export const choice = <const Value extends string>(values: readonly Value[]) =>
   string().transform(asSent).oneOf(values).required('Choose one');
@@ -83,11 +91,12 @@ export const distinctList = <Item>(item: ISchema<Item>) =>
     );
 
 /** Text that the server wrote or has already checked. */
-export const words = () => string().defined();
+export const words = shared(string().defined());
 
 /** An object with these keys and no others. */
 export const record = <Shape extends ObjectShape>(shape: Shape) =>
-  object(shape).exact().default(undefined).required();
+  // In place, where each step would otherwise copy the schema.
+  object(shape).withMutation((fresh) => fresh.exact().default(undefined).required());
 
 export const nothing = record({});
 
