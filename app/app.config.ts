@@ -14,6 +14,14 @@ const cameraPermission = "Racket League uses the camera to scan a club's invite.
 const photosPermission =
   'Racket League uses the photo that you choose for your profile or a match.';
 
+// Built in, so that a launch has none to load. The names are those in src/ui/tokens.ts.
+const INTER = '@expo-google-fonts/inter';
+const fonts = [
+  { fontFamily: 'Inter-Regular', weight: 400, path: `${INTER}/400Regular/Inter_400Regular.ttf` },
+  { fontFamily: 'Inter-SemiBold', weight: 600, path: `${INTER}/600SemiBold/Inter_600SemiBold.ttf` },
+  { fontFamily: 'Inter-Bold', weight: 700, path: `${INTER}/700Bold/Inter_700Bold.ttf` },
+];
+
 const config: ExpoConfig = {
   name: 'Racket League',
   slug: 'racket-league',
@@ -54,6 +62,15 @@ const config: ExpoConfig = {
     '@react-native-community/datetimepicker',
     ['@sentry/react-native/expo', { disableAutoUpload: !SENTRY_PROJECT }],
     ['expo-camera', { cameraPermission, microphonePermission: false, recordAudioAndroid: false }],
+    [
+      'expo-font',
+      {
+        ios: { fonts: fonts.map(({ path }) => path) },
+        android: {
+          fonts: fonts.map(({ fontFamily, ...file }) => ({ fontFamily, fontDefinitions: [file] })),
+        },
+      },
+    ],
     ['expo-image-picker', { cameraPermission, photosPermission, microphonePermission: false }],
     ['expo-local-authentication', { faceIDPermission }],
     ['expo-notifications', { icon: './assets/notification-icon.png', color: GREEN }],
