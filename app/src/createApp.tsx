@@ -1,7 +1,7 @@
 import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
 import type { ComponentType, ReactNode } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { createAppClient } from './api/createAppClient';
 import { createSessionStore } from './features/accounts/sessionStore';
@@ -49,7 +49,7 @@ function Shell(): ReactNode {
   const isLocked = useIsLocked();
 
   return (
-    <GestureHandlerRootView style={{ flex: 1, backgroundColor: ground }}>
+    <View style={{ flex: 1, backgroundColor: ground }}>
       <StatusBar style="auto" />
       {isRestored && isLockKnown && (hasFonts || fontError) && (
         // The key starts everything afresh, so that nothing of one account is shown to the next.
@@ -60,6 +60,6 @@ function Shell(): ReactNode {
         </AccountStorage>
       )}
       {!isLocked && <Toasts />}
-    </GestureHandlerRootView>
+    </View>
   );
 }

@@ -37,7 +37,6 @@ jest.mock('expo-secure-store', () => {
   };
 });
 
-// Only what the app uses of these. The last two's own mocks load hundreds of files.
+// Only what the app uses of these. The last one's own mock loads hundreds of files.
 jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 jest.mock('react-native-gesture-handler', () => ({ GestureHandlerRootView: 'View' }));
-jest.mock('react-native-reanimated', () => ({ View: 'View', useReducedMotion: () => true }));

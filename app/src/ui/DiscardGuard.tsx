@@ -1,6 +1,6 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
-import { ConfirmSheet } from './Sheet';
+import { ConfirmSheet } from './ConfirmSheet';
 
 /** Asks before its screen is left, `when` that would lose what was typed. */
 export function DiscardGuard({ when }: { when: boolean }): ReactNode {

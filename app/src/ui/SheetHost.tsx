@@ -2,6 +2,7 @@ import { PortalProvider } from '@gorhom/portal';
 import { useEffect, useLayoutEffect, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { create } from 'zustand';
+import { fetchSheetAhead } from './Sheet';
 import { borrowFocus, OUT_OF_REACH } from './sheetFocus';
 
 const useOpenSheets = create(() => 0);
@@ -17,6 +18,7 @@ export function useCoverScreens(): void {
 export function SheetHost({ children }: { children: ReactNode }): ReactNode {
   const isCovered = useOpenSheets((open) => open > 0);
   useLayoutEffect(() => (isCovered ? borrowFocus() : undefined), [isCovered]);
+  useEffect(fetchSheetAhead, []);
 
   return (
     <PortalProvider>

@@ -4,6 +4,7 @@ export * from './Banner';
 export * from './Button';
 export * from './Card';
 export * from './choices';
+export * from './ConfirmSheet';
 export * from './DiscardGuard';
 export * from './Facts';
 export * from './fields/ChoiceField';

@@ -3,10 +3,10 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Pause from 'lucide-react-native/icons/pause';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import Animated, { FadeIn } from 'react-native-reanimated';
 import { useRead } from '../../api';
 import { Card, IconButton, openLink, Row, space, Stack, Text, Touchable } from '../../ui';
 import { useClub } from '../clubs/currentClub';
+import { FadeIn } from './FadeIn';
 import { SponsorLogo } from './SponsorLogo';
 import { useRotation } from './useRotation';
 
@@ -20,9 +20,9 @@ export function SponsorStrip(): ReactNode {
 
   return (
     <Card role="region" aria-label="Sponsors" gap="none" style={styles.strip}>
-      <Animated.View key={shown.id} entering={FadeIn} style={styles.turn}>
+      <FadeIn key={shown.id} instant={!isTurning} style={styles.turn}>
         <SponsorTurn sponsor={shown} />
-      </Animated.View>
+      </FadeIn>
       {active.length > 1 && (
         <IconButton
           colour="outline"

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-import { useReducedMotion } from 'react-native-reanimated';
+import { AccessibilityInfo } from 'react-native';
 
 const TURN_MS = 6000;
 
@@ -14,9 +14,12 @@ export interface Rotation {
 /** Takes turns among this many things. For someone who asks for less motion, it starts paused. */
 export function useRotation(total: number): Rotation {
   const [turn, setTurn] = useState(0);
-  const [isTurning, setTurning] = useState(!useReducedMotion());
+  const [isTurning, setTurning] = useState(true);
   const isInView = useIsFocused();
 
+  useEffect(() => {
+    void AccessibilityInfo.isReduceMotionEnabled().then((isReduced) => setTurning(!isReduced));
+  }, []);
   useEffect(() => {
     if (!isTurning || !isInView || total < 2) return;
     const timer = setInterval(() => setTurn((last) => last + 1), TURN_MS);

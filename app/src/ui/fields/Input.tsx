@@ -1,9 +1,8 @@
-import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { use, type ComponentProps, type ReactNode } from 'react';
-import { Platform, TextInput } from 'react-native';
+import type { TextInput } from 'react-native';
 import { useTheme, type Theme } from '../theme';
 import { radius, space, typeScale } from '../tokens';
-import { InSheetContext } from './inSheet';
+import { TextInputContext } from './textInput';
 
 export type InputProps = ComponentProps<typeof TextInput> & { label: string; invalid?: boolean };
 
@@ -24,11 +23,7 @@ export function inputStyle(theme: Theme, invalid = false) {
 
 export function Input({ label, invalid, style, ...rest }: InputProps): ReactNode {
   const theme = useTheme();
-  // A sheet rises above a phone's keyboard only for its own kind of input.
-  const Control =
-    use(InSheetContext) && Platform.OS !== 'web'
-      ? (BottomSheetTextInput as unknown as typeof TextInput)
-      : TextInput;
+  const { Control } = use(TextInputContext);
   return (
     <Control
       // On iOS this also gives a number pad its Done button.

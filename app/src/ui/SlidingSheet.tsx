@@ -1,0 +1,110 @@
+import BottomSheet, {
+  BottomSheetScrollView,
+  BottomSheetTextInput,
+  useBottomSheet,
+} from '@gorhom/bottom-sheet';
+import type { BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
+import { Portal } from '@gorhom/portal';
+import X from 'lucide-react-native/icons/x';
+import { useRef, type ReactNode } from 'react';
+import { Keyboard, Platform, Pressable, StyleSheet, TextInput, View } from 'react-native';
+import type { ViewInstance } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from './Button';
+import { TextInputContext } from './fields/textInput';
+import { Row, Stack } from './layout';
+import { focusOn } from './sheetFocus';
+import { useCoverScreens } from './SheetHost';
+import { Text } from './Text';
+import { useTheme } from './theme';
+import { column, radius, space } from './tokens';
+import { useBackButton } from './useBackButton';
+
+// A sheet rises above a phone's keyboard only for its own kind of input.
+const SHEET_INPUT = {
+  Control:
+    Platform.OS === 'web' ? TextInput : (BottomSheetTextInput as unknown as typeof TextInput),
+};
+
+export interface SheetProps {
+  title: string;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** A bottom sheet, open for as long as it is rendered. */
+export function SlidingSheet({ title, onClose, children }: SheetProps): ReactNode {
+  const sheet = useRef<BottomSheet>(null);
+  const heading = useRef<ViewInstance>(null);
+  const insets = useSafeAreaInsets();
+  const dismiss = (): void => sheet.current?.close();
+  useBackButton(dismiss);
+  useCoverScreens();
+
+  return (
+    <Portal>
+      <GestureHandlerRootView style={StyleSheet.absoluteFill}>
+        <BottomSheet
+          ref={sheet}
+          onClose={onClose}
+          onChange={(index) => {
+            if (index === 0 && heading.current) focusOn(heading.current);
+          }}
+          enablePanDownToClose
+          topInset={insets.top + space.xl}
+          keyboardBlurBehavior="restore"
+          enableBlurKeyboardOnGesture
+          // By default the whole sheet is one "adjustable" element, which hides what is in it.
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          handleComponent={null}
+          backdropComponent={Backdrop}
+          backgroundComponent={Background}
+        >
+          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+            <Stack
+              role="dialog"
+              aria-modal
+              aria-label={title}
+              style={[styles.content, { paddingBottom: insets.bottom + space.lg }]}
+            >
+              <Row>
+                <View ref={heading} accessible role="heading" aria-level={2} style={styles.heading}>
+                  <Text variant="heading">{title}</Text>
+                </View>
+                <IconButton label="Close" glyph={X} colour="muted" onPress={dismiss} />
+              </Row>
+              <TextInputContext value={SHEET_INPUT}>{children}</TextInputContext>
+            </Stack>
+          </BottomSheetScrollView>
+        </BottomSheet>
+      </GestureHandlerRootView>
+    </Portal>
+  );
+}
+
+function Backdrop(): ReactNode {
+  const { close } = useBottomSheet();
+  return (
+    <Pressable
+      aria-hidden
+      tabIndex={-1}
+      // A tap that was meant to put the keyboard away mustn't lose what was typed.
+      onPress={() => (Keyboard.isVisible() ? Keyboard.dismiss() : close())}
+      style={[StyleSheet.absoluteFill, styles.backdrop]}
+    />
+  );
+}
+
+function Background({ style }: BottomSheetBackgroundProps): ReactNode {
+  return <View style={[style, styles.background, { backgroundColor: useTheme().ground }]} />;
+}
+
+const styles = StyleSheet.create({
+  backdrop: { backgroundColor: 'rgba(0, 0, 0, 0.55)' },
+  background: { borderTopLeftRadius: radius.sheet, borderTopRightRadius: radius.sheet },
+  heading: { flex: 1 },
+  content: { ...column, paddingHorizontal: space.lg, paddingTop: space.md },
+});
