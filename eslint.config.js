@@ -71,4 +71,10 @@ export default defineConfig(
   runsOnPhones,
   // Tests carry no type annotations, so there is nothing for the typed rules to read.
   { files: [...TESTS, '**/*.{js,cjs,mjs}'], extends: [typescript.configs.disableTypeChecked] },
+  // Metro loads these as CommonJS.
+  {
+    files: ['*/metro.config.{js,cjs}'],
+    languageOptions: { sourceType: 'commonjs', globals: { __dirname: 'readonly' } },
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
 );
