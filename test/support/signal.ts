@@ -1,8 +1,13 @@
-import { expect } from '@playwright/test';
+import { expect, type Route } from '@playwright/test';
 import type { Phone } from './phone.ts';
 
-export function setSignal(phone: Phone, signal: 'on' | 'off'): Promise<void> {
-  return phone.page.context().setOffline(signal === 'off');
+const drop = (route: Route): Promise<void> => route.abort('internetdisconnected');
+
+export async function setSignal(phone: Phone, signal: 'on' | 'off'): Promise<void> {
+  const context = phone.page.context();
+  // Offline mode alone can let through the first requests of a page that has just loaded.
+  await (signal === 'off' ? context.route('**', drop) : context.unroute('**', drop));
+  await context.setOffline(signal === 'off');
 }
 
 /** Everything that the app has in the browser's storage. */
