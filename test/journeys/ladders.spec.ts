@@ -1,5 +1,5 @@
 import { api } from '@league/contract';
-import { challenge, confirm, startCompetition } from '@league/dev/actors/index.ts';
+import { addByName, challenge, confirm, startCompetition } from '@league/dev/actors/index.ts';
 import { DAY_MS } from '@league/rules';
 import { expect, test } from '../support/journey.ts';
 
@@ -120,4 +120,18 @@ test('an admin moves one player and withdraws another', async ({ world, phoneOf 
   for (const button of ['Manage', 'Withdraw players', 'Withdraw Al', 'Withdraw', 'Back'])
     await phone.tap(button);
   await expectRungs(phone, ['Cy', 'Bo']);
+});
+
+test('an admin sends a challenge for a player with no account', async ({ world, phoneOf }) => {
+  const club = await world.club(['Asha']);
+  await startCompetition(club, [...club.players, await addByName(club, 'Ned Hill')], LADDER);
+  const admin = await phoneOf(club.admin);
+  await admin.openCompetition('Club Ladder');
+  await admin.tap(/^Rung 2 · Ned Hill/);
+  await admin.tap('Challenge for them');
+  await admin.tap('Challenge Asha');
+  await admin.tap('Send challenge');
+
+  const asha = await phoneOf(club.players[0]);
+  await expect(asha.find('button', 'Enter score: v Ned Hill')).toBeVisible();
 });
