@@ -44,7 +44,7 @@ export function ResultActions({ match }: { match: Match }): ReactNode {
       {sheet === 'void' && result && (
         <ConfirmSheet
           title="Void this result?"
-          detail={`It stops counting${match.isChallenge ? ', and the challenge is closed' : ', and the match can be played again'}.`}
+          detail={`It stops counting${match.isChallenge ? ', and the challenge is closed' : '. If both sides are still entered, they can play again'}.`}
           action={{
             label: 'Void it',
             busy: voidResult.isPending,

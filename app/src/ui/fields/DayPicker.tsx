@@ -1,5 +1,5 @@
 import { dayIn, type Day } from '@league/rules';
-import DateTimePicker from '@react-native-community/datetimepicker';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useState, type ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { Text } from '../Text';
@@ -22,29 +22,27 @@ export function DayPicker({ label, value, onChange, latest }: DayPickerProps): R
   const theme = useTheme();
   const [isOpen, setOpen] = useState(false);
   const shown = value ? nameFullDay(value) : 'Choose a date';
+  const picker = {
+    value: value ? middayOn(value) : new Date(),
+    maximumDate: latest ? middayOn(latest) : undefined,
+    onValueChange: (_event: unknown, date: Date): void => {
+      setOpen(false);
+      onChange(dayIn(Intl.DateTimeFormat().resolvedOptions().timeZone, date));
+    },
+  };
+
+  function toggle(): void {
+    // Android's is a dialog, which as a component would open afresh with each render.
+    if (Platform.OS === 'android') DateTimePickerAndroid.open({ ...picker, mode: 'date' });
+    else setOpen(!isOpen);
+  }
 
   return (
     <>
-      <Touchable
-        label={`${label}: ${shown}`}
-        onPress={() => setOpen(!isOpen)}
-        style={inputStyle(theme)}
-      >
+      <Touchable label={`${label}: ${shown}`} onPress={toggle} style={inputStyle(theme)}>
         <Text colour={value ? 'text' : 'muted'}>{shown}</Text>
       </Touchable>
-      {isOpen && (
-        <DateTimePicker
-          mode="date"
-          display={Platform.OS === 'ios' ? 'inline' : 'default'}
-          value={value ? middayOn(value) : new Date()}
-          maximumDate={latest ? middayOn(latest) : undefined}
-          onDismiss={() => setOpen(false)}
-          onValueChange={(_event, date) => {
-            setOpen(false);
-            onChange(dayIn(Intl.DateTimeFormat().resolvedOptions().timeZone, date));
-          }}
-        />
-      )}
+      {isOpen && <DateTimePicker {...picker} mode="date" display="inline" />}
     </>
   );
 }
