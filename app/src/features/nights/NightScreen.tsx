@@ -6,6 +6,7 @@ import { HistoryTab } from '../matches/HistoryTab';
 import { SponsorStrip } from '../sponsors/SponsorStrip';
 import { HostActions } from './HostActions';
 import { ManageNightButton } from './ManageNightButton';
+import { NightRules } from './NightRules';
 import { NightTable } from './NightTable';
 import { Podium } from './Podium';
 import { RoundsTab } from './RoundsTab';
@@ -57,6 +58,7 @@ function Tabs({ night }: { night: Night }): ReactNode {
         >
           {tab === 'table' && isOver && <Podium night={night} />}
           {tab === 'table' ? <NightTable night={night} /> : <RoundsTab night={night} />}
+          {tab === 'table' && <NightRules night={night} />}
           <SponsorStrip />
         </ScrollView>
       )}
