@@ -38,7 +38,7 @@ test('Home folds after two announcements, and follows edits and deletions', asyn
   const club = await world.club();
   for (const title of ['AGM', 'Club night', 'Car park']) await announce(club, title);
   const admin = await phoneOf(club.admin);
-  const rows = admin.find('button', /^Read: /);
+  const rows = admin.text(/^(AGM|Car park|\w+ night)$/);
   await expect(rows).toHaveText([/^Car park/, /^Club night/]);
   await admin.tap('See all announcements');
   await admin.tap('Read: AGM');
@@ -62,6 +62,8 @@ test('Home folds after two announcements, and follows edits and deletions', asyn
   await expect(admin.find('dialog')).toBeHidden();
   await admin.tap('Back');
   await admin.tap('Home', 'tab');
-  await expect(rows).toHaveText([/^Quiz night.*Edited$/, /^AGM/]);
+  await expect(rows).toHaveText([/^Quiz night/, /^AGM/]);
   await expect(admin.find('button', 'See all announcements')).toBeHidden();
+  await admin.tap('Read: Quiz night');
+  await expect(admin.text(/Edited$/)).toBeVisible();
 });

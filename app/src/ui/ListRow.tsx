@@ -7,7 +7,7 @@ import { Row, Stack } from './layout';
 import { isCramped, roomFor } from './room';
 import { Text } from './Text';
 import { space } from './tokens';
-import { Touchable } from './Touchable';
+import { TouchableCard } from './TouchableCard';
 
 interface Props {
   title: string;
@@ -60,9 +60,9 @@ export function ListRow({
 
   if (onPress && !actions) {
     return (
-      <Touchable label={label} onPress={onPress} style={styles.row}>
+      <TouchableCard label={label} onPress={onPress} style={styles.row}>
         {content}
-      </Touchable>
+      </TouchableCard>
     );
   }
 
@@ -73,9 +73,9 @@ export function ListRow({
   return (
     <Row wrap gap="sm" style={[styles.row, styles.withActions]}>
       {onPress ? (
-        <Touchable label={label} onPress={onPress} style={main}>
+        <TouchableCard label={label} onPress={onPress} style={main}>
           {content}
-        </Touchable>
+        </TouchableCard>
       ) : (
         <Stack style={main}>{content}</Stack>
       )}

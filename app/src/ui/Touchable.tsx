@@ -2,10 +2,11 @@ import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, type PressableProps, type ViewProps } from 'react-native';
 import { TOUCH } from './tokens';
 
-interface Props extends Omit<PressableProps, 'style' | 'aria-label'> {
+interface Props extends Omit<PressableProps, 'style' | 'aria-label' | 'children'> {
   /** What a screen reader says. */
   label: string;
   style?: ViewProps['style'];
+  children?: ReactNode;
 }
 
 /** Whatever can be tapped: big enough for a thumb, named, and it shows the press. */
@@ -15,12 +16,12 @@ export function Touchable({ label, role = 'button', style, ...rest }: Props): Re
       {...rest}
       role={role}
       aria-label={label}
-      style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
+      style={({ pressed }) => [touchStyles.target, style, pressed && touchStyles.pressed]}
     />
   );
 }
 
-const styles = StyleSheet.create({
+export const touchStyles = StyleSheet.create({
   target: { minHeight: TOUCH, minWidth: TOUCH, justifyContent: 'center' },
   pressed: { opacity: 0.6 },
 });

@@ -7,6 +7,7 @@ import { Text } from './Text';
 import { useTheme } from './theme';
 import { radius, space } from './tokens';
 import { Touchable } from './Touchable';
+import { TouchableCard } from './TouchableCard';
 
 export interface Option<Value> {
   value: Value;
@@ -135,7 +136,7 @@ export function CheckRow({
 }: ToggleProps & { detail?: string; leading?: ReactNode }): ReactNode {
   const { accent, outline } = useTheme();
   return (
-    <Touchable
+    <TouchableCard
       role="checkbox"
       label={detail ? `${label}, ${detail}` : label}
       aria-checked={checked}
@@ -159,7 +160,7 @@ export function CheckRow({
       >
         {checked && <Icon glyph={Check} colour="onAccent" size={18} />}
       </View>
-    </Touchable>
+    </TouchableCard>
   );
 }
 

@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Icon, Row, space, Stack, Text, Touchable } from '../../ui';
+import { Icon, Row, space, Stack, Text, TouchableCard } from '../../ui';
 import { Byline } from './Byline';
 
 interface Props {
@@ -17,7 +17,7 @@ export function AnnouncementRow({ announcement, brief }: Props): ReactNode {
   const navigation = useNavigation();
   const { id, title, body } = announcement;
   return (
-    <Touchable
+    <TouchableCard
       label={`Read: ${title}`}
       onPress={() => navigation.navigate('Announcement', { id })}
       style={styles.row}
@@ -32,7 +32,7 @@ export function AnnouncementRow({ announcement, brief }: Props): ReactNode {
         </Stack>
         <Icon glyph={ChevronRight} colour="outline" />
       </Row>
-    </Touchable>
+    </TouchableCard>
   );
 }
 

@@ -13,7 +13,7 @@ import {
   SportMark,
   Stack,
   Text,
-  Touchable,
+  TouchableCard,
 } from '../../ui';
 import { useToday } from '../clubs/currentClub';
 import { namePeriod } from '../periods/wording';
@@ -30,7 +30,7 @@ export function CompetitionCard({ competition }: { competition: Competition }): 
     status === 'live' && endDate && (endDate < today ? 'Ended' : nameDeadline(endDate, today));
 
   return (
-    <Touchable
+    <TouchableCard
       label={dotted(name, describeKind(competition), place)}
       onPress={() => navigation.navigate('Competition', { id })}
     >
@@ -58,7 +58,7 @@ export function CompetitionCard({ competition }: { competition: Competition }): 
           </Text>
         </Row>
       </Card>
-    </Touchable>
+    </TouchableCard>
   );
 }
 

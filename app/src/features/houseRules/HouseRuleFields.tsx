@@ -4,7 +4,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { useState, type ReactNode } from 'react';
 import { useFormState, useWatch, type UseFormReturn } from 'react-hook-form';
-import { Chips, ChoiceField, dotted, Field, Icon, Row, Stack, Text, Touchable } from '../../ui';
+import { Chips, ChoiceField, dotted, Field, Icon, Row, Stack, Text, TouchableCard } from '../../ui';
 import { isScoredByPar, scoringOptions } from '../competitions/labels';
 import { LadderRuleFields } from './LadderRuleFields';
 import { PointsField } from './PointsField';
@@ -37,7 +37,7 @@ export function HouseRuleFields({ form, hasResults }: Props): ReactNode {
 
   return (
     <>
-      <Touchable label="House rules" aria-expanded={isOpen} onPress={() => setOpened(!isOpen)}>
+      <TouchableCard label="House rules" aria-expanded={isOpen} onPress={() => setOpened(!isOpen)}>
         <Row>
           <Stack gap="none" fill>
             <Text variant="strong">House rules</Text>
@@ -47,7 +47,7 @@ export function HouseRuleFields({ form, hasResults }: Props): ReactNode {
           </Stack>
           <Icon glyph={isOpen ? ChevronUp : ChevronDown} colour="accent" />
         </Row>
-      </Touchable>
+      </TouchableCard>
       {isOpen && (
         <>
           <Field label="Match length" error={errors.bestOf?.message}>

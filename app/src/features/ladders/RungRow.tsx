@@ -1,7 +1,17 @@
 import { describeAway, nameSide, type Rung } from '@league/contract';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button, dotted, Row, SideAvatar, space, Stack, Text, Touchable, useTheme } from '../../ui';
+import {
+  Button,
+  dotted,
+  Row,
+  SideAvatar,
+  space,
+  Stack,
+  Text,
+  TouchableCard,
+  useTheme,
+} from '../../ui';
 import { useMembership } from '../clubs/currentClub';
 import { RungNumber } from './RungNumber';
 import { describeForm, describeMovement } from './wording';
@@ -49,9 +59,9 @@ export function RungRow({ rung, onOpen, onChallenge }: Props): ReactNode {
   return (
     <Row wrap gap="xs" style={[styles.row, isMine && { backgroundColor: accentSoft }]}>
       {onOpen ? (
-        <Touchable label={label} onPress={() => onOpen(id)} style={main}>
+        <TouchableCard label={label} onPress={() => onOpen(id)} style={main}>
           {content}
-        </Touchable>
+        </TouchableCard>
       ) : (
         <View accessible role="group" aria-label={label} style={main}>
           {content}

@@ -9,7 +9,7 @@ import {
   Row,
   Stack,
   Text,
-  Touchable,
+  TouchableCard,
   type BadgeProps,
 } from '../../ui';
 import { useToday } from '../clubs/currentClub';
@@ -30,7 +30,7 @@ export function ResultCard({ match, result, badge, withCompetition, children }: 
   const today = useToday();
   return (
     <Card>
-      <Touchable
+      <TouchableCard
         label={dotted(nameMatch(match), describeVerdict(match, result), badge?.label)}
         onPress={() => navigation.navigate('Match', { id: match.id })}
       >
@@ -46,7 +46,7 @@ export function ResultCard({ match, result, badge, withCompetition, children }: 
           </Row>
           <Scoreline meeting={match} score={result} />
         </Stack>
-      </Touchable>
+      </TouchableCard>
       {children}
     </Card>
   );

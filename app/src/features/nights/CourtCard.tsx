@@ -16,7 +16,7 @@ import {
   SideAvatar,
   space,
 } from '../../ui';
-import { Stack, Text, TOUCH, Touchable, useTheme } from '../../ui';
+import { Stack, Text, TOUCH, TouchableCard, useTheme } from '../../ui';
 import { useMembership } from '../clubs/currentClub';
 import { CELL_OF, peopleOn, sidesInOrder } from '../matches/sides';
 import { STATUS_BADGES } from '../matches/statusBadges';
@@ -60,7 +60,7 @@ export function CourtCard({ match, court, total }: Props): ReactNode {
         return (
           <Fragment key={side}>
             {index > 0 && <Divider />}
-            <Touchable
+            <TouchableCard
               label={dotted(nameSide(people), game && String(points), action)}
               disabled={!canScore}
               onPress={() => setScoring(side)}
@@ -84,7 +84,7 @@ export function CourtCard({ match, court, total }: Props): ReactNode {
                   )}
                 </View>
               </Row>
-            </Touchable>
+            </TouchableCard>
           </Fragment>
         );
       })}

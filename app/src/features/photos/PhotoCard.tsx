@@ -14,7 +14,7 @@ import {
   space,
   Stack,
   Text,
-  Touchable,
+  TouchableCard,
   useTheme,
 } from '../../ui';
 import { useClub, useToday } from '../clubs/currentClub';
@@ -62,9 +62,9 @@ export function PhotoCard({ photo, onOpen, children }: Props): ReactNode {
 
   if (!onOpen) return card;
   return (
-    <Touchable label={dotted(namePhoto(photo), badge?.label)} onPress={onOpen}>
+    <TouchableCard label={dotted(namePhoto(photo), badge?.label)} onPress={onOpen}>
       {card}
-    </Touchable>
+    </TouchableCard>
   );
 }
 

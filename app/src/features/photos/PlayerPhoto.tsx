@@ -1,7 +1,7 @@
 import { api, type Person } from '@league/contract';
 import { useState, type ReactNode } from 'react';
 import { useRead } from '../../api';
-import { Avatar, Touchable } from '../../ui';
+import { Avatar, TouchableCard } from '../../ui';
 import { namePhoto } from './labels';
 import { PhotoSheet } from './PhotoSheet';
 
@@ -15,9 +15,9 @@ export function PlayerPhoto({ player }: { player: Person }): ReactNode {
 
   return (
     <>
-      <Touchable label={namePhoto(photo)} onPress={() => setOpen(true)}>
+      <TouchableCard label={namePhoto(photo)} onPress={() => setOpen(true)}>
         {avatar}
-      </Touchable>
+      </TouchableCard>
       {isOpen && <PhotoSheet photo={photo} onClose={() => setOpen(false)} />}
     </>
   );

@@ -5,7 +5,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useRead } from '../../api';
-import { Avatar, Icon, radius, space, TONES, Touchable, useTheme } from '../../ui';
+import { Avatar, Icon, radius, space, TONES, TouchableCard, useTheme } from '../../ui';
 import { useClub } from '../clubs/currentClub';
 import { ProfilePhotoSheet } from './ProfilePhotoSheet';
 import type { QueuedPhoto } from './queue/queuedPhoto';
@@ -36,7 +36,10 @@ export function ProfilePhoto({ name }: Pick<Person, 'name'>): ReactNode {
 
   return (
     <>
-      <Touchable label={label} onPress={state === 'none' && choose ? choose : () => setOpen(true)}>
+      <TouchableCard
+        label={label}
+        onPress={state === 'none' && choose ? choose : () => setOpen(true)}
+      >
         <Avatar person={{ name, photoUrl }} size={64} />
         <View
           style={[
@@ -46,7 +49,7 @@ export function ProfilePhoto({ name }: Pick<Person, 'name'>): ReactNode {
         >
           <Icon glyph={glyph} colour={TONES[tone].ink} size={16} />
         </View>
-      </Touchable>
+      </TouchableCard>
       {isOpen && (
         <ProfilePhotoSheet
           photos={photos}

@@ -1,7 +1,7 @@
 import { nameSide, type Person } from '@league/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
-import { Avatar, ListRow, RowGroup, Sheet, Touchable } from '../../ui';
+import { Avatar, ListRow, RowGroup, Sheet, TouchableCard } from '../../ui';
 
 interface Props {
   people: readonly Person[];
@@ -23,13 +23,13 @@ export function PlayerLink({ people, label = nameSide(people), children }: Props
 
   return (
     <>
-      <Touchable
+      <TouchableCard
         label={label}
         accessibilityHint="Opens the player's page"
         onPress={() => (first && !partner ? open(first) : setAsking(true))}
       >
         {children}
-      </Touchable>
+      </TouchableCard>
       {isAsking && (
         <Sheet title="Which player?" onClose={() => setAsking(false)}>
           <RowGroup>

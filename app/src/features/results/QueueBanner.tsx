@@ -3,7 +3,7 @@ import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import { use, useEffect, useState, type ReactNode } from 'react';
 import { countUnsentResults } from '../../offline/resultQueue';
 import { useResultQueue } from '../../offline/useResultQueue';
-import { Banner, count, Notice, Sheet, Touchable } from '../../ui';
+import { Banner, count, Notice, Sheet, TouchableCard } from '../../ui';
 import { useSession } from '../accounts/useSession';
 import { RefusedResults } from './RefusedResults';
 
@@ -21,9 +21,9 @@ function Refused({ total }: { total: number }): ReactNode {
   const title = `${count(total, 'result')} not accepted`;
   return (
     <Banner>
-      <Touchable label={`${title}. See why`} onPress={() => setOpen(true)}>
+      <TouchableCard label={`${title}. See why`} onPress={() => setOpen(true)}>
         <Notice tone="danger" title={title} detail="Tap to see why." />
-      </Touchable>
+      </TouchableCard>
       {isOpen && (
         <Sheet title={title} onClose={() => setOpen(false)}>
           <RefusedResults />
