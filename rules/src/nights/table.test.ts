@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { checkOutcome, checkScore, nightStandings, shareOf } from '../index.ts';
+import { checkOutcome, checkScore, nightStandings, withAverages, shareOf } from '../index.ts';
 
 const TO_24 = { sport: 'padel', scoring: 'standard', pointsTotal: 24 } as const;
 const result = (one, other, points) => ({
@@ -66,4 +66,12 @@ test('every point is counted once, in whatever order the scores come', async () 
       expect(nightStandings(TO_24, ids, results.toReversed())).toEqual(table);
     }),
   );
+});
+
+test("one match is under half of the busiest player's three, so it is made up", () => {
+  const [lucky] = withAverages(24, [
+    { points: 22, played: 1 },
+    { points: 54, played: 3 },
+  ]);
+  expect(lucky).toMatchObject({ madeUp: 1, average: 17 });
 });

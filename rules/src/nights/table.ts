@@ -17,7 +17,7 @@ export function withAverages<Row extends Pick<Totals, 'points' | 'played'>>(
   pointsTotal: number,
   rows: readonly Row[],
 ): (Row & Average)[] {
-  const fewest = Math.floor(Math.max(0, ...rows.map(({ played }) => played)) / 2);
+  const fewest = Math.ceil(Math.max(0, ...rows.map(({ played }) => played)) / 2);
   return rows.map((row) => {
     if (row.played === 0) return { ...row, average: 0, madeUp: 0 };
     const madeUp = Math.max(fewest - row.played, 0);

@@ -18,8 +18,14 @@ export function* challengesAreKept(club: Club, { matches, entrants }: Stored): F
     const opponent = within({ id: competitionId }, entrants).find(({ memberIds }) =>
       memberIds.every((memberId) => sideB.includes(memberId)),
     );
+    // Someone who left with no result has no entrant any more.
+    const isOpponent = (entrantId: string): boolean =>
+      entrants.find((each) => each.id === entrantId) === opponent;
     const index = unmatched.findIndex(
-      ({ userId, input }) => challengers.includes(userId) && input.body.opponentId === opponent?.id,
+      ({ userId, input }) =>
+        challengers.includes(userId) &&
+        input.id === competitionId &&
+        isOpponent(input.body.opponentId),
     );
     if (index < 0) yield ['doubled', `challenge ${id} is one more than was sent`];
     else unmatched.splice(index, 1);
