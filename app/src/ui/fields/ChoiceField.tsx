@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
-import { Chip, Chips, toggled, type Option } from '../choices';
+import { Chip, Chips } from '../Chips';
+import { toggled, type Option } from '../choices';
 import { Row } from '../layout';
 import { Field, type FieldProps } from './Field';
 
