@@ -6,6 +6,7 @@ import sharp from 'sharp';
 import { expect, test } from '../support/journey.ts';
 import { Phone } from '../support/phone.ts';
 import { choosePicture, filesOf } from '../support/pictures.ts';
+import { setSignal } from '../support/signal.ts';
 
 const UPLOADS = /photos\?uploadId=/;
 
@@ -89,10 +90,11 @@ test('a photo waits out having no signal and the app being closed, then follows 
   await before.tap('Profile', 'tab');
   await choosePicture(before, 'Add your photo', await drawPortrait(0));
   await hurry(before, () => expect(tries).toBeGreaterThan(4));
+  await setSignal(before, 'off');
   await before.page.close();
 
-  await context.setOffline(false);
   const after = new Phone(await context.newPage());
+  await setSignal(after, 'on');
   const sent = [];
   after.page.on('request', (request) => {
     const { pathname } = new URL(request.url());

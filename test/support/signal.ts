@@ -1,12 +1,26 @@
-import { expect, type Route } from '@playwright/test';
+import { expect } from '@playwright/test';
 import type { Phone } from './phone.ts';
 
-const drop = (route: Route): Promise<void> => route.abort('internetdisconnected');
+const NO_SIGNAL = 'no-signal';
 
-export async function setSignal(phone: Phone, signal: 'on' | 'off'): Promise<void> {
-  const context = phone.page.context();
-  // Offline mode alone can let through the first requests of a page that has just loaded.
-  await (signal === 'off' ? context.route('**', drop) : context.unroute('**', drop));
+/** Runs in the page. Chromium's offline mode lets a request out as a page loads or unloads. */
+function failCallsWhile(cookie: string): void {
+  const send = window.fetch.bind(window);
+  window.fetch = (address, options) =>
+    options?.method && document.cookie.includes(cookie)
+      ? Promise.reject(new TypeError('Failed to fetch'))
+      : send(address, options);
+}
+
+export async function setSignal({ page }: Phone, signal: 'on' | 'off'): Promise<void> {
+  const context = page.context();
+  if (signal === 'off') {
+    await context.addCookies([{ name: NO_SIGNAL, value: '1', url: new URL(page.url()).origin }]);
+    await context.addInitScript(failCallsWhile, NO_SIGNAL);
+    await page.evaluate(failCallsWhile, NO_SIGNAL);
+  } else {
+    await context.clearCookies({ name: NO_SIGNAL });
+  }
   await context.setOffline(signal === 'off');
 }
 
@@ -23,7 +37,7 @@ export async function waitUntilSaved(phone: Phone, ...addresses: string[]): Prom
   }
 }
 
-/** Kills the app, and starts it again. A page that is closed instead slips out of offline mode. */
+/** Kills the app, and starts it again. */
 export async function relaunch({ page }: Phone): Promise<void> {
   await page.goto('about:blank');
   await page.goto('/');
