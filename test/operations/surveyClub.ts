@@ -32,7 +32,9 @@ async function surveyCompetition(admin: Actor, id: string): Promise<object> {
   return {
     fixtures: (await fixturesOf(admin, { id })).length,
     table: rows.map(({ rank, points }) => `${rank}: ${points}`).join(', '),
-    results: await byId(results, ({ result }) => result?.games.map(({ a, b }) => `${a}-${b}`).join(' ')),
+    results: await byId(results, ({ result }) =>
+      result?.games.map(({ a, b }) => `${a}-${b}`).join(' '),
+    ),
   };
 }
 
