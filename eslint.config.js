@@ -53,6 +53,20 @@ const runsOnPhones = {
   },
 };
 
+const refreshesInOnePlace = {
+  files: ['app/src/**'],
+  ignores: [...TESTS, 'app/src/api/refreshReads.ts'],
+  rules: {
+    'no-restricted-syntax': [
+      'error',
+      {
+        selector: 'MemberExpression[property.name="invalidateQueries"]',
+        message: 'Use refreshReads, which also catches a read that is already on its way.',
+      },
+    ],
+  },
+};
+
 export default defineConfig(
   globalIgnores(['**/dist/', '**/.expo/', '**/.data/', '**/test-results/']),
   js.configs.recommended,
@@ -69,6 +83,7 @@ export default defineConfig(
   { files: ['app/**', 'dev/app/**'], extends: [reactHooks.configs.flat.recommended] },
   importDirections,
   runsOnPhones,
+  refreshesInOnePlace,
   // Tests carry no type annotations, so there is nothing for the typed rules to read.
   { files: [...TESTS, '**/*.{js,cjs,mjs}'], extends: [typescript.configs.disableTypeChecked] },
   // Metro loads these as CommonJS.

@@ -20,6 +20,8 @@ test('an admin pays for an expired club after a declined card, then cancels @bil
 
   // No webhook arrives, so coming back has to be enough.
   world.stripe.serverUrl = undefined;
+  // With the clock stopped the cache's regular save never comes, as for someone quick to leave.
+  await admin.page.clock.setFixedTime(Date.now());
   await admin.tap('Subscribe');
   await admin.tap('Pay');
   await admin.tap('Admin', 'tab');

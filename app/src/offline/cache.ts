@@ -2,8 +2,11 @@ import { Unreachable } from '@league/contract';
 import { MINUTE_MS } from '@league/rules';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { QueryClient } from '@tanstack/react-query';
-import type { PersistQueryClientOptions } from '@tanstack/react-query-persist-client';
+import { focusManager, QueryClient } from '@tanstack/react-query';
+import {
+  persistQueryClientSave,
+  type PersistQueryClientOptions,
+} from '@tanstack/react-query-persist-client';
 import type { SessionStore } from '../features/accounts/sessionStore';
 import { useConnection } from './connection';
 import { fitCache, KEPT_FOR_MS } from './fitCache';
@@ -11,6 +14,7 @@ import { fitCache, KEPT_FOR_MS } from './fitCache';
 /** Raise this when a reply changes shape. The stored copies are then dropped and fetched again. */
 const CACHE_VERSION = '1';
 const KEY = 'cache';
+const SAVE_EVERY_MS = 1000;
 
 export function createQueryClient(): QueryClient {
   return new QueryClient({
@@ -36,6 +40,7 @@ export function dropStoredCache(): Promise<void> {
 export function storedCacheOf(
   userId: string | null,
   session: SessionStore,
+  throttleTime = SAVE_EVERY_MS,
 ): Omit<PersistQueryClientOptions, 'queryClient'> {
   const storage = {
     getItem: () => AsyncStorage.getItem(KEY),
@@ -46,10 +51,27 @@ export function storedCacheOf(
     },
   };
   return {
-    persister: createAsyncStoragePersister({ storage, key: KEY, serialize: fitCache }),
+    persister: createAsyncStoragePersister({
+      storage,
+      key: KEY,
+      serialize: fitCache,
+      throttleTime,
+    }),
     buster: `${CACHE_VERSION}:${userId ?? 'signed out'}`,
     maxAge: KEPT_FOR_MS,
     // By default a read whose last refresh failed is left out, just when it is needed most.
     dehydrateOptions: { shouldDehydrateQuery: ({ state }) => state.data !== undefined },
   };
+}
+
+/** An app that leaves the front may be ended before its next regular save. */
+export function saveOnLeaving(
+  queryClient: QueryClient,
+  userId: string | null,
+  session: SessionStore,
+): () => void {
+  const unthrottled = { queryClient, ...storedCacheOf(userId, session, 0) };
+  return focusManager.subscribe((isInFront) => {
+    if (!isInFront) void persistQueryClientSave(unthrottled);
+  });
 }

@@ -1,5 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
+import { refreshReads } from '../api/refreshReads';
 
 /** Spins for a pull only, and not for the refreshes that happen by themselves. */
 export function usePullToRefresh(): { refreshing: boolean; onRefresh: () => void } {
@@ -9,7 +10,7 @@ export function usePullToRefresh(): { refreshing: boolean; onRefresh: () => void
     refreshing,
     onRefresh() {
       setRefreshing(true);
-      void queryClient.invalidateQueries().finally(() => setRefreshing(false));
+      void refreshReads(queryClient).finally(() => setRefreshing(false));
     },
   };
 }

@@ -2,6 +2,7 @@ import type { Account, Notification } from '@league/contract';
 import { CommonActions, StackActions, type NavigationAction } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { refreshReads } from '../../api';
 import { useServices } from '../../services';
 import { useAccount } from '../accounts/useAccount';
 import { useSession } from '../accounts/useSession';
@@ -46,7 +47,7 @@ function useTappedSubject(): Subject | null {
     if (!hasClub(account.data) && !hasClub((await account.refetch()).data)) return;
 
     // The notification is news, so what the phone holds is out of date.
-    void queryClient.invalidateQueries();
+    void refreshReads(queryClient);
     session.getState().chooseClub(data.clubId);
     setTapped(data);
   });

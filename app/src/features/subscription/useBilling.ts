@@ -1,6 +1,7 @@
 import { isSubscribed, type Plan } from '@league/contract';
 import { useMutation, useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect, useMemo, useRef } from 'react';
+import { refreshReads } from '../../api';
 import { useServices } from '../../services';
 import { showToast } from '../../ui';
 
@@ -38,13 +39,13 @@ export function useBilling(clubId: string): ClubBilling {
       attempt.current = new AbortController();
       return run(attempt.current.signal);
     },
-    onSettled: () => queryClient.invalidateQueries(),
+    onSettled: () => refreshReads(queryClient),
   });
 
   // A browser comes back here from paying, often ahead of the webhook.
   const { mutate: catchUp } = useMutation({
     mutationFn: (id: string) => billing.restore(id),
-    onSettled: () => queryClient.invalidateQueries(),
+    onSettled: () => refreshReads(queryClient),
   });
   useEffect(() => catchUp(clubId), [catchUp, clubId]);
 
