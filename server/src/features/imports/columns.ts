@@ -4,7 +4,8 @@ import { namesBox, readPlace } from './places.ts';
 const HEADINGS = {
   first: /^(player|member)?s?((first|fore|given|christian)names?|first)$/,
   last: /^(player|member)?s?((last|sur|family|second)names?|last)$/,
-  name: /^((player|member)?s?(full|display)?names?|(nameof)?(player|member)s?)$/,
+  name: /^((player|member)?s?(full|display)?names?|(nameof)?(player|member)s?|player1|pairs?)$/,
+  partner: /^(player2|partner)$/,
   email: /^(player|member|contact|primary)?s?e?mails?(address)?1?$/,
   box: /^(current|new|starting)?(box|division|div|group|league|pool)(no|num|number)?$/,
   rung: /^(current|new|starting)?(ladder|(ladder)?(rung|pos|position|rank|ranking|place|seed))(no|num|number)?$/,

@@ -7,32 +7,36 @@ import { addEntrants } from '../entrants/addEntrants.ts';
 import { giveBoxes } from '../entrants/arrange.ts';
 import { loadEntrants } from '../entrants/queries.ts';
 import type { Layout } from './layOut.ts';
+import type { Listed } from './readRow.ts';
 
-/** A singles draft with the list's very boxes or rungs. Asked for again, it is the same draft. */
+/** A draft with the list's very boxes or rungs. Asked for again, it is the same draft. */
 export async function draftFromList(
   ctx: ClubContext,
   draft: ImportedDraft,
   layout: Layout | null,
 ): Promise<string> {
   if (!layout) throw Refusal.ofField('file', 'This list gives no boxes or rungs');
-  const { type } = layout;
-  const places = layout.places.map((place) => place.flatMap(({ memberId }) => memberId ?? []));
+  const { type, format } = layout;
+  const places = layout.places.map((place) => memberIdsOf(place.flat()));
   const earlier = await findEarlier(ctx, draft, type === 'box' ? places : [places.flat()]);
   if (earlier) return earlier;
 
-  const sizes = places.map(({ length }) => length);
+  const sizes = layout.places.map(({ length }) => length);
   const { id } = await createCompetition(ctx, {
     ...draft,
     type,
-    format: 'singles',
+    format,
     scoring: 'standard',
     startDate: dayIn(ctx.club.timeZone, ctx.now),
     boxSize: Math.max(BOX_SIZE.min, ...sizes),
   });
-  const entries = places.flat().map((memberId) => [memberId]);
-  await addEntrants(ctx, id, entries);
+  await addEntrants(ctx, id, layout.places.flat().map(memberIdsOf));
   if (type === 'box') await giveBoxes(ctx, id, sizes);
   return id;
+}
+
+function memberIdsOf(people: Listed[]): string[] {
+  return people.flatMap(({ memberId }) => memberId ?? []);
 }
 
 async function findEarlier(

@@ -1,4 +1,4 @@
-import { api } from '@league/contract';
+import { api, nameSide } from '@league/contract';
 import {
   addByName,
   addEntries,
@@ -75,6 +75,18 @@ test('rungs give a ladder in their order, and someone without one only joins the
   expect(await boxesOf(club, (await importList(club, list, DRAFT)).competitionId)).toBe(
     'Cy1 Bo1 Al1',
   );
+});
+
+test('pairs come in as fixed pairs, from one column or from two', async () => {
+  const club = await world.club();
+  const { added, competitionId } = await importList(club, '1. Al & Bo\n2. Cy / Di', DRAFT);
+  expect(added).toBe(4);
+  const pairs = (await entrantsOf(club, competitionId)).map(({ members }) => nameSide(members));
+  expect(pairs).toEqual(['Al & Bo', 'Cy & Di']);
+
+  const apart = 'Rung,Player 1,Player 2\n1,Al,Bo\n2,Cy,Di';
+  expect(await importList(club, apart, DRAFT)).toEqual({ added: 0, competitionId });
+  await expect(importList(club, `${apart}\n3,Ed,`)).rejects.toThrow(/^Row 4: .* no partner/);
 });
 
 test('a shared rung, an overfull box and one name in two places are faults', async () => {

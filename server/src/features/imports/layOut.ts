@@ -1,10 +1,14 @@
-import { BOX_SIZE, type ImportLayout } from '@league/contract';
+import { BOX_SIZE, entrantNoun, type ImportLayout } from '@league/contract';
 import { decide, isImported, type Listed } from './readRow.ts';
+
+/** A player, or the pair who share a row. */
+type Entrant = Listed[];
 
 export interface Layout {
   type: ImportLayout;
-  /** From the top: the people in each box, or the one on each rung. */
-  places: Listed[][];
+  format: 'singles' | 'doublesFixed';
+  /** From the top: the entrants in each box, or the one on each rung. */
+  places: Entrant[][];
   hasGaps: boolean;
 }
 
@@ -15,18 +19,43 @@ export function layOut(rows: Listed[]): Layout | null {
   const ordered = imported
     .filter((row) => row[by] !== null)
     .sort((a, b) => compare(a.box, b.box) || compare(a.rung, b.rung));
-  const places = [...Map.groupBy(ordered, (row) => row[by]).values()];
+  const places = groupsOf(ordered, by).map((place) => groupsOf(place, 'line'));
   if (places.length === 0) return null;
 
-  for (const place of places) {
-    const fault =
-      by === 'box'
-        ? `This box has ${place.length} players, and holds ${BOX_SIZE.max} at most`
-        : `Row ${place[0]?.line ?? 0} has this rung too`;
-    for (const row of place.slice(by === 'box' ? BOX_SIZE.max : 1)) decide(row, 'fault', fault);
+  const entrants = places.flat();
+  const pairs = entrants.filter(({ length }) => length === 2);
+  const layout: Layout = {
+    type: by === 'box' ? 'box' : 'ladder',
+    format: pairs.length > entrants.length / 2 ? 'doublesFixed' : 'singles',
+    places,
+    hasGaps: ordered.at(-1)?.[by] !== places.length,
+  };
+  markCrowding(layout);
+  markOddOnesOut(layout);
+  return layout;
+}
+
+function markCrowding(layout: Layout): void {
+  const hasBoxes = layout.type === 'box';
+  for (const place of layout.places) {
+    const fault = hasBoxes
+      ? `This box has ${place.length} ${entrantNoun(layout)}s, and holds ${BOX_SIZE.max} at most`
+      : `Row ${place[0]?.[0]?.line ?? 0} has this rung too`;
+    for (const row of place.slice(hasBoxes ? BOX_SIZE.max : 1).flat()) decide(row, 'fault', fault);
   }
-  const hasGaps = ordered.at(-1)?.[by] !== places.length;
-  return { type: by === 'box' ? 'box' : 'ladder', places, hasGaps };
+}
+
+function markOddOnesOut({ format, places }: Layout): void {
+  const [size, fault] =
+    format === 'singles'
+      ? [1, 'This is a pair in a list of single players. Give each a row']
+      : [2, 'This player has no partner, in a list of pairs'];
+  for (const entrant of places.flat())
+    if (entrant.length !== size) for (const row of entrant) decide(row, 'fault', fault);
+}
+
+function groupsOf(rows: Listed[], by: 'box' | 'rung' | 'line'): Listed[][] {
+  return [...Map.groupBy(rows, (row) => row[by]).values()];
 }
 
 function compare(a: number | null, b: number | null): number {

@@ -29,7 +29,9 @@ export async function previewImport(ctx: ClubContext, file: Buffer): Promise<Imp
   // A row at fault leaves a gap that mending it will fill.
   const closesUp = layout?.hasGaps && !rows.some(({ fate }) => fate === 'fault');
   const closedUp = new Map(
-    closesUp ? layout.places.flatMap((place, index) => place.map((row) => [row, index + 1])) : [],
+    closesUp
+      ? layout.places.flatMap((place, index) => place.flat().map((row) => [row, index + 1]))
+      : [],
   );
 
   return {

@@ -49,6 +49,21 @@ test.each(
     'with no header, and names apart': BODY.replaceAll(' ', ','),
     'as typed under headings':
       'Box 1\nZoë Müller <zoe@example.com>\nGary Player\n\nBOX 2:\nSeán Box - sean@example.com\nMei Poole mei@example.com',
+    'with each box named once': CLEAN.replace(',,1', ',,').replace(/2\n$/, ''),
+    'with a Premier above box 1': CLEAN.replaceAll(',1', ',Premier').replaceAll(',2', ',Div 1'),
+    'with a starred name and a second email': CLEAN.replace(
+      'ller,zoe@example.com',
+      'ller*,zoe@example.com; work@example.com',
+    ),
+    'as the grids on a clubhouse wall': [
+      'Play your matches by the end of the month please',
+      ',BOX 1,,A,B,Total',
+      'A,Zoë Müller,zoe@example.com,X,5,5',
+      'B,Gary Player,,2,X,2',
+      ',BOX 2,,A,B,Total',
+      'A,Seán Box,sean@example.com,X,,0',
+      'B,Mei Poole,mei@example.com,,X,0',
+    ].join('\n'),
     'behind a cover sheet': await writeXlsxFile([
       { sheet: 'Cover', data: [['Riverside']] },
       { sheet: 'Members', data: PEOPLE },
@@ -86,6 +101,19 @@ test('boxes may stand side by side, and a numbered list is a ladder', async () =
       { name: 'Jo Park', rung: 1, box: null },
     ]);
   }
+});
+
+test('someone who is injured, or on a waiting list, joins no box', async () => {
+  for (const list of [
+    'Box 1\nSam Lee\nWaiting list\nJo Park',
+    'Name,Box\nSam Lee,1\nJo Park,injured',
+  ])
+    expect(await peopleOf(list)).toEqual([
+      ['Sam Lee', null, 1],
+      ['Jo Park', null, null],
+    ]);
+  const namedOnce = await rowsOf('Box,Name\n1,Al\n,Bo\n2,Cy\n,Di\nReserves,Ed\n,Flo');
+  expect(namedOnce.map(({ box }) => box)).toEqual([1, 1, 2, 2, null, null]);
 });
 
 test('each fault is named, by the row number that a spreadsheet shows', async () => {

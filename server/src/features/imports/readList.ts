@@ -1,14 +1,11 @@
 import { LIMITS, Refusal } from '@league/contract';
+import { completeBoxes, isBoxHeading } from './boxes.ts';
 import { columnsNamedBy, guessColumns, isHeader, type Columns } from './columns.ts';
 import { namesBox } from './places.ts';
 import { readCells } from './readCells.ts';
-import { isTitle, readRow, type Listed } from './readRow.ts';
+import { readPeople, type Line } from './readPeople.ts';
+import { isTitle, type Listed } from './readRow.ts';
 import { tooManyRows } from './refusals.ts';
-
-interface Line {
-  line: number;
-  cells: string[];
-}
 
 /** Longer than any name or email, so a cell that is cut short is still at fault. */
 const LONGEST_CELL = 300;
@@ -43,7 +40,7 @@ export async function readList(
 
   const unread = header?.cells.filter((cell, at) => cell && !Object.values(columns).includes(at));
   const notes = unread?.length ? [`Columns not imported: ${unread.slice(0, 10).join(', ')}.`] : [];
-  return { rows, notes: [...sheet.notes, ...notes] };
+  return { rows, notes: [...sheet.notes, ...notes, ...completeBoxes(rows)] };
 }
 
 /** Also drops the apostrophe with which an export keeps a name from being run as a formula. */
@@ -56,10 +53,6 @@ function tidy(cell: string): string {
     .replace(/^'(?=[=+\-@\d])/, '');
 }
 
-function isBoxHeading(cells: string[]): boolean {
-  return cells.filter(Boolean).every(namesBox);
-}
-
 function findColumns(header: string[], body: Line[]): Columns {
   const named = columnsNamedBy(header);
   if ((named.name ?? named.first ?? named.last) !== undefined) return named;
@@ -68,21 +61,8 @@ function findColumns(header: string[], body: Line[]): Columns {
     .filter((row) => !isBoxHeading(row) && !isTitle(row));
   const guessed = guessColumns(people);
   const { name, first, last, email } = guessed;
-  return header.length > 0 ? { name, first, last, email, ...named } : guessed;
-}
-
-/** "Box 2" on a row of its own heads the people under it, and several boxes may stand side by side. */
-function* readPeople(body: Line[], columns: Columns): Generator<Listed> {
-  let boxes: string[] = [];
-  let headings: string[] = [];
-  for (const { line, cells } of body) {
-    if (isBoxHeading(cells)) {
-      [headings, boxes] = [cells, cells.filter(Boolean)];
-    } else if (boxes.length < 2) {
-      yield readRow(cells, line, columns, boxes[0]);
-    } else {
-      for (const [column, cell] of cells.entries())
-        if (cell && headings[column]) yield readRow([cell], line, { name: 0 }, headings[column]);
-    }
-  }
+  // Under a box's heading, any other figures are scores.
+  const isPlaced =
+    header.length > 0 || body.some(({ cells }) => isBoxHeading(cells) && cells.some(namesBox));
+  return isPlaced ? { name, first, last, email, ...named } : guessed;
 }

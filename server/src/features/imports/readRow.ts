@@ -1,12 +1,14 @@
 import { displayName, fields, type ImportRow } from '@league/contract';
 import { ValidationError } from 'yup';
 import type { Columns } from './columns.ts';
-import { readPlace } from './places.ts';
+import { namesNoPlace, readBox, readPlace } from './places.ts';
 
 /** One person of a list. Each step of planning an import fills in more. */
 export interface Listed extends Omit<ImportRow, 'place'> {
   box: number | null;
   rung: number | null;
+  /** The list says that they have no box, which is more than leaving it blank. */
+  isUnplaced: boolean;
   /** The membership that is theirs already. */
   memberId?: string;
 }
@@ -15,30 +17,34 @@ const NAME = displayName();
 const EMAIL = fields.email().nullable();
 
 const NOTHING = /^([-–—?]*|n\/?a|none|null|tb[acd]|no e-?mail)$/i;
+const FURTHER_EMAILS = /^([^@]+@[^ ,;/]+)[ ,;/].*@.*/;
 const NUMBERING = /^(\d{1,4})(?:[.)] ?| )/;
-const TITLE = /^#|^sep=|:|\d{4}|\b(club|league|ladder|boxes|members|players|list|page \d)\b/i;
+const TITLE =
+  /^#|^sep=|:|\d{4}|^(\S+ ){7}|\b(club|league|ladder|boxes|members|players|list|page \d)\b/i;
 const TOTAL = /^(grand |sub)?totals?\b/i;
 
 export function readRow(cells: string[], line: number, columns: Columns, box = ''): Listed {
   const cell = (index = -1): string => cells[index] ?? '';
   const optional = (index?: number): string => cell(index).replace(NOTHING, '');
+  const place = (given: string): string => (namesNoPlace(given) ? '' : given);
 
   // A typed list has it all in one cell: "3. Sam Lee <sam@example.com>".
   const words = fullName(cell(columns.name), cell(columns.first), cell(columns.last)).split(' ');
   const typedEmail = words.find((word) => word.indexOf('@') > 1);
   const typedName = words.filter((word) => word !== typedEmail).join(' ');
-  const email = optional(columns.email) || typedEmail;
+  const email = optional(columns.email).replace(FURTHER_EMAILS, '$1') || typedEmail;
   const places = {
-    box: optional(columns.box) || box,
-    rung: optional(columns.rung) || (NUMBERING.exec(typedName)?.[1] ?? ''),
+    box: place(optional(columns.box) || box),
+    rung: place(optional(columns.rung)) || (NUMBERING.exec(typedName)?.[1] ?? ''),
   };
 
   const row = {
     line,
-    name: firstNameFirst(typedName.replace(NUMBERING, '').replace(/ [-–]$/, '')),
+    name: firstNameFirst(typedName.replace(NUMBERING, '').replace(/ [-–]$| ?\*+$/, '')),
     email: email?.replace(/^mailto:|[<>()]/gi, '').toLowerCase() ?? null,
-    box: readPlace(places.box),
+    box: readBox(places.box),
     rung: readPlace(places.rung),
+    isUnplaced: namesNoPlace(optional(columns.box) || box),
   };
   if (TOTAL.test(cells.find(Boolean) ?? '') || (!email && isTitle(cells)))
     return { ...row, fate: 'skip', remark: "This doesn't look like a person" };
