@@ -14,6 +14,10 @@ export const cases = [
     body,
   })),
   accessCase(api.addMember, SUBSCRIBED_ADMINS, ({ club }) => ({ id: club.id, body: details })),
+  accessCase(api.relinkMember, SUBSCRIBED_ADMINS, async ({ club, member }) => ({
+    id: member.id,
+    body: { memberId: (await addByName(club, 'M Lowe')).id },
+  })),
   accessCase(api.editMember, SUBSCRIBED_ADMINS, async ({ club }) => ({
     ...(await addByName(club, 'S Lee')),
     body: details,

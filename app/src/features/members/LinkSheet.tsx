@@ -1,4 +1,4 @@
-import { api, type Applicant } from '@league/contract';
+import { api, type Person } from '@league/contract';
 import { keepPreviousData } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useRead } from '../../api';
@@ -8,31 +8,34 @@ import type { Counterpart } from './links';
 import { useSearchBox } from './useSearchBox';
 
 interface Props {
-  applicant: Applicant;
+  person: Person;
   onChoose: (chosen: Counterpart | null) => void;
   onClose: () => void;
 }
 
 const MOST_SHOWN = 5;
 
-export function LinkSheet({ applicant, onChoose, onClose }: Props): ReactNode {
+export function LinkSheet({ person, onChoose, onClose }: Props): ReactNode {
   const { search, searchBox } = useSearchBox();
+  // Mike signs up as Michael, so the surname is the best first guess.
+  const surname = person.name.split(' ').at(-1);
   const members = useRead(
     api.listMembers,
-    { id: useClub().id, query: { search, account: 'none' } },
+    { id: useClub().id, query: { search: search || surname, account: 'none' } },
     { placeholderData: keepPreviousData },
   );
   const found = members.data?.items ?? [];
 
   return (
-    <Sheet title={`Who is ${applicant.name}?`} onClose={onClose}>
+    <Sheet title={`Who is ${person.name}?`} onClose={onClose}>
       <Text colour="muted">
-        Pick the name that they have played under. Once they are approved, this can&apos;t be
-        undone.
+        Pick the name that they are listed under, and its matches become theirs.
       </Text>
       {searchBox}
       {!members.data && <NotLoaded read={members} />}
-      {members.data && found.length === 0 && <Text>Nobody without an account has that name.</Text>}
+      {members.data && found.length === 0 && (
+        <Text>Nobody without an account is called {search || surname}. Try another name.</Text>
+      )}
       {found.length > 0 && (
         <RowGroup>
           {found.slice(0, MOST_SHOWN).map((member) => (

@@ -1,5 +1,6 @@
 import { api, type Member, type Role } from '@league/contract';
 import { useNavigation } from '@react-navigation/native';
+import Link2 from 'lucide-react-native/icons/link-2';
 import Pencil from 'lucide-react-native/icons/pencil';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import ShieldOff from 'lucide-react-native/icons/shield-off';
@@ -8,6 +9,7 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import { useState, type ReactNode } from 'react';
 import { useWrite } from '../../api';
 import { ConfirmSheet, ListRow, RowGroup, Sheet, showToast } from '../../ui';
+import { LinkSheet } from './LinkSheet';
 import { MemberDetailsSheet } from './MemberDetailsSheet';
 
 interface Props {
@@ -35,10 +37,11 @@ const ROLE_CHANGES = {
 
 export function MemberSheet({ member, onClose }: Props): ReactNode {
   const navigation = useNavigation();
-  const [question, setQuestion] = useState<'details' | 'role' | 'removal' | null>(null);
+  const [question, setQuestion] = useState<'details' | 'link' | 'role' | 'removal' | null>(null);
   const { label, glyph } = ROLE_CHANGES[member.role];
 
   if (question === 'details') return <MemberDetailsSheet member={member} onClose={onClose} />;
+  if (question === 'link') return <LinkQuestion member={member} onClose={onClose} />;
   if (question === 'role') return <RoleQuestion member={member} onClose={onClose} />;
   if (question === 'removal') return <RemovalQuestion member={member} onClose={onClose} />;
   return (
@@ -61,6 +64,14 @@ export function MemberSheet({ member, onClose }: Props): ReactNode {
             onPress={() => setQuestion('details')}
           />
         )}
+        {member.canLink && (
+          <ListRow
+            glyph={Link2}
+            title="Link to a listed name"
+            detail="If they are here twice, or have the wrong matches"
+            onPress={() => setQuestion('link')}
+          />
+        )}
         <ListRow
           danger
           glyph={UserMinus}
@@ -69,6 +80,23 @@ export function MemberSheet({ member, onClose }: Props): ReactNode {
         />
       </RowGroup>
     </Sheet>
+  );
+}
+
+function LinkQuestion({ member, onClose }: Props): ReactNode {
+  const write = useWrite(api.relinkMember, () => {
+    showToast(`${member.name}'s matches are up to date`);
+    onClose();
+  });
+  return (
+    <LinkSheet
+      person={member}
+      onChoose={(chosen) => {
+        if (!write.isPending)
+          write.mutate({ id: member.id, body: { memberId: chosen?.id ?? null } });
+      }}
+      onClose={onClose}
+    />
   );
 }
 

@@ -30,7 +30,7 @@ export function useLinks(applicants: Applicant[]): Linking {
     ),
     sheet: changing && (
       <LinkSheet
-        applicant={changing}
+        person={changing}
         onChoose={(chosen) => {
           setChoices(choose(choices, changing.id, chosen));
           setChanging(null);

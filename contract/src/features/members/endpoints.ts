@@ -16,7 +16,8 @@ export const listMembers = endpoint({
   method: 'GET',
   path: '/clubs/:id/members',
   access: 'admin',
-  summary: 'Active members by name, optionally only those outside a competition or with no account',
+  summary:
+    'Active members by name, optionally only those outside a competition or with no account, guests too',
   query: record({
     ...paging,
     search: line(40),
@@ -42,6 +43,15 @@ export const editMember = endpoint({
   access: 'admin',
   summary: 'Changes the name or the email of someone who has no account',
   body: memberDetails,
+  reply: nothing,
+});
+
+export const relinkMember = endpoint({
+  method: 'POST',
+  path: '/memberships/:id/link',
+  access: 'admin',
+  summary: "Moves a member's account to the place of someone who has none, or to a new place",
+  body: record({ memberId: id().nullable() }),
   reply: nothing,
 });
 

@@ -33,6 +33,8 @@ const memberFields = {
   /** The address that an admin gave for someone with no account. Never an account's own. */
   email: words().nullable(),
   joinedAt: instant(),
+  /** Whether their account could take the place of someone who has none, or give one back. */
+  canLink: flag(),
 };
 
 /** Someone as their club's admins see them. */
@@ -48,9 +50,7 @@ export type MemberDetails = InferType<typeof memberDetails>;
 
 export const applicant = record({
   ...memberFields,
-  /** Whether there is a member with no account whose place they could take. */
-  canLink: flag(),
-  /** Which of those they seem to be, and why. */
+  /** Who they seem to be, of those with no account, and why. */
   suggestion: record({ id: id(), name: words(), by: choice(['email', 'name']) }).nullable(),
 });
 export type Applicant = InferType<typeof applicant>;

@@ -7,6 +7,7 @@ import {
   importList,
   play,
   startCompetition,
+  startNight,
 } from '@league/dev/actors/index.ts';
 import { DAY_MS } from '@league/rules';
 import { worldForFile } from '@league/test/support/worldForFile.ts';
@@ -67,6 +68,42 @@ test('Approvals suggests a match by email, else by name, else none', async () =>
     'Zoë Müller': { name: 'zoe muller', by: 'name' },
     'Kit Ray': null,
   });
+});
+
+test("a club night's guest who joins keeps their matches, and becomes a member", async () => {
+  const club = await world.club(['Asha']);
+  const night = await startNight(club, club.players, { format: 'singles', guests: ['Gus Bell'] });
+  const gus = await apply(club, await world.person('Gus Bell'));
+  const [{ suggestion }] = await applicantsOf(club);
+
+  await link(club, [gus, suggestion]);
+  expect((await gus.call(api.getNight, { id: night.id })).round.matches[0].mySide).not.toBeNull();
+});
+
+test('a link that was missed or wrong is put right, and the account keeps its role', async () => {
+  const club = await world.club(['Asha']);
+  const {
+    admin,
+    players: [asha],
+  } = club;
+  const [oli, liv] = [await addByName(club, 'Oli Grant'), await addByName(club, 'Liv Grant')];
+  await startCompetition(club, [asha, oli, liv]);
+  const relink = ({ id }, to) =>
+    admin.call(api.relinkMember, { id, body: { memberId: to?.id ?? null } });
+  const fixtures = async () => (await admin.call(api.getHome, { id: club.id })).fixtures;
+
+  await relink(admin, oli);
+  await relink(oli, liv);
+  expect(await stored(oli)).toMatchObject({ name: 'Oli Grant', userId: null, status: 'active' });
+  expect(await stored(liv)).toMatchObject({ name: 'Olivia Grant', role: 'admin' });
+  expect(await fixtures()).toHaveLength(2);
+  await expect(relink(liv, asha)).rejects.toThrow(/has an account already/);
+  await expect(relink(asha, oli)).rejects.toThrow(/under their own name/);
+
+  await relink(liv, null);
+  expect(await fixtures()).toEqual([]);
+  const { items } = await admin.call(api.listMembers, { id: club.id });
+  expect(items.map(({ name }) => name)).toEqual(['Asha', 'Liv Grant', 'Oli Grant', 'Olivia Grant']);
 });
 
 test("a place can't go to two people, nor be an account's or another club's", async () => {
