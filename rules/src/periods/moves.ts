@@ -10,16 +10,19 @@ export interface BoxInLeague {
 
 /**
  * The move that each place in a box's table earns. Nobody goes up without a point, and a box in
- * which nobody has one stays as it is.
+ * which nobody has one stays as it is. Those who have withdrawn hold no place.
  */
 export function movesIn(
-  table: readonly { points: number }[],
+  table: readonly { points: number; withdrawn?: boolean }[],
   { box, boxCount, placesMoved }: BoxInLeague,
 ): (Move | null)[] {
-  const hasBegun = table.some(({ points }) => points > 0);
-  const places = hasBegun ? Math.min(placesMoved, Math.floor(table.length / 2)) : 0;
-  return table.map(({ points }, place) => {
-    if (place < places) return box > 1 && points > 0 ? 'up' : null;
-    return place >= table.length - places && box < boxCount ? 'down' : null;
+  const current = table.filter(({ withdrawn }) => !withdrawn);
+  const hasBegun = current.some(({ points }) => points > 0);
+  const places = hasBegun ? Math.min(placesMoved, Math.floor(current.length / 2)) : 0;
+  return table.map((row) => {
+    if (row.withdrawn) return null;
+    const place = current.indexOf(row);
+    if (place < places) return box > 1 && row.points > 0 ? 'up' : null;
+    return place >= current.length - places && box < boxCount ? 'down' : null;
   });
 }

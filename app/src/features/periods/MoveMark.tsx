@@ -20,3 +20,13 @@ export function MoveMark({ move }: { move: Move }): ReactNode {
     </Row>
   );
 }
+
+/** For where there is no room for the words. */
+export function MoveArrow({ move }: { move: Move }): ReactNode {
+  const { label, glyph, colour } = MOVE_MARKS[move];
+  return (
+    <Row accessible role="img" aria-label={label}>
+      <Icon glyph={glyph} colour={colour} size={14} />
+    </Row>
+  );
+}

@@ -1,8 +1,10 @@
 import { api, nameSide, type Competition, type TableRow } from '@league/contract';
+import { movesIn } from '@league/rules';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useRead } from '../../api';
 import { Loaded, RowGroup, SideAvatar, space, Text, useTheme } from '../../ui';
+import { MoveArrow } from '../periods/MoveMark';
 import { cellStyle, GridCell } from './GridCell';
 
 interface Props {
@@ -15,6 +17,7 @@ interface Props {
 export function BoxGrid({ competition, box, rows }: Props): ReactNode {
   const { line, accentSoft } = useTheme();
   const grid = useRead(api.getGrid, { id: competition.id, query: { box } });
+  const moves = movesIn(rows, { ...competition, box });
 
   return (
     <Loaded read={grid}>
@@ -29,7 +32,8 @@ export function BoxGrid({ competition, box, rows }: Props): ReactNode {
                 </View>
               ))}
             </View>
-            {rows.map((row) => {
+            {rows.map((row, index) => {
+              const move = moves[index];
               const isMine = row.id === competition.myPlace?.entrantId;
               return (
                 <View
@@ -42,9 +46,10 @@ export function BoxGrid({ competition, box, rows }: Props): ReactNode {
                   ]}
                 >
                   <View style={styles.name}>
-                    <Text variant="label" numberOfLines={3}>
+                    <Text variant="label" numberOfLines={3} fill>
                       {nameSide(row.members)}
                     </Text>
+                    {move && <MoveArrow move={move} />}
                   </View>
                   {rows.map((opponent) => (
                     <GridCell
@@ -69,5 +74,12 @@ const styles = StyleSheet.create({
   grid: { flexGrow: 1, flexDirection: 'column' },
   row: { flexDirection: 'row' },
   ruled: { borderTopWidth: 1 },
-  name: { flexGrow: 1, width: 96, justifyContent: 'center', paddingHorizontal: space.sm },
+  name: {
+    flexGrow: 1,
+    width: 104,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: space.sm,
+    paddingRight: space.xs,
+  },
 });

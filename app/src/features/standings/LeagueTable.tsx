@@ -18,18 +18,17 @@ export function LeagueTable({
   competition: Competition;
   box: number;
 }): ReactNode {
-  const current = rows.filter(({ withdrawn }) => !withdrawn);
-  const moves = movesIn(current, { ...competition, box });
+  const moves = movesIn(rows, { ...competition, box });
 
   return (
     <Stack gap="sm">
       <Stack role="list" aria-label="Table">
         <RowGroup>
-          {rows.map((row) => (
+          {rows.map((row, index) => (
             <StandingRow
               key={row.id}
               row={row}
-              move={moves[current.indexOf(row)] ?? null}
+              move={moves[index]}
               record={describeRecord(row)}
               score={{
                 figure: String(row.points),

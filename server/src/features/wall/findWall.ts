@@ -4,7 +4,10 @@ import { CLUB_COLUMNS, presentClub } from '../clubs/present.ts';
 import type { CompetitionRow } from '../competitions/tables.ts';
 import { COMPETITION_BRIEF } from '../matches/present.ts';
 
-export interface Wall extends Pick<CompetitionRow, 'status' | 'boxCount' | 'entrantCount'> {
+export interface Wall extends Pick<
+  CompetitionRow,
+  'status' | 'boxCount' | 'entrantCount' | 'placesMoved'
+> {
   linkId: string;
   code: string;
   club: Club;
@@ -18,7 +21,8 @@ export async function findWall({ db, now }: Context, code: string): Promise<Wall
     .innerJoin('competitions as first', 'first.id', 'link.competitionId')
     .innerJoin('competitions as c', 'c.seriesId', 'first.seriesId')
     .innerJoin('clubs', 'clubs.id', 'link.clubId')
-    .select(['link.id as linkId', 'c.status', 'c.boxCount', 'c.entrantCount', COMPETITION_BRIEF])
+    .select(['link.id as linkId', 'c.status', 'c.boxCount', 'c.entrantCount', 'c.placesMoved'])
+    .select(COMPETITION_BRIEF)
     .select(CLUB_COLUMNS)
     .where('link.code', '=', code.toLowerCase())
     // The latest period that has started, if any has.
@@ -27,9 +31,9 @@ export async function findWall({ db, now }: Context, code: string): Promise<Wall
     .limit(1)
     .executeTakeFirst();
   if (!row) return null;
-  const { linkId, competition, status, boxCount, entrantCount, ...stored } = row;
+  const { linkId, competition, status, boxCount, entrantCount, placesMoved, ...stored } = row;
   const club = presentClub(stored, now);
   return isSubscribed(club)
-    ? { linkId, code, club, competition, status, boxCount, entrantCount }
+    ? { linkId, code, club, competition, status, boxCount, entrantCount, placesMoved }
     : null;
 }

@@ -27,3 +27,15 @@ test('a link and the house rules carry into the next period, from which the link
   await club.admin.call(api.revokeWallLink, { id });
   expect(await page()).toContain("isn't in use");
 });
+
+test('the wall marks who would go up and who would go down', async () => {
+  const club = await world.club(['Al', 'Bo', 'Cy', 'Di', 'Ed']);
+  const [al, bo, , di, ed] = club.players;
+  const league = await startCompetition(club, club.players, { bestOf: 1, boxSize: 4 });
+  await play(league, al, bo, '11-4');
+  await play(league, ed, di, '11-4');
+  const page = await (await fetch(world.url + (await putOnWall(club, league)).path)).text();
+
+  const marks = page.matchAll(/"Going (\w+)".*?"names">(\w+)/g);
+  expect([...marks].map(([, way, name]) => `${name} ${way}`)).toEqual(['Cy down', 'Ed up']);
+});

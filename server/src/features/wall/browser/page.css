@@ -14,6 +14,7 @@
   --text: #14201a;
   --muted: #525f58;
   --accent: #0b6b47;
+  --warning: #7a4b00;
 }
 
 /* A TV is always dark, which doesn't light up the room. */
@@ -27,6 +28,7 @@
     --text: #eef3ee;
     --muted: #a8b5ac;
     --accent: #b9ec5b;
+    --warning: #f5c869;
   }
 }
 
@@ -123,9 +125,25 @@ tbody th {
   word-break: break-word;
 }
 .rank {
-  width: 2em;
-  min-width: 2em;
-  padding: 0 0.3em;
+  position: relative;
+  width: 2.2em;
+  min-width: 2.2em;
+  padding: 0 0.6em 0 0.3em;
+}
+/* Drawn with borders, which a printer keeps. */
+.up,
+.down {
+  position: absolute;
+  top: calc(50% - 0.2em);
+  right: 0.2em;
+  border-right: 0.26em solid transparent;
+  border-left: 0.26em solid transparent;
+}
+.up {
+  border-bottom: 0.42em solid var(--accent);
+}
+.down {
+  border-top: 0.42em solid var(--warning);
 }
 .won,
 .points,

@@ -12,6 +12,7 @@
     --text: #000;
     --muted: #333;
     --accent: #000;
+    --warning: #000;
     --sunken: #ccc;
   }
   body {

@@ -1,4 +1,5 @@
 import { isChallengeLadder } from '@league/contract';
+import { movesIn, type Move } from '@league/rules';
 import { h, type ComponentChild } from 'preact';
 import type { Wall } from '../findWall.ts';
 import type { WallContent, WallRow } from '../queries.ts';
@@ -12,6 +13,10 @@ export interface Columns {
   cellsOf: (row: WallRow) => ComponentChild;
 }
 
+type MarkedRow = WallRow & { move?: Move | null };
+
+const MOVE_LABELS: Record<Move, string> = { up: 'Going up', down: 'Going down' };
+
 const RECORD: Columns = {
   kind: 'standings',
   headings: ['Played', 'Won'].map((heading) => h('th', { scope: 'col' }, heading)),
@@ -19,13 +24,16 @@ const RECORD: Columns = {
 };
 
 /** A grid for each box. Any other table, and a ladder, is cut into lengths that fit a TV. */
-export function standingsPanels({ competition }: Wall, content: WallContent): ComponentChild {
+export function standingsPanels(wall: Wall, content: WallContent): ComponentChild {
+  const { competition } = wall;
   const hasBoxes = competition.type === 'box';
   const hasGrids = hasBoxes && competition.format !== 'doublesRotating';
   const onlyTitle = isChallengeLadder(competition) ? 'Ladder' : 'Table';
   const playedIn = Map.groupBy(content.played, ({ box }) => box);
 
-  return [...Map.groupBy(content.rows, ({ box }) => box)].flatMap(([box, rows]) => {
+  return [...Map.groupBy(content.rows, ({ box }) => box)].flatMap(([box, table]) => {
+    const moves = hasBoxes ? movesIn(table, { ...wall, box }) : [];
+    const rows = table.map((row, index) => ({ ...row, move: moves[index] }));
     const columns = hasGrids ? gridColumns(competition, rows, playedIn.get(box) ?? []) : RECORD;
     return inLengths(rows).map((some) =>
       standingsPanel(hasBoxes ? `Box ${box}` : onlyTitle, some, columns),
@@ -33,7 +41,7 @@ export function standingsPanels({ competition }: Wall, content: WallContent): Co
   });
 }
 
-function standingsPanel(title: string, rows: WallRow[], columns: Columns): ComponentChild {
+function standingsPanel(title: string, rows: MarkedRow[], columns: Columns): ComponentChild {
   const measure = rows[0]?.average === undefined ? 'Pts' : 'Avg';
   return panel({
     kind: columns.kind,
@@ -41,10 +49,14 @@ function standingsPanel(title: string, rows: WallRow[], columns: Columns): Compo
     titleSpan: 2,
     headings: [columns.headings, h('th', { scope: 'col' }, measure)],
     rows: rows.map((row) => [
-      h('td', { class: 'rank' }, row.rank),
+      h('td', { class: 'rank' }, row.rank, row.move && moveMark(row.move)),
       h('th', { scope: 'row' }, names(row.members, row.withdrawn ? ' (withdrawn)' : '')),
       columns.cellsOf(row),
       h('td', { class: 'points' }, row.average?.toFixed(1) ?? row.points),
     ]),
   });
+}
+
+function moveMark(move: Move): ComponentChild {
+  return h('span', { class: move, role: 'img', 'aria-label': MOVE_LABELS[move] });
 }
