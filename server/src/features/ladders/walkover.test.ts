@@ -30,6 +30,11 @@ test("after 14 days unplayed in the club's time zone, the challenger may claim a
   expect(await rungOf(ladder, bo)).toMatchObject({ rung: 1, points: 3 });
 });
 
+test("a challenge can't be dated before its ladder opened", async () => {
+  const entry = enter(bo, match, '11-1 11-1 11-1', { playedOn: '2027-05-31' });
+  await expect(entry).rejects.toThrow('before the ladder opened');
+});
+
 test('the challenged side may concede at any time', async () => {
   await enter(al, match, '', UNANSWERED);
   expect((await enter(bo, match, '', UNANSWERED)).status).toBe('confirmed');

@@ -1,4 +1,4 @@
-import { Refusal, type MatchResult, type ResultEntry } from '@league/contract';
+import { isChallengeLadder, Refusal, type MatchResult, type ResultEntry } from '@league/contract';
 import {
   checkOutcome,
   dayIn,
@@ -38,6 +38,9 @@ function refuseImpossibleDay(
   if (playedOn > dayIn(club.timeZone, new Date(later(now, HOUR_MS)))) {
     throw Refusal.ofField('playedOn', "The day played can't be in the future");
   }
+  // Elsewhere an earlier day is fair: a club may move in with half of its fixtures played.
+  if (isChallengeLadder(competition) && playedOn < competition.startDate)
+    throw Refusal.ofField('playedOn', 'This was played before the ladder opened');
   const finishedOn =
     competition.finishedAt && dayIn(club.timeZone, new Date(competition.finishedAt));
   const isLate = [competition.endDate, finishedOn].some((lastDay) => lastDay && playedOn > lastDay);

@@ -3,6 +3,7 @@ import { DAY_MS, later } from '@league/rules';
 import type { ClubContext, Context } from '../../context.ts';
 import { presentClub } from '../clubs/present.ts';
 import { lockClub } from '../clubs/queries.ts';
+import { resumeChallenges } from '../ladders/deadlines.ts';
 import { publishChange } from '../live/signals.ts';
 import { resumeConfirmationClocks } from '../results/autoConfirm.ts';
 import { workOutSubscription } from './cover.ts';
@@ -38,6 +39,7 @@ export async function setSubscription(
   const club = presentClub({ ...locked, ...subscription }, ctx.now);
   if (isSubscribed(club) && !isSubscribed(locked) && locked.subscriptionUntil) {
     await resumeConfirmationClocks(ctx, club.id, locked.subscriptionUntil);
+    await resumeChallenges(ctx, club, locked.subscriptionUntil);
   }
   await publishChange(ctx, club.id, { topic: 'club' });
   return club;

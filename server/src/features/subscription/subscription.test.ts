@@ -1,6 +1,12 @@
 import { api } from '@league/contract';
-import { apply, enter, fixtureBetween, startCompetition } from '@league/dev/actors/index.ts';
-import { DAY_MS, HOUR_MS, later } from '@league/rules';
+import {
+  apply,
+  challenge,
+  enter,
+  fixtureBetween,
+  startCompetition,
+} from '@league/dev/actors/index.ts';
+import { daysBetween, DAY_MS, HOUR_MS, later } from '@league/rules';
 import { worldForFile } from '@league/test/support/worldForFile.ts';
 import { expect, test } from 'vitest';
 import { inTransaction } from '../../context.ts';
@@ -36,13 +42,19 @@ test('when its one trial runs out, a club is read-only with no job having run', 
   expect((await asha.call(api.getTable, { id: league.id })).rows).toHaveLength(2);
 });
 
-test('the 48 hours pause while the club is inactive', async () => {
+test("the 48 hours and a challenge's days pause while the club is inactive", async () => {
+  world.clock.set(new Date('2040-06-01T12:00:00Z'));
   const club = await world.club(['Asha', 'Ben']);
   const [asha, ben] = club.players;
   const league = await startCompetition(club, club.players);
   world.clock.advance(29 * DAY_MS);
   const { id } = await enter(asha, await fixtureBetween(league, asha, ben), '11-1 11-1 11-1');
   const status = async () => (await asha.call(api.getMatch, { id })).match.status;
+  const sent = await challenge(
+    await startCompetition(club, club.players, { type: 'ladder' }),
+    ben,
+    asha,
+  );
 
   await world.passTime(10 * DAY_MS);
   await inTransaction(world.server.context(), async (ctx) =>
@@ -51,6 +63,8 @@ test('the 48 hours pause while the club is inactive', async () => {
       subscriptionUntil: later(ctx.now, 30 * DAY_MS),
     }),
   );
+  const { dueOn } = (await asha.call(api.getMatch, { id: sent.id })).match;
+  expect(daysBetween(sent.dueOn, dueOn)).toBe(9);
   await world.passTime(23 * HOUR_MS);
   expect(await status()).toBe('awaitingConfirmation');
   await world.passTime(2 * HOUR_MS);
