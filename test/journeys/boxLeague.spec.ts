@@ -136,7 +136,7 @@ test('a dispute needs a reason, and an admin settles it by editing the score', a
   await expect(ben.text('Disputed')).toHaveCount(0);
 });
 
-test('an admin voids a disputed result, and the match can be played again', async ({
+test('an admin accepts a disputed result, then voids it, and the match can be played again', async ({
   world,
   phoneOf,
 }) => {
@@ -144,6 +144,8 @@ test('an admin voids a disputed result, and the match can be played again', asyn
   await enter(asha, match, '11-5 11-5 11-5');
   await ben.call(api.disputeResult, { id: match.id, body: { reason: "We haven't played" } });
   const phone = await phoneOf(admin, { path: `/match?id=${match.id}` });
+  await phone.tap('Accept this score, from Asha');
+  await expect(phone.text('Confirmed')).toBeVisible();
   await phone.tap('Void result');
   await phone.tap('Void it');
   await expect(phone.text('Result voided')).toBeVisible();

@@ -9,7 +9,7 @@ import { MatchCard } from './MatchCard';
 export function DisputesScreen(): ReactNode {
   const disputes = usePagedRead(api.listDisputes, { id: useClub().id });
   return (
-    <Screen title="Disputes" subtitle="Open one to edit or void it" fixed>
+    <Screen title="Disputes" subtitle="Open one to settle it" fixed>
       <PagedList
         read={disputes}
         empty={{

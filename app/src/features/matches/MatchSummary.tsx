@@ -4,9 +4,10 @@ import { usePendingResult } from '../../offline/useResultQueue';
 import { Badge, Card, nameDay, nameDeadline, Notice, Row, SideAvatar, Text } from '../../ui';
 import { useToday } from '../clubs/currentClub';
 import { PlayerLink } from '../profile/PlayerLink';
+import { AcceptScoreButton } from '../results/AcceptScoreButton';
 import { AutoConfirmTime } from '../results/AutoConfirmTime';
 import { Scoreline } from './Scoreline';
-import { peopleOn, sidesInOrder } from './sides';
+import { peopleOn, reporterOf, sidesInOrder } from './sides';
 import { STATUS_BADGES } from './statusBadges';
 
 export function MatchSummary({ match }: { match: Match }): ReactNode {
@@ -29,15 +30,21 @@ export function MatchSummary({ match }: { match: Match }): ReactNode {
         {result && counterResult && <Claimant match={match} result={result} />}
         {score ? <Scoreline meeting={match} score={score} linked /> : <Players match={match} />}
         <AutoConfirmTime match={match} />
+        {result && <AcceptScoreButton match={match} claim={result} />}
       </Card>
       {counterResult && (
         <Card>
           <Claimant match={match} result={counterResult} />
           <Scoreline meeting={match} score={counterResult} />
+          <AcceptScoreButton match={match} claim={counterResult} />
         </Card>
       )}
       {disputeReason ? (
-        <Notice tone="warning" title="An admin will settle this" detail={disputeReason} />
+        <Notice
+          tone="warning"
+          title={match.can.correct ? 'This is for you to settle' : 'An admin will settle this'}
+          detail={disputeReason}
+        />
       ) : null}
     </>
   );
@@ -55,10 +62,9 @@ function Players({ match }: { match: Match }): ReactNode {
 }
 
 function Claimant({ match, result }: { match: Match; result: MatchResult }): ReactNode {
-  const reporter = [...match.sideA, ...match.sideB].find(({ id }) => id === result.enteredBy);
   return (
     <Text variant="label" colour="muted">
-      {reporter?.name} says
+      {reporterOf(match, result)?.name} says
     </Text>
   );
 }

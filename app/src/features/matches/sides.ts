@@ -1,4 +1,4 @@
-import { nameSide, type Match, type Person } from '@league/contract';
+import { nameSide, type Match, type MatchResult, type Person } from '@league/contract';
 import { describeMargin, otherSide, summarise, type Score, type Side } from '@league/rules';
 
 /** Who is playing what: all that it takes to show a score. */
@@ -35,4 +35,12 @@ export function describeVerdict(meeting: Meeting, score: Score): string {
   if (!winner) return `${meeting.mySide ? 'you' : 'they'} drew ${margin}`;
   if (!meeting.mySide) return `${nameSide(peopleOn(meeting, winner))} won ${margin}`;
   return `you ${winner === meeting.mySide ? 'won' : 'lost'} ${margin}`;
+}
+
+/** Nobody, if an admin who didn't play entered it. */
+export function reporterOf(
+  { sideA, sideB }: Meeting,
+  { enteredBy }: MatchResult,
+): Person | undefined {
+  return [...sideA, ...sideB].find(({ id }) => id === enteredBy);
 }
