@@ -1,6 +1,7 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { ConfirmSheet } from './ConfirmSheet';
+import { DISCARD_QUESTION } from './wording';
 
 /** Asks before its screen is left, `when` that would lose what was typed. */
 export function DiscardGuard({ when }: { when: boolean }): ReactNode {
@@ -12,8 +13,7 @@ export function DiscardGuard({ when }: { when: boolean }): ReactNode {
   return (
     leaving && (
       <ConfirmSheet
-        title="Discard your changes?"
-        detail="What you have entered will be lost."
+        {...DISCARD_QUESTION}
         action={{ label: 'Discard', onPress: () => navigation.dispatch(leaving) }}
         onClose={() => setLeaving(null)}
       />

@@ -79,3 +79,8 @@ export function nameAge(ms: number): string {
   if (ms < DAY_MS) return `${count(Math.floor(ms / HOUR_MS), 'hour')} ago`;
   return `${count(Math.floor(ms / DAY_MS), 'day')} ago`;
 }
+
+export const DISCARD_QUESTION = {
+  title: 'Discard your changes?',
+  detail: 'What you have entered will be lost.',
+};

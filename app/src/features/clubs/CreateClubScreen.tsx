@@ -1,7 +1,7 @@
 import { api, clubDetails } from '@league/contract';
 import { useState, type ReactNode } from 'react';
 import { newId, useCheckedForm, useSend } from '../../api';
-import { Screen, SubmitButton } from '../../ui';
+import { DiscardGuard, Screen, SubmitButton } from '../../ui';
 import { useSession } from '../accounts/useSession';
 import { ClubFields } from './ClubFields';
 
@@ -16,6 +16,7 @@ export function CreateClubScreen(): ReactNode {
   return (
     <Screen title="Create club" footer={<SubmitButton form={form} label="Create club" />}>
       <ClubFields control={form.control} />
+      <DiscardGuard when={form.isUnsaved} />
     </Screen>
   );
 }

@@ -25,7 +25,11 @@ export function MemberDetailsSheet({ member, onClose }: Props): ReactNode {
   const field = { control: form.control, autoComplete: 'off', autoCorrect: false } as const;
 
   return (
-    <Sheet title={member ? 'Edit details' : 'Add a player'} onClose={onClose}>
+    <Sheet
+      title={member ? 'Edit details' : 'Add a player'}
+      isUnsaved={form.isUnsaved}
+      onClose={onClose}
+    >
       {!member && (
         <Text colour="muted">
           They need no account: an opponent or an admin enters their scores.

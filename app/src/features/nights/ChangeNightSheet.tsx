@@ -18,7 +18,7 @@ export function ChangeNightSheet({ night, onClose }: Props): ReactNode {
     (body) => send(api.changeNight, { id, body }).then(onClose),
   );
   return (
-    <Sheet title="Change the night" onClose={onClose}>
+    <Sheet title="Change the night" isUnsaved={form.isUnsaved} onClose={onClose}>
       <NightFields control={form.control} />
       <SubmitButton form={form} label="Save" />
     </Sheet>

@@ -26,7 +26,7 @@ export function PeriodRulesSheet({ competition, onClose }: Props): ReactNode {
   const { value, onChange } = useController({ control: form.control, name: 'rollsOver' }).field;
 
   return (
-    <Sheet title="Promotion and roll-over" onClose={onClose}>
+    <Sheet title="Promotion and roll-over" isUnsaved={form.isUnsaved} onClose={onClose}>
       <ChoiceField control={form.control} name="placesMoved" label="In each box" options={PLACES} />
       <RowGroup>
         <SwitchRow

@@ -23,7 +23,7 @@ function NameSheet({ name, onClose }: { name: string; onClose: () => void }): Re
   });
 
   return (
-    <Sheet title="Edit name" onClose={onClose}>
+    <Sheet title="Edit name" isUnsaved={form.isUnsaved} onClose={onClose}>
       <TextField
         control={form.control}
         name="displayName"

@@ -1,7 +1,7 @@
-import { api, type Match, type MatchResult } from '@league/contract';
+import { api, type Body, type Match, type MatchResult } from '@league/contract';
 import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useCheckedForm, useSend } from '../../api';
+import { useCheckedForm, useSend, type CheckedForm } from '../../api';
 import { Button, Card, Chips, Sheet, showToast, SubmitButton, TextField } from '../../ui';
 import { Scoreline } from '../matches/Scoreline';
 import { useConfirmResult } from './useConfirmResult';
@@ -13,24 +13,36 @@ const READY_REASONS = ['The score is wrong', 'The winner is wrong', "We haven't 
 interface Props {
   match: Match;
   result: MatchResult;
+  startsDisputing?: boolean;
   onClose: () => void;
 }
 
 export function ConfirmResultSheet({
+  match,
+  result,
   startsDisputing = false,
-  ...props
-}: Props & { startsDisputing?: boolean }): ReactNode {
-  const { match, result, onClose } = props;
+  onClose,
+}: Props): ReactNode {
   const [isDisputing, setDisputing] = useState(startsDisputing);
   const confirm = useConfirmResult(onClose);
+  const send = useSend();
+  const form = useCheckedForm(api.disputeResult.body, { reason: '' }, async ({ reason }) => {
+    await send(api.disputeResult, { id: match.id, body: { reason, entryId: result.entryId } });
+    showToast('Sent to an admin to settle');
+    onClose();
+  });
 
   return (
-    <Sheet title={isDisputing ? "What's wrong?" : 'Is this right?'} onClose={onClose}>
+    <Sheet
+      title={isDisputing ? "What's wrong?" : 'Is this right?'}
+      isUnsaved={form.isUnsaved}
+      onClose={onClose}
+    >
       <Card>
         <Scoreline meeting={match} score={result} />
       </Card>
       {isDisputing ? (
-        <DisputeForm {...props} />
+        <DisputeForm form={form} />
       ) : (
         <>
           <Button
@@ -47,13 +59,7 @@ export function ConfirmResultSheet({
   );
 }
 
-function DisputeForm({ match, result, onClose }: Props): ReactNode {
-  const send = useSend();
-  const form = useCheckedForm(api.disputeResult.body, { reason: '' }, async ({ reason }) => {
-    await send(api.disputeResult, { id: match.id, body: { reason, entryId: result.entryId } });
-    showToast('Sent to an admin to settle');
-    onClose();
-  });
+function DisputeForm({ form }: { form: CheckedForm<Body<typeof api.disputeResult>> }): ReactNode {
   const reason = useWatch({ control: form.control, name: 'reason' });
 
   return (
