@@ -11,15 +11,17 @@ interface Props {
   onClose: () => void;
 }
 
-export function MoveBoxSheet({ competition: { boxCount }, entrant, onClose }: Props): ReactNode {
+export function MoveBoxSheet({ competition, entrant, onClose }: Props): ReactNode {
+  const { boxCount, status } = competition;
   const move = useWrite(api.moveEntrant, onClose);
   const moveTo = (box: number): void => move.mutate({ id: entrant.id, body: { box, boxCount } });
 
   return (
     <Sheet title={`Move ${nameSide(entrant.members)}`} onClose={onClose}>
       <Text colour="muted">
-        They get new fixtures there. Matches already played stay in History, and still count for
-        their opponents.
+        {status === 'draft'
+          ? 'Everyone else stays in their box.'
+          : 'They get new fixtures there. Matches already played stay in History, and still count for their opponents.'}
       </Text>
       <BoxChoice boxCount={boxCount} box={entrant.box} onChoose={moveTo} />
       <Button

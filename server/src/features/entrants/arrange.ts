@@ -18,9 +18,30 @@ export async function arrangeDraft(
 }
 
 /** Cuts a draft's seeding into boxes of these sizes. They hold until its box size is changed. */
-export async function giveBoxes(ctx: Context, id: string, sizes: number[]): Promise<void> {
+export async function giveBoxes(
+  ctx: Context,
+  id: string,
+  sizes: number[],
+  seeded?: Placed[],
+): Promise<void> {
   await ctx.db.updateTable('competitions').set({ boxesGiven: true }).where('id', '=', id).execute();
-  await storeSeeding(ctx, id, await loadEntrants(ctx, id), sizes);
+  await storeSeeding(ctx, id, seeded ?? (await loadEntrants(ctx, id)), sizes);
+}
+
+/** Nobody else changes box, so the sizes are the admin's own from now on. */
+export async function moveInDraft(
+  ctx: Context,
+  draftId: string,
+  { id }: Placed,
+  box: number,
+): Promise<void> {
+  const seeded = (await loadEntrants(ctx, draftId))
+    .map((entrant) => (entrant.id === id ? { ...entrant, box } : entrant))
+    .sort((one, other) => one.box - other.box);
+  const sizes = [...Map.groupBy(seeded, (entrant) => entrant.box).values()].map(
+    ({ length }) => length,
+  );
+  await giveBoxes(ctx, draftId, sizes, seeded);
 }
 
 function boxesOf({ boxSize, boxesGiven }: CompetitionRow, entrants: Placed[]): Placed[][] {

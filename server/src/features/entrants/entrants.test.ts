@@ -1,6 +1,12 @@
 import { api } from '@league/contract';
-import { addEntries, entrantOf, entrantsOf, fixturesOf } from '@league/dev/actors/index.ts';
-import { play, pointsIn, startCompetition, withdraw } from '@league/dev/actors/index.ts';
+import { addEntries, draftCompetition, entrantOf, entrantsOf } from '@league/dev/actors/index.ts';
+import {
+  fixturesOf,
+  play,
+  pointsIn,
+  startCompetition,
+  withdraw,
+} from '@league/dev/actors/index.ts';
 import { worldForFile } from '@league/test/support/worldForFile.ts';
 import { expect, test } from 'vitest';
 
@@ -110,4 +116,12 @@ test("a finished competition's players are fixed until it is reopened", async ()
   await set('live');
   await addEntries(club, league, [ed]);
   expect(await boxesOf(league)).toBe('ABCDE');
+});
+
+test('a move to another box of a draft moves nobody else, and holds when it starts', async () => {
+  const draft = await draftCompetition(club, players.slice(0, 9), { boxSize: 4 });
+  await move(draft, players[8], 1);
+  await move(draft, al, 2);
+  await admin.call(api.generateFixtures, { id: draft.id });
+  expect(await boxesOf(draft)).toBe('BCI ADEF GH');
 });

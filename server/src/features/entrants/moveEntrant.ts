@@ -4,7 +4,7 @@ import type { ClubContext, Context } from '../../context.ts';
 import type { CompetitionRow } from '../competitions/tables.ts';
 import { drawFixtures } from '../fixtures/draw.ts';
 import { recomputeStandings } from '../standings/recompute.ts';
-import { countEntrants } from './arrange.ts';
+import { countEntrants, moveInDraft } from './arrange.ts';
 import { closeBoxIfEmpty } from './closeBox.ts';
 import { lockEntrant } from './commands.ts';
 import { isCurrent, loadEntrants, type Placed } from './queries.ts';
@@ -18,6 +18,7 @@ export async function moveEntrant(ctx: ClubContext, id: string, move: Move): Pro
   if (box === entrant.box) return;
   const others = await loadEntrants(ctx, competition.id, [box]);
   refuseImpossibleMove(competition, move, others);
+  if (competition.status === 'draft') return moveInDraft(ctx, competition.id, entrant, box);
 
   await ctx.db.updateTable('entrants').set({ box }).where('id', '=', id).execute();
   await bringMatchesBetween(ctx, competition, box, [entrant, ...others]);
@@ -28,11 +29,10 @@ export async function moveEntrant(ctx: ClubContext, id: string, move: Move): Pro
 }
 
 function refuseImpossibleMove(
-  { type, status, boxCount }: CompetitionRow,
+  { type, boxCount }: CompetitionRow,
   { box, boxCount: boxCountSeen = boxCount }: Move,
   others: Placed[],
 ): void {
-  if (status === 'draft') throw new Refusal('conflict', "A draft's boxes follow its seeding");
   if (boxCountSeen !== boxCount) {
     throw new Refusal('conflict', 'The boxes have just changed. Check them again');
   }
