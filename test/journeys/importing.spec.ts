@@ -26,15 +26,16 @@ test('a volunteer goes from a spreadsheet of 80 to fixtures in the same boxes @i
   await admin.tap('Choose a file');
   const file = { name: 'boxes.csv', mimeType: 'text/csv', buffer: Buffer.from(text, 'latin1') };
   await (await choosing).setFiles(file);
-  await expect(admin.text('80 new members')).toBeVisible();
+  await expect(admin.text('80 new members · 13 boxes')).toBeVisible();
   await expect(admin.text('Row 3 · Box 1 zoe@example.com')).toBeVisible();
   await admin.tap('Import as a box league');
   await admin.tap('Import and create draft');
   await expect(admin.find('button', 'Zoë Müller')).toBeVisible();
   await admin.tap('Generate fixtures');
-  await expect(admin.text('Fixtures are up to date')).toBeVisible();
+  await expect(admin.text('Started. Players can see it now')).toBeVisible();
 
-  const [{ id }] = (await club.admin.call(api.listCompetitions, { id: club.id })).items;
+  const [{ id, endDate }] = (await club.admin.call(api.listCompetitions, { id: club.id })).items;
+  expect(endDate).not.toBeNull();
   const tables = await Promise.all(
     BOX_SIZES.map((_, box) => club.admin.call(api.getTable, { id, query: { box: box + 1 } })),
   );
@@ -60,6 +61,7 @@ test('an admin mends a pasted list, imports it, and adds and renames a player by
 
   await admin.tap('Add a player');
   await admin.fill('Name', 'Jo Prak');
+  for (const button of ['Close', 'Keep editing']) await admin.tap(button);
   await admin.tap('Add player');
   await admin.tap('Jo Prak, No account');
   await admin.tap('Edit name or email');

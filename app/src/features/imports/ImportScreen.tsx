@@ -64,7 +64,7 @@ export function ImportScreen(): ReactNode {
           Excel (.xlsx) or CSV. You check every row first, and nobody is emailed.
         </Text>
       </Card>
-      <Field label="Or paste rows" hint="One person on each line.">
+      <Field label="Or paste rows" hint="One person, or one pair, on each line.">
         <Input
           multiline
           label="Or paste rows"

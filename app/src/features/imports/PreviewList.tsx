@@ -26,7 +26,8 @@ export function PreviewList({ preview }: { preview: ImportPreview }): ReactNode 
   );
 }
 
-function Summary({ rows, notes }: ImportPreview): ReactNode {
+function Summary({ rows, notes, layout }: ImportPreview): ReactNode {
+  const places = new Set(rows.flatMap(({ place }) => place ?? [])).size;
   const total = (fate: Fate): number => rows.filter((row) => row.fate === fate).length;
   return (
     <Stack gap="sm" style={{ paddingBottom: space.sm }}>
@@ -43,6 +44,8 @@ function Summary({ rows, notes }: ImportPreview): ReactNode {
             total('add') > 0 ? count(total('add'), 'new member') : 'Nobody new',
             total('known') > 0 && `${total('known')} already here`,
             total('skip') > 0 && `${total('skip')} left out`,
+            layout === 'box' && count(places, 'box', 'boxes'),
+            layout === 'ladder' && count(places, 'rung'),
           )}
           detail={
             total('add') > 0

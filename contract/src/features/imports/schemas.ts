@@ -1,6 +1,6 @@
 import { SPORTS } from '@league/rules';
 import type { InferType } from 'yup';
-import { choice, list, record, whole, words } from '../../fields.ts';
+import { choice, day, list, record, whole, words } from '../../fields.ts';
 import { competitionSettings } from '../competitions/schemas.ts';
 
 /** A row's person is added, is `known` to the club already or is left out. A fault stops them all. */
@@ -33,5 +33,6 @@ export type ImportLayout = NonNullable<ImportPreview['layout']>;
 export const importedDraft = record({
   name: competitionSettings.fields.name as ReturnType<typeof words>,
   sport: choice(SPORTS),
+  endDate: day().optional(),
 });
 export type ImportedDraft = InferType<typeof importedDraft>;

@@ -21,13 +21,16 @@ export async function draftFromList(
   const earlier = await findEarlier(ctx, draft, type === 'box' ? places : [places.flat()]);
   if (earlier) return earlier;
 
+  const startDate = dayIn(ctx.club.timeZone, ctx.now);
+  if (draft.endDate && draft.endDate < startDate)
+    throw Refusal.ofField('endDate', 'This day has passed');
   const sizes = layout.places.map(({ length }) => length);
   const { id } = await createCompetition(ctx, {
     ...draft,
     type,
     format,
     scoring: 'standard',
-    startDate: dayIn(ctx.club.timeZone, ctx.now),
+    startDate,
     boxSize: Math.max(BOX_SIZE.min, ...sizes),
   });
   await addEntrants(ctx, id, layout.places.flat().map(memberIdsOf));

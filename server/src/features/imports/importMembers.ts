@@ -13,9 +13,9 @@ import { isImported, type Listed } from './readRow.ts';
 export async function importMembers(
   outer: ClubContext,
   file: Buffer,
-  { name, sport }: Partial<ImportedDraft>,
+  { name, sport, endDate }: Partial<ImportedDraft>,
 ): Promise<Reply<typeof api.importMembers>> {
-  const draft = name && sport ? { name, sport } : null;
+  const draft = name && sport ? { name, sport, endDate } : null;
   if (!draft && (name ?? sport) !== undefined)
     throw Refusal.ofField(name ? 'sport' : 'name', 'A draft needs a name and a sport');
   const { rows } = await receiveList(outer, file);
