@@ -8,6 +8,7 @@ import { LiveLink } from './LiveLink';
 
 const ABOUT = [
   'Open it on a clubhouse TV, where it updates as results are confirmed, or print it for the noticeboard.',
+  'It moves on by itself to a box league’s next period, or to the next club night of the same name.',
   'Anyone who has the link can see names and confirmed scores, with no account. It shows no photos or contact details, and search engines are told to leave it out.',
 ];
 

@@ -5,6 +5,7 @@ import { idForDraft } from '../../db/idForDraft.ts';
 import { getCompetition } from '../competitions/queries.ts';
 import { refuseUnplayedSport } from '../competitions/settings.ts';
 import { addEntrants } from '../entrants/addEntrants.ts';
+import { inheritWallLink } from '../wall/links.ts';
 import { lockLiveNight } from './lock.ts';
 import { findOrAddGuests } from './players.ts';
 import { drawRound } from './rounds.ts';
@@ -36,6 +37,7 @@ export async function startNight(
   if (created) {
     await addArrivals(ctx, id, { memberIds, guests });
     await drawRound(ctx, id, 1);
+    await inheritWallLink(ctx, { ...settings, id });
   }
   return id;
 }

@@ -47,6 +47,30 @@ export async function turnWallTo(ctx: Context, period: CompetitionRow): Promise<
   if (link) await endStreamsOf(ctx, link.id);
 }
 
+/** Nobody wants to type an address on a TV every week, so a night takes the link of its namesake. */
+export async function inheritWallLink(
+  ctx: ClubContext,
+  night: Pick<CompetitionRow, 'id' | 'name' | 'sport'>,
+): Promise<void> {
+  const lastShown = ctx.db
+    .selectFrom('wallLinks as link')
+    .innerJoin('competitions as c', 'c.id', 'link.competitionId')
+    .select('c.id')
+    .where('c.clubId', '=', ctx.club.id)
+    .where((row) =>
+      row.and({ type: 'night', status: 'finished', name: night.name, sport: night.sport }),
+    )
+    .orderBy('c.createdAt', 'desc')
+    .limit(1);
+  const link = await ctx.db
+    .updateTable('wallLinks')
+    .set({ competitionId: night.id })
+    .where('competitionId', '=', lastShown)
+    .returning('id')
+    .executeTakeFirst();
+  if (link) await endStreamsOf(ctx, link.id);
+}
+
 function findLink(
   { db }: Context,
   clubId: string,

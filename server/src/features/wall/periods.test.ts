@@ -1,5 +1,11 @@
 import { api } from '@league/contract';
-import { closePeriod, play, putOnWall, startCompetition } from '@league/dev/actors/index.ts';
+import {
+  closePeriod,
+  play,
+  putOnWall,
+  startCompetition,
+  startNight,
+} from '@league/dev/actors/index.ts';
 import { worldForFile } from '@league/test/support/worldForFile.ts';
 import { expect, test } from 'vitest';
 
@@ -38,4 +44,16 @@ test('the wall marks who would go up and who would go down', async () => {
 
   const marks = page.matchAll(/"Going (\w+)".*?"names">(\w+)/g);
   expect([...marks].map(([, way, name]) => `${name} ${way}`)).toEqual(['Cy down', 'Ed up']);
+});
+
+test("a club night's link moves on to the next night of that name, and leads with its courts", async () => {
+  const club = await world.club();
+  const host = (name, ...guests) => startNight(club, [], { name, guests, format: 'singles' });
+  const { id } = await host('Friday Padel', 'Al', 'Bo');
+  const { path } = await putOnWall(club, { id });
+  await club.admin.call(api.setCompetitionStatus, { id, body: { status: 'finished' } });
+
+  await host('Juniors', 'Cy', 'Di');
+  await host('Friday Padel', 'Ed', 'Flo');
+  expect(await (await fetch(world.url + path)).text()).toMatch(/Court 1.*Flo.*Table/);
 });

@@ -48,7 +48,7 @@ test('a club night shows its averages, its courts and who rests', async () => {
   const night = await startNight(club, [al, bo, cy], { format: 'singles', pairing: 'mexicano' });
   await enterPoints(al, night.round.matches[0], 9);
   expect(await textAt((await putOnWall(club, night)).path)).toContain(
-    'Avg 1 Bo 1 1 15.0 2 Al 1 0 9.0 3 Cy 0 0 0.0 Round 1 Court 1 Al 9–15 Bo Resting Cy',
+    'Round 1 Court 1 Al 9–15 Bo Resting Cy Table Played Won Avg 1 Bo 1 1 15.0 2 Al 1 0 9.0 3 Cy 0 0 0.0',
   );
 });
 

@@ -51,6 +51,7 @@
   }
   /* A few panels share out the whole height. */
   .tall,
+  .courts,
   .standings:first-child:nth-last-child(3),
   section:only-child,
   section:first-child:nth-last-child(2),
@@ -99,6 +100,28 @@
     word-break: break-all;
     font-size: 0.9em;
     -webkit-line-clamp: 1;
+  }
+  .courts:not(.tall) tbody tr {
+    height: 4.1rem;
+  }
+  .courts:not(.tall) .names {
+    font-size: 1.05rem;
+    line-height: 1.35;
+  }
+  #panels.thirds {
+    grid-template-columns: 50% 25% 25%;
+  }
+  .thirds .standings {
+    grid-row: span 2;
+  }
+  #panels.thirds .standings table {
+    font-size: 0.9rem;
+  }
+  .thirds .standings th ~ :not(:last-child) {
+    display: none;
+  }
+  .thirds .standings .points {
+    width: 2.9em;
   }
 
   nav {

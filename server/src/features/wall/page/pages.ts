@@ -15,12 +15,17 @@ const ONE_PAGE: Paging = { page: 1, pageCount: 1 };
 
 export function wallPage(wall: Wall, content: WallContent, now: Date): string {
   const { page, pageCount, round } = content;
-  const matches = round ? roundPanels(round) : matchPanels(wall, content);
+  const standings = standingsPanels(wall, content);
+  const panels = round
+    ? [...roundPanels(round), ...standings]
+    : [...standings, matchPanels(wall, content)];
+  // On a busy night, the courts must not turn away while people look for their names.
+  const layout = round && panels.length === 3 && standings.length === 2 ? 'thirds' : undefined;
   const linkTo = (other: number, label: string): ComponentChild =>
     h('a', { href: pathTo(api.getWallPage, { code: wall.code, page: String(other) }) }, label);
   return toHtml(wall.competition.name, content, [
     heading(wall),
-    h('div', { id: 'panels' }, standingsPanels(wall, content), matches),
+    h('div', { id: 'panels', class: layout }, panels),
     h('p', { class: 'printed' }, `Results to ${nameWeekday(dayIn(wall.club.timeZone, now))}`),
     pageCount > 1 &&
       h(

@@ -5,7 +5,7 @@ import type { WallRound } from '../nightRound.ts';
 import { inLengths, names, panel } from './panel.ts';
 
 /** A club night's courts, and who rests. */
-export function roundPanels({ number, matches, resting }: WallRound): ComponentChild {
+export function roundPanels({ number, matches, resting }: WallRound): ComponentChild[] {
   const rows: ComponentChild[] = matches.map(({ sideA, sideB, result }, index) => [
     h('th', { scope: 'row' }, `Court ${index + 1}`),
     sideCell(sideA),

@@ -24,7 +24,7 @@ const RECORD: Columns = {
 };
 
 /** A grid for each box. Any other table, and a ladder, is cut into lengths that fit a TV. */
-export function standingsPanels(wall: Wall, content: WallContent): ComponentChild {
+export function standingsPanels(wall: Wall, content: WallContent): ComponentChild[] {
   const { competition } = wall;
   const hasBoxes = competition.type === 'box';
   const hasGrids = hasBoxes && competition.format !== 'doublesRotating';
@@ -42,7 +42,8 @@ export function standingsPanels(wall: Wall, content: WallContent): ComponentChil
 }
 
 function standingsPanel(title: string, rows: MarkedRow[], columns: Columns): ComponentChild {
-  const measure = rows[0]?.average === undefined ? 'Pts' : 'Avg';
+  const isNight = rows[0]?.average !== undefined;
+  const [measure, gone] = isNight ? ['Avg', ' (left)'] : ['Pts', ' (withdrawn)'];
   return panel({
     kind: columns.kind,
     title,
@@ -50,7 +51,7 @@ function standingsPanel(title: string, rows: MarkedRow[], columns: Columns): Com
     headings: [columns.headings, h('th', { scope: 'col' }, measure)],
     rows: rows.map((row) => [
       h('td', { class: 'rank' }, row.rank, row.move && moveMark(row.move)),
-      h('th', { scope: 'row' }, names(row.members, row.withdrawn ? ' (withdrawn)' : '')),
+      h('th', { scope: 'row' }, names(row.members, row.withdrawn ? gone : '')),
       columns.cellsOf(row),
       h('td', { class: 'points' }, row.average?.toFixed(1) ?? row.points),
     ]),
