@@ -22,6 +22,8 @@ interface Props<Item> {
   renderItem: (item: Item, previous: Item | undefined) => ReactElement;
   empty: EmptyProps;
   header?: ReactNode;
+  /** Follows the last item. */
+  footer?: ReactNode;
   /** Each item is a `RowGroup`, and together they read as one card. */
   joined?: boolean;
 }
@@ -32,6 +34,7 @@ export function PagedList<Item extends { id: string }>({
   renderItem,
   empty,
   header,
+  footer,
   joined,
 }: Props<Item>): ReactNode {
   const items = useMemo(() => itemsOf(read.data), [read.data]);
@@ -52,7 +55,11 @@ export function PagedList<Item extends { id: string }>({
         ListHeaderComponent={header ? <Stack style={styles.header}>{header}</Stack> : null}
         ListEmptyComponent={read.data ? <Empty {...empty} /> : <NotLoaded read={read} />}
         ListFooterComponent={
-          read.hasNextPage ? <NotLoaded read={{ ...read, refetch: read.fetchNextPage }} /> : null
+          read.hasNextPage ? (
+            <NotLoaded read={{ ...read, refetch: read.fetchNextPage }} />
+          ) : footer ? (
+            <Stack style={styles.footer}>{footer}</Stack>
+          ) : null
         }
         onEndReached={() => {
           if (read.hasNextPage && !read.isFetchingNextPage) void read.fetchNextPage();
@@ -80,5 +87,6 @@ export function itemsOf<Item extends { id: string }>(
 const styles = StyleSheet.create({
   content: { paddingBottom: space.xl },
   header: { paddingBottom: space.md },
+  footer: { paddingTop: space.md },
   item: { paddingBottom: space.sm },
 });

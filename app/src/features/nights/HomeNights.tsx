@@ -27,7 +27,7 @@ export function CourtCalls({ nights }: { nights: Night[] }): ReactNode {
     });
 }
 
-/** The nights that are just over, or that the viewer only runs. */
+/** The nights that are just over. */
 export function HomeNights({ nights }: { nights: Night[] }): ReactNode {
   const me = useMembership();
   const others = nights.filter((night) => !isTakingPart(night, me.id));
@@ -57,7 +57,8 @@ function NightRow({ night }: { night: Night }): ReactNode {
 }
 
 function isTakingPart({ competition, table }: Night, memberId: string): boolean {
-  return competition.status === 'live' && table.some(({ members }) => members[0]?.id === memberId);
+  const isPlaying = table.some(({ members }) => members[0]?.id === memberId);
+  return competition.status === 'live' && (isPlaying || competition.canManage);
 }
 
 function describePart({ competition, round, table }: Night, memberId: string): string {

@@ -2,6 +2,7 @@ import { api, type Night } from '@league/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useWrite } from '../../api';
+import { useConnection } from '../../offline/connection';
 import { useResultQueue } from '../../offline/useResultQueue';
 import { Button, ConfirmSheet, count, Row, Text } from '../../ui';
 
@@ -17,6 +18,7 @@ export function HostActions({ night: { id, round, canRedraw } }: { night: Night 
   const isSending = useResultQueue(({ unsent }) =>
     unsent.some(({ match }) => match.competition.id === id),
   );
+  const isReachable = useConnection((connection) => connection.isReachable);
 
   return (
     <>
@@ -32,6 +34,11 @@ export function HostActions({ night: { id, round, canRedraw } }: { night: Night 
             onPress={() => redraw.mutate({ id, body: { round: round.number } })}
           />
         </Row>
+      )}
+      {isSending && !isReachable && (
+        <Text variant="small" colour="muted" centred>
+          The scores are safe. The next round needs signal.
+        </Text>
       )}
       <Row wrap gap="sm">
         <Button

@@ -3,7 +3,7 @@ import UserPlus from 'lucide-react-native/icons/user-plus';
 import Users from 'lucide-react-native/icons/users';
 import { useDeferredValue, useState, type ReactNode } from 'react';
 import { usePagedRead } from '../../api';
-import { Button, Input, PagedList } from '../../ui';
+import { Button, Input, itemsOf, PagedList } from '../../ui';
 import { useDraftClub } from '../clubs/currentClub';
 import { PickRow } from '../members/PickRow';
 
@@ -39,6 +39,18 @@ export function PlayerPicker({
     setTyped('');
   }
 
+  // Under any members who match, so that a quick thumb doesn't make a guest of one.
+  const guestButton = name.length > 1 && (
+    <Button
+      compact
+      kind="secondary"
+      glyph={UserPlus}
+      label={`Add ${name} as a guest`}
+      onPress={addGuest}
+    />
+  );
+  const hasMatches = itemsOf(everyone.data).length > 0;
+
   return (
     <PagedList<Candidate>
       read={{ ...everyone, data: everyone.data && { pages: [ahead, ...everyone.data.pages] } }}
@@ -55,17 +67,10 @@ export function PlayerPicker({
             autoCapitalize="words"
             autoCorrect={false}
           />
-          {name.length > 1 && (
-            <Button
-              compact
-              kind="secondary"
-              glyph={UserPlus}
-              label={`Add ${name} as a guest`}
-              onPress={addGuest}
-            />
-          )}
+          {!hasMatches && guestButton}
         </>
       }
+      footer={hasMatches && guestButton}
       empty={{ glyph: Users, title: 'Nobody of that name', detail: 'Add them as a guest.' }}
       joined
       renderItem={(person) => (
@@ -73,7 +78,10 @@ export function PlayerPicker({
           person={person}
           detail={person.isGuest ? 'Guest' : undefined}
           checked={tickedIds.includes(person.id)}
-          onPress={() => onToggle(person.id)}
+          onPress={() => {
+            onToggle(person.id);
+            setTyped('');
+          }}
         />
       )}
     />
