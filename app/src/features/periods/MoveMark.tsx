@@ -26,7 +26,7 @@ export function MoveArrow({ move }: { move: Move }): ReactNode {
   const { label, glyph, colour } = MOVE_MARKS[move];
   return (
     <Row accessible role="img" aria-label={label}>
-      <Icon glyph={glyph} colour={colour} size={14} />
+      <Icon glyph={glyph} colour={colour} size={18} />
     </Row>
   );
 }

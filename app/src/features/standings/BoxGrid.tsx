@@ -4,7 +4,6 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useRead } from '../../api';
 import { Loaded, RowGroup, SideAvatar, space, Text, useTheme } from '../../ui';
-import { MoveArrow } from '../periods/MoveMark';
 import { cellStyle, GridCell } from './GridCell';
 
 interface Props {
@@ -33,7 +32,6 @@ export function BoxGrid({ competition, box, rows }: Props): ReactNode {
               ))}
             </View>
             {rows.map((row, index) => {
-              const move = moves[index];
               const isMine = row.id === competition.myPlace?.entrantId;
               return (
                 <View
@@ -46,10 +44,9 @@ export function BoxGrid({ competition, box, rows }: Props): ReactNode {
                   ]}
                 >
                   <View style={styles.name}>
-                    <Text variant="label" numberOfLines={3} fill>
+                    <Text variant="label" numberOfLines={3}>
                       {nameSide(row.members)}
                     </Text>
-                    {move && <MoveArrow move={move} />}
                   </View>
                   {rows.map((opponent) => (
                     <GridCell
@@ -57,7 +54,8 @@ export function BoxGrid({ competition, box, rows }: Props): ReactNode {
                       row={row}
                       opponent={opponent}
                       matches={matches}
-                      isMine={isMine}
+                      move={moves[index]}
+                      canEnter={isMine || (competition.canManage && competition.status === 'live')}
                     />
                   ))}
                 </View>
@@ -76,10 +74,8 @@ const styles = StyleSheet.create({
   ruled: { borderTopWidth: 1 },
   name: {
     flexGrow: 1,
-    width: 104,
-    flexDirection: 'row',
-    alignItems: 'center',
+    width: 92,
+    justifyContent: 'center',
     paddingLeft: space.sm,
-    paddingRight: space.xs,
   },
 });

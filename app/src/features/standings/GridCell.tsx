@@ -1,15 +1,16 @@
 import { nameSide, type GridMatch, type TableRow } from '@league/contract';
-import { describeGames, type Side } from '@league/rules';
+import { describeGames, type Move, type Side } from '@league/rules';
 import { useNavigation } from '@react-navigation/native';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { usePendingResult } from '../../offline/useResultQueue';
-import { Icon, Text, Touchable, useTheme } from '../../ui';
+import { Icon, Text, TOUCH, Touchable, useTheme } from '../../ui';
+import { MoveArrow } from '../periods/MoveMark';
 
 export const cellStyle = {
-  width: 48,
+  width: TOUCH,
   minHeight: 52,
   alignItems: 'center',
   justifyContent: 'center',
@@ -20,10 +21,12 @@ interface Props {
   row: TableRow;
   opponent: TableRow;
   matches: GridMatch[];
-  isMine: boolean;
+  /** Shown where the row meets its own column. */
+  move?: Move | null;
+  canEnter: boolean;
 }
 
-export function GridCell({ row, opponent, matches, isMine }: Props): ReactNode {
+export function GridCell({ row, opponent, matches, move, canEnter }: Props): ReactNode {
   const navigation = useNavigation();
   const { line, sunken } = useTheme();
   const match =
@@ -32,7 +35,12 @@ export function GridCell({ row, opponent, matches, isMine }: Props): ReactNode {
       : matches.find((each) => sideOf(row, each) && sideOf(opponent, each));
   const pending = usePendingResult(match?.id ?? '');
   const style = [cellStyle, { borderColor: line }];
-  if (!match) return <View style={[style, { backgroundColor: sunken }]} />;
+  if (!match)
+    return (
+      <View style={[style, { backgroundColor: sunken }]}>
+        {row === opponent && move && <MoveArrow move={move} />}
+      </View>
+    );
 
   const { id, status, confirmed } = match;
   const meeting = `${nameSide(row.members)} v ${nameSide(opponent.members)}`;
@@ -67,7 +75,7 @@ export function GridCell({ row, opponent, matches, isMine }: Props): ReactNode {
       </Touchable>
     );
   }
-  return isMine ? (
+  return canEnter ? (
     <Touchable
       label={`Enter score: ${meeting}`}
       onPress={() => navigation.navigate('ScoreEntry', { id })}
