@@ -50,6 +50,6 @@ function describeBacklog(
 }
 
 function describeChasing({ hasAccount, remindedAt }: PlayerBehind): string[] {
-  if (!hasAccount) return ['Not on the app, so gets no reminders'];
+  if (!hasAccount) return ['No account, so no reminders'];
   return remindedAt ? [`Reminded ${nameAge(Date.now() - Date.parse(remindedAt))}`] : [];
 }

@@ -1,7 +1,8 @@
 import { api, clubDetails } from '@league/contract';
 import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useCheckedForm, useSend } from '../../api';
-import { DiscardGuard, Screen, SubmitButton, TextField, useGoBack } from '../../ui';
+import { Button, DiscardGuard, Screen, SubmitButton, TextField, useGoBack } from '../../ui';
 import { ClubFields } from './ClubFields';
 import { useDraftClub } from './currentClub';
 
@@ -13,6 +14,8 @@ export function EditClubScreen(): ReactNode {
     await send(api.editClub, { id, body });
     goBack();
   });
+  const ownZone = Intl.DateTimeFormat().resolvedOptions().timeZone;
+  const isElsewhere = useWatch({ control: form.control, name: 'timeZone' }) !== ownZone;
 
   return (
     <Screen title="Club details" footer={<SubmitButton form={form} label="Save" />}>
@@ -25,6 +28,16 @@ export function EditClubScreen(): ReactNode {
         autoCapitalize="none"
         autoCorrect={false}
       />
+      {isElsewhere && (
+        <Button
+          compact
+          kind="secondary"
+          label="Use the time zone that I am in"
+          onPress={() =>
+            form.setValue('timeZone', ownZone, { shouldDirty: true, shouldValidate: true })
+          }
+        />
+      )}
       <DiscardGuard when={form.isUnsaved} />
     </Screen>
   );

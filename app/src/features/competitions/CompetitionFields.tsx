@@ -37,40 +37,16 @@ interface Props {
 }
 
 export function CompetitionFields({ form, hasResults }: Props): ReactNode {
-  const { control, setValue } = form;
-  const { sports } = useClub();
-  const [type, sport, format] = useWatch({ control, name: ['type', 'sport', 'format'] });
-  const lockable = { control, disabled: hasResults };
+  const { control } = form;
+  const [type, format] = useWatch({ control, name: ['type', 'format'] });
 
   return (
     <>
       <TextField control={control} name="name" label="Name" autoCapitalize="words" />
-      {hasResults && (
+      {hasResults ? (
         <Notice title="Results are in, so type, sport, format and scoring are fixed" />
-      )}
-      <ChoiceField
-        {...lockable}
-        name="type"
-        label="Type"
-        hint={TYPE_HINTS[type]}
-        options={optionsFrom(TYPE_LABELS)}
-      />
-      <ChoiceField
-        {...lockable}
-        name="sport"
-        label="Sport"
-        options={sportOptions([...sports, sport])}
-        onChosen={(chosen) => setValue('scoring', usualScoring(chosen), { shouldValidate: true })}
-      />
-      <ChoiceField
-        {...lockable}
-        name="format"
-        label="Format"
-        hint={FORMAT_HINTS[format]}
-        options={optionsFrom(FORMAT_LABELS)}
-      />
-      {isScoredByPar(sport) && (
-        <ChoiceField {...lockable} name="scoring" label="Scoring" options={scoringOptions(sport)} />
+      ) : (
+        <KindFields form={form} />
       )}
       {type === 'box' && (
         <ChoiceField
@@ -89,10 +65,52 @@ export function CompetitionFields({ form, hasResults }: Props): ReactNode {
         control={control}
         name="endDate"
         label="End date"
-        hint="Optional. Matches played after it don't count."
+        hint="Optional. Players are reminded before it, and later matches don't count."
         optional
       />
       <HouseRuleFields form={form} hasResults={hasResults} />
+    </>
+  );
+}
+
+/** What the first result fixes. */
+function KindFields({ form: { control, setValue } }: Pick<Props, 'form'>): ReactNode {
+  const { sports } = useClub();
+  const [type, sport, format] = useWatch({ control, name: ['type', 'sport', 'format'] });
+
+  return (
+    <>
+      <ChoiceField
+        control={control}
+        name="type"
+        label="Type"
+        hint={TYPE_HINTS[type]}
+        options={optionsFrom(TYPE_LABELS)}
+      />
+      {sports.some((other) => other !== sport) && (
+        <ChoiceField
+          control={control}
+          name="sport"
+          label="Sport"
+          options={sportOptions([...sports, sport])}
+          onChosen={(chosen) => setValue('scoring', usualScoring(chosen), { shouldValidate: true })}
+        />
+      )}
+      <ChoiceField
+        control={control}
+        name="format"
+        label="Format"
+        hint={FORMAT_HINTS[format]}
+        options={optionsFrom(FORMAT_LABELS)}
+      />
+      {isScoredByPar(sport) && (
+        <ChoiceField
+          control={control}
+          name="scoring"
+          label="Scoring"
+          options={scoringOptions(sport)}
+        />
+      )}
     </>
   );
 }
