@@ -2,6 +2,7 @@ import type { Club, Role } from '@league/contract';
 import type { Logger } from 'pino';
 import type { Db } from './db/connect.ts';
 import type { JobQueue } from './db/jobQueue.ts';
+import type { Pipeline } from './db/pipeline.ts';
 import type { Throttles } from './db/throttles.ts';
 import type { Streams } from './features/live/streams.ts';
 import type { Ports } from './ports/index.ts';
@@ -10,6 +11,7 @@ import type { Settings } from './settings.ts';
 /** What one server process is made of. */
 export interface Services {
   db: Db;
+  pipeline: Pipeline;
   jobs: JobQueue;
   throttles: Throttles;
   streams: Streams;

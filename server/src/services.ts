@@ -2,6 +2,7 @@ import type { Services } from './context.ts';
 import { connect } from './db/connect.ts';
 import { openJobQueue } from './db/jobQueue.ts';
 import { migrate } from './db/migrate.ts';
+import { createPipeline } from './db/pipeline.ts';
 import { createThrottles } from './db/throttles.ts';
 import { openStreams } from './features/live/streams.ts';
 import { createLog } from './log.ts';
@@ -16,6 +17,7 @@ export async function openServices(settings: Settings, ports: Ports): Promise<Se
 
   return {
     db,
+    pipeline: createPipeline(pool),
     jobs: await openJobQueue(settings.DATABASE_URL, log),
     streams: await openStreams(settings.DATABASE_URL, log),
     throttles: createThrottles(pool),

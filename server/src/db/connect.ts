@@ -2,7 +2,7 @@ import { Kysely } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import { StartupFault } from '../startupFault.ts';
-import { camelCaseRows, SnakeCaseDialect } from './names.ts';
+import { SnakeCaseDialect } from './names.ts';
 import { withPreparedStatements } from './preparedStatements.ts';
 import type { Tables } from './tables.ts';
 
@@ -22,6 +22,7 @@ export async function connect(url: string, log: Logger): Promise<{ db: Db; pool:
     ...KEEP_ALIVE,
     connectionTimeoutMillis: 10_000,
     types: contractTypes(),
+    pipeline: true,
     // eslint-disable-next-line @typescript-eslint/no-misused-promises -- the pool waits for it
     onConnect: (client) => client.query(PLANNING),
   });
@@ -36,7 +37,6 @@ export async function connect(url: string, log: Logger): Promise<{ db: Db; pool:
 
   const db = new Kysely<Tables>({
     dialect: new SnakeCaseDialect({ pool: withPreparedStatements(pool) }),
-    plugins: [camelCaseRows],
   });
   return { db, pool };
 }

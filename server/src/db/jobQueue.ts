@@ -51,7 +51,7 @@ export async function openJobQueue(connectionString: string, log: Logger): Promi
   return {
     async enqueue(db, job, payload, options) {
       await boss.send(job.name, payload, {
-        db: fromKysely(db.withoutPlugins()),
+        db: fromKysely(db),
         startAfter: options?.delaySeconds,
       });
     },

@@ -2,7 +2,7 @@ import { LIMITS, type Page } from '@league/contract';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import type { ClubContext } from '../context.ts';
 import { prepareInClub, type ClubScope, type Slots } from './prepare.ts';
-import type { Given } from './slot.ts';
+import { derive, type Given } from './slot.ts';
 
 export interface PageQuery {
   cursor?: string;
@@ -12,18 +12,10 @@ export interface PageQuery {
 export function preparePage<Args extends unknown[], Tables, From extends keyof Tables, Row>(
   ordered: (scope: ClubScope, ...args: Slots<Args>) => SelectQueryBuilder<Tables, From, Row>,
 ): (ctx: ClubContext, query: PageQuery, ...args: Args) => Promise<Page<Row>> {
-  const read = prepareInClub<[number, ...Args], Row>((scope, offset, ...args) =>
-    onePage(ordered(scope, ...args), offset),
+  const read = prepareInClub<[PageQuery, ...Args], Row>((scope, query, ...args) =>
+    onePage(ordered(scope, ...args), query),
   );
-  return async (ctx, query, ...args) => toPage(await read(ctx, offsetOf(query), ...args), query);
-}
-
-/** Like `preparePage`, for a query that is built on the spot. */
-export async function pageThrough<Tables, From extends keyof Tables, Row>(
-  ordered: SelectQueryBuilder<Tables, From, Row>,
-  query: PageQuery,
-): Promise<Page<Row>> {
-  return toPage(await onePage(ordered, offsetOf(query)).execute(), query);
+  return async (ctx, query, ...args) => toPage(await read(ctx, query, ...args), query);
 }
 
 function offsetOf({ cursor }: PageQuery): number {
@@ -31,14 +23,14 @@ function offsetOf({ cursor }: PageQuery): number {
 }
 
 /** The row too many tells whether there is a next page. */
-function onePage<Tables, From extends keyof Tables, Row>(
+export function onePage<Tables, From extends keyof Tables, Row>(
   ordered: SelectQueryBuilder<Tables, From, Row>,
-  offset: Given<number>,
+  query: Given<PageQuery>,
 ): SelectQueryBuilder<Tables, From, Row> {
-  return ordered.offset(offset).limit(sql.lit(LIMITS.pageSize + 1));
+  return ordered.offset(derive(offsetOf, query)).limit(sql.lit(LIMITS.pageSize + 1));
 }
 
-function toPage<Row>(rows: Row[], query: PageQuery): Page<Row> {
+export function toPage<Row>(rows: Row[], query: PageQuery): Page<Row> {
   return {
     items: rows.slice(0, LIMITS.pageSize),
     next: rows.length > LIMITS.pageSize ? String(offsetOf(query) + LIMITS.pageSize) : null,

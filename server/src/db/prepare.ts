@@ -49,7 +49,10 @@ export function prepare<Args extends unknown[], Row>(
     // Only `prepareInClub` hands out the slots that read a club, and it takes a `ClubContext`.
     const run = { ctx: ctx as ClubContext, args };
     const parameters = query.parameters.map((parameter) => fill(parameter, run));
-    return (await db.executeQuery<Row>({ ...query, parameters })).rows;
+    const { rows } = await (db.isTransaction
+      ? db.executeQuery({ ...query, parameters })
+      : ctx.pipeline(query.sql, parameters));
+    return rows as Row[];
   };
 }
 

@@ -2,6 +2,7 @@ import { CLUB_INACTIVE, isSubscribed, Refusal, type Club, type Endpoint } from '
 import { sql } from 'kysely';
 import type { ClubContext, Context, UserContext, Viewer } from '../context.ts';
 import { prepare } from '../db/prepare.ts';
+import { remembered } from '../db/remembered.ts';
 import type { Slot } from '../db/slot.ts';
 import { hashSecret } from '../features/accounts/secrets.ts';
 import { presentClub } from '../features/clubs/present.ts';
@@ -20,12 +21,9 @@ export async function authorise(
   if (endpoint.access === 'user') return { ...ctx, ...(await findSession(ctx, tokenHash)) };
 
   const [, resourceTable = ''] = endpoint.path.split('/');
-  const { userId, sessionId, member, ...stored } = await findMember(
-    ctx,
-    tokenHash,
-    resourceTable,
-    resourceId,
-  );
+  const [found] = await selectMemberBy(resourceTable)(ctx, tokenHash, resourceId);
+  if (!found) throw signedOut();
+  const { userId, sessionId, member, ...stored } = found;
   if (!member) throw Refusal.notFound();
   if (endpoint.access === 'admin' && member.role !== 'admin') throw adminsOnly();
   const club = presentClub(stored, ctx.now);
@@ -51,35 +49,21 @@ async function findSession(ctx: Context, tokenHash: string): Promise<Session> {
 
 type MemberRow = Session & Club & { member: Viewer | null };
 
-function prepareMemberQuery(table: string) {
-  return prepare(({ now }, tokenHash: Slot<string>, id: Slot<string | undefined>) => {
+const selectMemberBy = remembered((table: string) =>
+  prepare(({ now }, tokenHash: Slot<string>, id: Slot<string | undefined>) => {
     const clubId =
       table === 'clubs' ? id : sql`(select club_id from ${sql.table(table)} where id = ${id})`;
     return sql<MemberRow>`
       select s.id as session_id, s.user_id,
         case when m.id is not null then json_build_object('id', m.id, 'name', m.name, 'role', m.role) end as member,
-        c.id, c.name, c.sports, c.time_zone, c.subscription_status, c.subscription_until
+        c.id, c.name, to_json(c.sports) as sports, c.time_zone, c.subscription_status, c.subscription_until
       from sessions s
       left join memberships m on m.user_id = s.user_id and m.club_id = ${clubId} and m.status = 'active'
       left join clubs c on c.id = m.club_id
       where s.token_hash = ${tokenHash} and s.expires_at > ${now}
     `;
-  });
-}
-
-const memberQueries: Record<string, ReturnType<typeof prepareMemberQuery>> = {};
-
-async function findMember(
-  ctx: Context,
-  tokenHash: string,
-  table: string,
-  id: string | undefined,
-): Promise<MemberRow> {
-  const selectMember = (memberQueries[table] ??= prepareMemberQuery(table));
-  const [row] = await selectMember(ctx, tokenHash, id);
-  if (!row) throw signedOut();
-  return row;
-}
+  }),
+);
 
 export function adminsOnly(): Refusal {
   return new Refusal('forbidden', 'Only a club admin can do that');

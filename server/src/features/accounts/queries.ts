@@ -12,8 +12,11 @@ const selectUser = prepare(({ db }, userId: Slot<string>) =>
 );
 
 export async function getAccount(ctx: Context, userId: string): Promise<Account> {
-  const user = found(await selectUser(ctx, userId));
-  return { user, memberships: await listMemberships(ctx, userId) };
+  const [users, memberships] = await Promise.all([
+    selectUser(ctx, userId),
+    listMemberships(ctx, userId),
+  ]);
+  return { user: found(users), memberships };
 }
 
 export function findUser(

@@ -18,7 +18,7 @@ export const accountRoutes = [
   atomicRoute(api.signOut, (ctx) => endSession(ctx, ctx.sessionId)),
 
   route(api.getAccount, async (ctx) => {
-    await renewSession(ctx);
-    return getAccount(ctx, ctx.userId);
+    const [account] = await Promise.all([getAccount(ctx, ctx.userId), renewSession(ctx)]);
+    return account;
   }),
 ];

@@ -1,6 +1,8 @@
 import type { NewSession } from '@league/contract';
 import { DAY_MS, later } from '@league/rules';
 import type { Context, UserContext } from '../../context.ts';
+import { prepare } from '../../db/prepare.ts';
+import { derive, type Slot } from '../../db/slot.ts';
 import { endStreamsOf } from '../live/signals.ts';
 import { getAccount } from './queries.ts';
 import { hashSecret, newToken } from './secrets.ts';
@@ -21,13 +23,22 @@ export async function startSession(ctx: Context, userId: string): Promise<NewSes
   return { token, account: await getAccount(ctx, userId) };
 }
 
-/** Keeps a session in use from expiring. It writes once a day at most. */
-export async function renewSession({ db, now, sessionId }: UserContext): Promise<void> {
-  await db
-    .updateTable('sessions')
-    .set({ expiresAt: later(now, IDLE_LIFE_MS) })
+const selectIfDue = prepare(({ db, now }, sessionId: Slot<string>) =>
+  db
+    .selectFrom('sessions')
+    .select('id')
     .where('id', '=', sessionId)
-    .where('expiresAt', '<', later(now, IDLE_LIFE_MS - DAY_MS))
+    .where('expiresAt', '<', derive(later, now, IDLE_LIFE_MS - DAY_MS)),
+);
+
+/** Keeps a session in use from expiring. It writes once a day at most. */
+export async function renewSession(ctx: UserContext): Promise<void> {
+  const [due] = await selectIfDue(ctx, ctx.sessionId);
+  if (!due) return;
+  await ctx.db
+    .updateTable('sessions')
+    .set({ expiresAt: later(ctx.now, IDLE_LIFE_MS) })
+    .where('id', '=', due.id)
     .execute();
 }
 

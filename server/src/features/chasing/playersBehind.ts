@@ -2,7 +2,7 @@ import { NEAR_DEADLINE_DAYS, type api, type Backlog, type Reply } from '@league/
 import { dayIn } from '@league/rules';
 import { sql, type RawBuilder } from 'kysely';
 import type { ClubContext } from '../../context.ts';
-import { pageThrough, type PageQuery } from '../../db/page.ts';
+import { onePage, toPage, type PageQuery } from '../../db/page.ts';
 import { isNobodyAway, isOutstanding } from './outstanding.ts';
 
 export async function listPlayersBehind(
@@ -26,7 +26,7 @@ export async function listPlayersBehind(
     .orderBy('p.searchName')
     .orderBy('p.id');
 
-  const page = await pageThrough(furthestFirst, query);
+  const page = toPage(await onePage(furthestFirst, query).execute(), query);
   const rows = page.items.map(({ total, ...player }) => ({ total, player }));
   return { items: rows.map(({ player }) => player), next: page.next, total: rows[0]?.total ?? 0 };
 }

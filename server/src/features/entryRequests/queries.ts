@@ -1,9 +1,16 @@
-import { isSubscribed, Refusal } from '@league/contract';
-import type { api, EntryRequest, MyEntry, Page, Person, Query } from '@league/contract';
+import {
+  isSubscribed,
+  type api,
+  type MyEntry,
+  type Page,
+  type Person,
+  type Query,
+} from '@league/contract';
 import { sql } from 'kysely';
 import type { ClubContext } from '../../context.ts';
-import { pageThrough, type PageQuery } from '../../db/page.ts';
-import type { ClubScope } from '../../db/prepare.ts';
+import { preparePage } from '../../db/page.ts';
+import { found, prepareInClub, type ClubScope } from '../../db/prepare.ts';
+import type { Slot } from '../../db/slot.ts';
 import { isVisibleTo } from '../competitions/queries.ts';
 import { isAnyEntered } from '../entrants/queries.ts';
 import { peopleIn } from '../members/people.ts';
@@ -19,19 +26,18 @@ export function waitingRequests({ db, club }: ClubScope) {
     .where((is) => is.not(isAnyEntered('r.memberIds', 'c.id')));
 }
 
-export function listEntryRequests(ctx: ClubContext, query: PageQuery): Promise<Page<EntryRequest>> {
-  const requests = waitingRequests(ctx)
+export const listEntryRequests = preparePage((scope) =>
+  waitingRequests(scope)
     .select(['r.id', 'c.name as competitionName', peopleIn('r.memberIds').as('members')])
     .select(sql<boolean>`c.type = 'box' and c.status = 'live'`.as('canWait'))
     .orderBy('r.askedAt')
-    .orderBy('r.id');
-  return pageThrough(requests, query);
-}
+    .orderBy('r.id'),
+);
 
-export async function getMyEntry(ctx: ClubContext, competitionId: string): Promise<MyEntry> {
-  const me = ctx.member.id;
-  // `playing` and `resting` are null for someone who isn't, and else say if they sit out next.
-  const { type, status, playing, resting, request } = await ctx.db
+/** `playing` and `resting` are null for someone who isn't, and else say if they sit out next. */
+const selectMyEntry = prepareInClub((scope, competitionId: Slot<string>) => {
+  const me = scope.member.id;
+  return scope.db
     .selectFrom('competitions as c')
     .select(['c.type', 'c.status'])
     .select([
@@ -48,10 +54,14 @@ export async function getMyEntry(ctx: ClubContext, competitionId: string): Promi
         from entry_requests r where r.series_id = c.series_id and ${me} = any(r.member_ids)
       )`.as('request'),
     ])
-    .where(isVisibleTo(ctx))
-    .where('c.id', '=', competitionId)
-    .executeTakeFirstOrThrow(Refusal.notFound);
+    .where(isVisibleTo(scope))
+    .where('c.id', '=', competitionId);
+});
 
+export async function getMyEntry(ctx: ClubContext, competitionId: string): Promise<MyEntry> {
+  const { type, status, playing, resting, request } = found(
+    await selectMyEntry(ctx, competitionId),
+  );
   const isOpen = status === 'live' && isSubscribed(ctx.club);
   const isEntered = playing !== null;
   const isSittingOut = !isEntered && resting !== null;
@@ -71,9 +81,11 @@ export async function listPartners(
   competitionId: string,
   query: Query<typeof api.listPartners>,
 ): Promise<Page<Person>> {
-  // Who is missing from a draft would tell who is in it.
-  await getMyEntry(ctx, competitionId);
-  const { items, next } = await listMembers(ctx, { ...query, notInCompetition: competitionId });
+  const [{ items, next }] = await Promise.all([
+    listMembers(ctx, { ...query, notInCompetition: competitionId }),
+    // Refuses a draft, since who is missing from it would tell who is in it.
+    getMyEntry(ctx, competitionId),
+  ]);
   const others = items.filter(({ id }) => id !== ctx.member.id);
   return { items: others.map(({ id, name, photoUrl }) => ({ id, name, photoUrl })), next };
 }

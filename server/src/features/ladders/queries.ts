@@ -22,8 +22,10 @@ export async function listRungs(
   competitionId: string,
   { cursor }: PageQuery,
 ): Promise<Reply<typeof api.listRungs>> {
-  const { items, next } = await rungsBelow(ctx, {}, competitionId, Number(cursor ?? 0));
-  const [foothold = null] = cursor ? [] : await loadFootholds(ctx, competitionId);
+  const [{ items, next }, [foothold = null]] = await Promise.all([
+    rungsBelow(ctx, {}, competitionId, Number(cursor ?? 0)),
+    cursor ? [] : loadFootholds(ctx, competitionId),
+  ]);
   return { items, next: next && String(items.at(-1)?.rung), foothold };
 }
 
@@ -49,12 +51,12 @@ export async function getRung(
 ): Promise<Reply<typeof api.getRung>> {
   const { competitionId, ...rung } = found(await selectRung(ctx, entrantId));
   const memberIds = rung.members.map(({ id }) => id);
-  return {
-    ...presentMatches(ctx, await matchesOfEntrant(ctx, query, competitionId, memberIds)),
-    rung,
-    competition: await getCompetition(ctx, competitionId),
-    foothold: await footholdOnBehalf(ctx, competitionId, rung),
-  };
+  const [matches, competition, foothold] = await Promise.all([
+    matchesOfEntrant(ctx, query, competitionId, memberIds),
+    getCompetition(ctx, competitionId),
+    footholdOnBehalf(ctx, competitionId, rung),
+  ]);
+  return { ...presentMatches(ctx, matches), rung, competition, foothold };
 }
 
 /** The viewer's own place on a ladder, or that of an entrant whom they may challenge for. */

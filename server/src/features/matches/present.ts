@@ -1,10 +1,16 @@
-import { isNight } from '@league/contract';
-import type { CompetitionBrief, CompetitionStatus, Match, Page } from '@league/contract';
+import {
+  isNight,
+  type CompetitionBrief,
+  type CompetitionStatus,
+  type Match,
+  type Page,
+} from '@league/contract';
 import { sql } from 'kysely';
 import type { ClubContext } from '../../context.ts';
 import { isInClub } from '../../db/expressions.ts';
 import type { ClubScope } from '../../db/prepare.ts';
 import { presentArrangement } from '../arranging/present.ts';
+import type { CompetitionRow } from '../competitions/tables.ts';
 import { presentChallenge } from '../ladders/abilities.ts';
 import { peopleIn } from '../members/people.ts';
 import { abilities, sideOf } from '../results/abilities.ts';
@@ -16,13 +22,20 @@ export const COMPETITION_BRIEF = sql<CompetitionBrief>`json_build_object(
   'format', c.format, 'scoring', c.scoring, 'pointsTotal', c.points_total, 'bestOf', c.best_of, 'endDate', c.end_date
 )`.as('competition');
 
+/**
+ * For a lateral join: the competition of the match aliased `m`. Given a plain join, PostgreSQL
+ * starts at the competitions, and reads all the matches of each.
+ */
+export const ITS_COMPETITION = sql<CompetitionRow>`(
+  select * from competitions where id = m.competition_id limit 1
+)`.as('c');
+
 /** The club's matches, as `m` with their competition as `c`, for a caller to narrow and order. */
 export function clubMatches({ db, club }: ClubScope) {
   const itsCompetition = db
-    .selectFrom('competitions as c')
+    .selectFrom(ITS_COMPETITION)
     .select(['c.type', 'c.status', COMPETITION_BRIEF])
-    .where(sql<boolean>`c.id = m.competition_id`)
-    // Keeps PostgreSQL from starting at the competitions, and reading all the matches of each.
+    // Has the brief built once for each competition, and not for each match.
     .limit(sql.lit(1));
   return db
     .selectFrom('matches as m')

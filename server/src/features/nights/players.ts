@@ -1,11 +1,11 @@
-import type { api, NightPlayer, NightSettings, Page, Query, Reply } from '@league/contract';
+import type { api, NightSettings, Reply } from '@league/contract';
 import { sql } from 'kysely';
 import type { ClubContext } from '../../context.ts';
-import { pageThrough } from '../../db/page.ts';
+import type { ClubScope } from '../../db/prepare.ts';
 import { publishChange } from '../live/signals.ts';
-import { isNamedLike } from '../members/search.ts';
+import { prepareSearch } from '../members/search.ts';
 
-function membersAndGuests({ db, club }: ClubContext) {
+function membersAndGuests({ db, club }: ClubScope) {
   return db
     .selectFrom('memberships as m')
     .select(['m.id', 'm.name', 'm.photoUrl', sql<boolean>`m.status = 'guest'`.as('isGuest')])
@@ -15,12 +15,7 @@ function membersAndGuests({ db, club }: ClubContext) {
     .orderBy('m.id');
 }
 
-export function listNightPlayers(
-  ctx: ClubContext,
-  query: Query<typeof api.listNightPlayers>,
-): Promise<Page<NightPlayer>> {
-  return pageThrough(membersAndGuests(ctx).where(isNamedLike(query.search)), query);
-}
+export const listNightPlayers = prepareSearch(membersAndGuests);
 
 export async function getLastNight(ctx: ClubContext): Promise<Reply<typeof api.getLastNight>> {
   const last = await ctx.db

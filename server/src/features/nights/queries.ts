@@ -1,10 +1,16 @@
-import { NIGHT_IDLE_HOURS, Refusal, sideSizeOf } from '@league/contract';
-import type { Night, NightRound, Person } from '@league/contract';
+import {
+  NIGHT_IDLE_HOURS,
+  Refusal,
+  sideSizeOf,
+  type Night,
+  type NightRound,
+  type Person,
+} from '@league/contract';
 import { HOUR_MS, later, suitsTurnout, withAverages } from '@league/rules';
 import { sql, type RawBuilder } from 'kysely';
 import type { ClubContext } from '../../context.ts';
-import { prepareInClub } from '../../db/prepare.ts';
-import { derive } from '../../db/slot.ts';
+import { found, prepareInClub } from '../../db/prepare.ts';
+import { derive, type Slot } from '../../db/slot.ts';
 import { getCompetition } from '../competitions/queries.ts';
 import { clubMatches, presentMatch } from '../matches/present.ts';
 import { getTable } from '../standings/queries.ts';
@@ -26,37 +32,48 @@ export function restingIn(round: RawBuilder<number>): RawBuilder<Person[]> {
   ))`;
 }
 
+const selectRound = prepareInClub(
+  ({ db, club }, id: Slot<string>, asked: Slot<number | undefined>) => {
+    const round = sql<number>`coalesce(${asked}::integer, ${LATEST_ROUND})`;
+    return db
+      .selectFrom('competitions as c')
+      .select(['c.pairing', 'c.courts', 'c.pointsTotal'])
+      .select([round.as('number'), restingIn(round).as('resting')])
+      .where('c.clubId', '=', club.id)
+      .where('c.id', '=', id)
+      .where('c.pairing', 'is not', null)
+      .$narrowType<NightColumns>();
+  },
+);
+
+const selectCourts = prepareInClub((scope, id: Slot<string>, round: Slot<number>) =>
+  clubMatches(scope)
+    .where('m.competitionId', '=', id)
+    .where('m.round', '=', round)
+    .where('m.courtNumber', 'is not', null)
+    .orderBy('m.courtNumber'),
+);
+
 /** The round that was asked for, or else the latest, with the night's own settings. */
 export async function readRound(
   ctx: ClubContext,
   id: string,
   asked?: number,
 ): Promise<NightColumns & { round: NightRound }> {
-  const round = sql<number>`coalesce(${asked ?? null}::integer, ${LATEST_ROUND})`;
-  const { number, resting, ...settings } = await ctx.db
-    .selectFrom('competitions as c')
-    .select(['c.pairing', 'c.courts', 'c.pointsTotal'])
-    .select([round.as('number'), restingIn(round).as('resting')])
-    .where('c.clubId', '=', ctx.club.id)
-    .where('c.id', '=', id)
-    .where('c.pairing', 'is not', null)
-    .$narrowType<NightColumns>()
-    .executeTakeFirstOrThrow(Refusal.notFound);
-  const rows = await clubMatches(ctx)
-    .where('m.competitionId', '=', id)
-    .where('m.round', '=', number)
-    .where('m.courtNumber', 'is not', null)
-    .orderBy('m.courtNumber')
-    .execute();
+  const { number, resting, ...settings } = found(await selectRound(ctx, id, asked));
+  const rows = await selectCourts(ctx, id, number);
   if (rows.length === 0) throw Refusal.notFound();
   const matches = rows.map((row) => presentMatch(ctx, row));
   return { ...settings, round: { number, resting, matches } };
 }
 
 export async function getNight(ctx: ClubContext, id: string): Promise<Night> {
-  const latest = await readRound(ctx, id);
-  const competition = await getCompetition(ctx, id);
-  const table = withAverages(latest.pointsTotal, (await getTable(ctx, id, 1)).rows);
+  const [latest, competition, { rows }] = await Promise.all([
+    readRound(ctx, id),
+    getCompetition(ctx, id),
+    getTable(ctx, id, 1),
+  ]);
+  const table = withAverages(latest.pointsTotal, rows);
   const night = { ...latest, id, competition, table };
   return { ...night, canRedraw: canRedraw(night) };
 }

@@ -1,8 +1,10 @@
-import { BOX_SIZE, Refusal, type Absentee, type Page } from '@league/contract';
+import { BOX_SIZE, Refusal, type Absentee } from '@league/contract';
 import { sql } from 'kysely';
 import type { ClubContext, Context } from '../../context.ts';
 import { recordSet } from '../../db/expressions.ts';
-import { pageThrough, type PageQuery } from '../../db/page.ts';
+import { preparePage } from '../../db/page.ts';
+import type { ClubScope } from '../../db/prepare.ts';
+import type { Slot } from '../../db/slot.ts';
 import { lockCompetition } from '../competitions/lock.ts';
 import type { CompetitionRow } from '../competitions/tables.ts';
 import { addEntrants } from '../entrants/addEntrants.ts';
@@ -28,25 +30,20 @@ export async function recordAbsentees(
 }
 
 /** The club's absentees, as `a`, but for any whom an admin has since entered. */
-function clubAbsentees({ db, club }: ClubContext) {
+function clubAbsentees({ db, club }: ClubScope) {
   return db
     .selectFrom('absentees as a')
     .where('a.clubId', '=', club.id)
     .where((is) => is.not(isAnyEntered('a.memberIds', 'a.competitionId')));
 }
 
-export function listAbsentees(
-  ctx: ClubContext,
-  competitionId: string,
-  query: PageQuery,
-): Promise<Page<Absentee>> {
-  const absentees = clubAbsentees(ctx)
+export const listAbsentees = preparePage((scope, competitionId: Slot<string>) =>
+  clubAbsentees(scope)
     .select(['a.id', 'a.box', 'a.reason', peopleIn('a.memberIds').as('members')])
     .where('a.competitionId', '=', competitionId)
     .orderBy('a.box')
-    .orderBy('a.id');
-  return pageThrough(absentees, query);
-}
+    .orderBy('a.id'),
+);
 
 export async function sitEntrantOut(ctx: ClubContext, id: string): Promise<void> {
   const { competition, entrant } = await lockEntrant(ctx, ctx.club.id, id);

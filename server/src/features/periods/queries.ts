@@ -1,28 +1,23 @@
-import { LIMITS } from '@league/contract';
-import type { api, BoxWinner, Page, PastPeriod, PeriodTask, Reply } from '@league/contract';
+import { LIMITS, type api, type PastPeriod, type PeriodTask, type Reply } from '@league/contract';
 import { dayIn } from '@league/rules';
 import { sql, type RawBuilder } from 'kysely';
 import type { ClubContext } from '../../context.ts';
-import { pageThrough, type PageQuery } from '../../db/page.ts';
+import { preparePage } from '../../db/page.ts';
 import type { ClubScope } from '../../db/prepare.ts';
-import { derive } from '../../db/slot.ts';
+import { derive, type Slot } from '../../db/slot.ts';
 import { IS_PLAYABLE } from '../matches/playable.ts';
 import { peopleIn } from '../members/people.ts';
 
 /** Of the entrant aliased `e`. In a box where nothing was played, all are first and none won. */
 const WON_BOX = sql<boolean>`e.rank = 1 and e.points > 0`;
 
-export function listPastPeriods(
-  { db, club }: ClubContext,
-  competitionId: string,
-  query: PageQuery,
-): Promise<Page<PastPeriod>> {
+export const listPastPeriods = preparePage(({ db, club }, competitionId: Slot<string>) => {
   const champions = sql<PastPeriod['champions']>`to_json(array(
     select ${peopleIn('e.memberIds')} from entrants e
     where e.competition_id = c.id and e.box = 1 and ${WON_BOX}
     order by e.seed
   ))`;
-  const periods = db
+  return db
     .selectFrom('competitions as c')
     .select(['c.id', 'c.period', 'c.startDate', 'c.endDate', champions.as('champions')])
     .where('c.clubId', '=', club.id)
@@ -33,15 +28,10 @@ export function listPastPeriods(
     )
     .where('c.status', '=', 'finished')
     .orderBy('c.period', 'desc');
-  return pageThrough(periods, query);
-}
+});
 
-export function listBoxWinners(
-  { db, club }: ClubContext,
-  competitionId: string,
-  query: PageQuery,
-): Promise<Page<BoxWinner>> {
-  const winners = db
+export const listBoxWinners = preparePage(({ db, club }, competitionId: Slot<string>) =>
+  db
     .selectFrom('entrants as e')
     .innerJoin('competitions as c', 'c.id', 'e.competitionId')
     .select(['e.id', 'e.box', 'e.points', peopleIn('e.memberIds').as('members')])
@@ -50,9 +40,8 @@ export function listBoxWinners(
     .where('e.competitionId', '=', competitionId)
     .where(WON_BOX)
     .orderBy('e.box')
-    .orderBy('e.seed');
-  return pageThrough(winners, query);
-}
+    .orderBy('e.seed'),
+);
 
 export function getLooseEnds(
   { db, club }: ClubContext,

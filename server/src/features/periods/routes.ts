@@ -7,9 +7,9 @@ import { getLooseEnds, listBoxWinners, listPastPeriods } from './queries.ts';
 
 export const periodRoutes = [
   route(api.getLooseEnds, (ctx, { id }) => getLooseEnds(ctx, id)),
-  route(api.listPastPeriods, (ctx, { id, query }) => listPastPeriods(ctx, id, query)),
-  route(api.listBoxWinners, (ctx, { id, query }) => listBoxWinners(ctx, id, query)),
-  route(api.listAbsentees, (ctx, { id, query }) => listAbsentees(ctx, id, query)),
+  route(api.listPastPeriods, (ctx, { id, query }) => listPastPeriods(ctx, query, id)),
+  route(api.listBoxWinners, (ctx, { id, query }) => listBoxWinners(ctx, query, id)),
+  route(api.listAbsentees, (ctx, { id, query }) => listAbsentees(ctx, query, id)),
   atomicRoute(api.setPeriodRules, (ctx, { id, body }) => setPeriodRules(ctx, id, body)),
   atomicRoute(api.closePeriod, (ctx, { id }) => closePeriod(ctx, id)),
   atomicRoute(api.setSittingOut, (ctx, { id, body }) => setSittingOut(ctx, id, body.sitsOutNext)),

@@ -38,8 +38,11 @@ export async function listMatchPhotos(
   ctx: ClubContext,
   matchId: string,
 ): Promise<Reply<typeof api.listMatchPhotos>> {
-  const photos = await selectMatchPhotos(ctx, matchId);
-  return { photos, canAdd: !(await whyNoMatchPhoto(ctx, matchId)) };
+  const [photos, refusal] = await Promise.all([
+    selectMatchPhotos(ctx, matchId),
+    whyNoMatchPhoto(ctx, matchId),
+  ]);
+  return { photos, canAdd: !refusal };
 }
 
 export async function findProfilePhoto(ctx: ClubContext, memberId: string): Promise<Photo | null> {

@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { Refusal, type Photo } from '@league/contract';
 import { inTransaction, type ClubContext } from '../../context.ts';
+import { found, prepareInClub } from '../../db/prepare.ts';
+import type { Slot } from '../../db/slot.ts';
 import { publishChange } from '../live/signals.ts';
 import { storageKey, storeFile } from '../pictures/files.ts';
 import { receivePicture } from '../pictures/receivePicture.ts';
@@ -50,17 +52,18 @@ async function addPhoto(ctx: ClubContext, upload: Upload, picture: Buffer): Prom
   await storeFile(ctx, key, picture);
 }
 
-/** What stops the viewer from adding a photo to this match, if anything does. */
-export async function whyNoMatchPhoto(
-  { db, club, member }: ClubContext,
-  matchId: string,
-): Promise<Refusal | null> {
-  const match = await db
+const selectMatch = prepareInClub(({ db, club }, matchId: Slot<string>) =>
+  db
     .selectFrom('matches')
     .select(['sideA', 'sideB', 'playedOn'])
     .where('clubId', '=', club.id)
-    .where('id', '=', matchId)
-    .executeTakeFirstOrThrow(Refusal.notFound);
+    .where('id', '=', matchId),
+);
+
+/** What stops the viewer from adding a photo to this match, if anything does. */
+export async function whyNoMatchPhoto(ctx: ClubContext, matchId: string): Promise<Refusal | null> {
+  const { member } = ctx;
+  const match = found(await selectMatch(ctx, matchId));
   if (!sideOf(match, member.id) && member.role !== 'admin')
     return new Refusal('forbidden', 'Only the players or an admin can add a photo to this match');
   return match.playedOn ? null : new Refusal('conflict', 'This match has no result yet');

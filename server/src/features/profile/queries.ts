@@ -4,7 +4,7 @@ import type { ClubContext } from '../../context.ts';
 import { preparePage, type PageQuery } from '../../db/page.ts';
 import { found, prepareInClub } from '../../db/prepare.ts';
 import type { Slot } from '../../db/slot.ts';
-import { presentMatches } from '../matches/present.ts';
+import { ITS_COMPETITION, presentMatches } from '../matches/present.ts';
 import { confirmedLatestFirst } from '../matches/queries.ts';
 
 const STANDING = sql<PlayerProfile['standing']>`case
@@ -17,6 +17,7 @@ function isPlayedBy(memberId: Slot<string>): RawBuilder<boolean> {
   return sql`m.players @> array[${memberId}::uuid]`;
 }
 
+/** Of the membership aliased `p`. */
 function sportsOf(memberId: Slot<string>): RawBuilder<SportRecord[]> {
   return sql`to_json(array(
     select json_build_object(
@@ -26,12 +27,12 @@ function sportsOf(memberId: Slot<string>): RawBuilder<SportRecord[]> {
     from (
       select c.sport, m.id as match_id,
         (m.result ->> 'winner' = 'A') = (${memberId} = any(m.side_a)) as has_won
-      from matches m join competitions c on c.id = m.competition_id
+      from matches m cross join lateral ${ITS_COMPETITION}
       where ${isPlayedBy(memberId)} and m.confirmed_at is not null
       union all
       select c.sport, null, null
       from entrant_members em join competitions c on c.id = em.competition_id
-      where em.member_id = ${memberId} and c.status = 'live'
+      where em.member_id = ${memberId} and c.club_id = p.club_id and c.status = 'live'
     ) as appearances
     group by sport order by count(match_id) desc, sport
   ))`;

@@ -1,23 +1,28 @@
-import { Refusal, type MatchRatings } from '@league/contract';
+import type { MatchRatings } from '@league/contract';
 import { dayIn, foretell, isProvisional, ratingOf, type Skill } from '@league/rules';
 import type { ClubContext } from '../../context.ts';
+import { found, prepareInClub } from '../../db/prepare.ts';
+import type { Slot } from '../../db/slot.ts';
 import { isPlayable } from '../matches/playable.ts';
 import { COMPETITION_BRIEF } from '../matches/present.ts';
 import { loadSkills } from './skills.ts';
 
 const NONE: MatchRatings = { chanceOfA: null, players: [] };
 
-export async function getMatchRatings(ctx: ClubContext, id: string): Promise<MatchRatings> {
-  const { db, club, now } = ctx;
-  const { competition, showsRatings, ...match } = await db
+const selectMatch = prepareInClub(({ db, club }, id: Slot<string>) =>
+  db
     .selectFrom('matches as m')
     .innerJoin('competitions as c', 'c.id', 'm.competitionId')
     .innerJoin('clubs', 'clubs.id', 'm.clubId')
     .select(['m.sideA', 'm.sideB', 'm.players', 'm.status', 'm.isChallenge', 'm.box'])
     .select(['clubs.showsRatings', COMPETITION_BRIEF])
     .where('m.clubId', '=', club.id)
-    .where('m.id', '=', id)
-    .executeTakeFirstOrThrow(Refusal.notFound);
+    .where('m.id', '=', id),
+);
+
+export async function getMatchRatings(ctx: ClubContext, id: string): Promise<MatchRatings> {
+  const { club, now } = ctx;
+  const { competition, showsRatings, ...match } = found(await selectMatch(ctx, id));
   if (!showsRatings) return NONE;
   if (match.status === 'confirmed') return { ...NONE, players: await listMoves(ctx, id) };
   if (!isPlayable(match)) return NONE;
@@ -44,14 +49,17 @@ export function presentRating(skill: Omit<Skill, 'asOf'>): {
   return { value: ratingOf(skill), isProvisional: isProvisional(skill) };
 }
 
-async function listMoves({ db, club }: ClubContext, id: string): Promise<MatchRatings['players']> {
-  const steps = await db
+const selectSteps = prepareInClub(({ db, club }, id: Slot<string>) =>
+  db
     .selectFrom('ratingSteps')
     .select(['memberId', 'levelBefore', 'level', 'doubt'])
     .where('clubId', '=', club.id)
     .where('matchId', '=', id)
-    .orderBy('memberId')
-    .execute();
+    .orderBy('memberId'),
+);
+
+async function listMoves(ctx: ClubContext, id: string): Promise<MatchRatings['players']> {
+  const steps = await selectSteps(ctx, id);
   return steps.map(({ memberId, levelBefore, ...skill }) => ({
     memberId,
     ...presentRating(skill),

@@ -2,8 +2,10 @@ import type { Person, RatingTrend, SportForm } from '@league/contract';
 import { formOf, ratingOf, type Appearance, type Sport } from '@league/rules';
 import { sql } from 'kysely';
 import type { ClubContext } from '../../context.ts';
+import { isInClub } from '../../db/expressions.ts';
 import { prepareInClub } from '../../db/prepare.ts';
 import type { Slot } from '../../db/slot.ts';
+import { ITS_COMPETITION } from '../matches/present.ts';
 import { peopleIn } from '../members/people.ts';
 import { presentRating } from './matchRatings.ts';
 import type { StepRow } from './tables.ts';
@@ -53,7 +55,7 @@ const listPlayed = prepareInClub(
         'playedOn', s.played_on, 'levelBefore', s.level_before, 'level', s.level, 'doubt', s.doubt
       ) end as step
     from matches m
-    join competitions c on c.id = m.competition_id and c.club_id = ${club.id}
+    cross join lateral ${ITS_COMPETITION}
     cross join lateral (
       select 'A', array_remove(m.side_a, ${id}), m.side_b where ${id} = any(m.side_a)
       union all
@@ -61,7 +63,7 @@ const listPlayed = prepareInClub(
     ) as own (side, partner_ids, opponent_ids)
     left join rating_steps s on s.match_id = m.id and s.member_id = ${id}
       and (select shows_ratings from clubs where id = ${club.id})
-    where m.players @> array[${id}::uuid] and m.status = 'confirmed'
+    where m.players @> array[${id}::uuid] and m.status = 'confirmed' and ${isInClub('m', club.id)}
     order by m.played_on, s.entry_order, case when s.match_id is null then m.confirmed_at end, m.id
   `,
 );

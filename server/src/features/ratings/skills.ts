@@ -1,6 +1,8 @@
 import type { Day, Skill, Sport } from '@league/rules';
 import { sql } from 'kysely';
 import type { Context } from '../../context.ts';
+import { prepare } from '../../db/prepare.ts';
+import type { Slot } from '../../db/slot.ts';
 
 interface Whose {
   clubId: string;
@@ -10,18 +12,28 @@ interface Whose {
   before?: Day;
 }
 
-/** The latest skill of each of these members who has one. */
-export async function loadSkills(
-  { db }: Context,
-  { clubId, sport, memberIds, before = 'infinity' }: Whose,
-): Promise<Map<string, Skill>> {
-  const { rows } = await sql<Skill & { id: string }>`
+const selectLatest = prepare(
+  (
+    _,
+    clubId: Slot<string>,
+    sport: Slot<Sport>,
+    memberIds: Slot<string[]>,
+    before: Slot<Day>,
+  ) => sql<Skill & { id: string }>`
     select wanted.id, latest.*
-    from unnest(${[...new Set(memberIds)]}::uuid[]) as wanted (id), lateral (
+    from unnest(${memberIds}::uuid[]) as wanted (id), lateral (
       select level, doubt, played_on as as_of from rating_steps
       where member_id = wanted.id and club_id = ${clubId} and sport = ${sport} and played_on < ${before}
       order by played_on desc, entry_order desc, match_id desc limit 1
     ) as latest
-  `.execute(db);
+  `,
+);
+
+/** The latest skill of each of these members who has one. */
+export async function loadSkills(
+  ctx: Context,
+  { clubId, sport, memberIds, before = 'infinity' }: Whose,
+): Promise<Map<string, Skill>> {
+  const rows = await selectLatest(ctx, clubId, sport, [...new Set(memberIds)], before);
   return new Map(rows.map(({ id, ...skill }) => [id, skill]));
 }

@@ -2,23 +2,31 @@ import type { Page, SignedInDevice } from '@league/contract';
 import { later } from '@league/rules';
 import { sql } from 'kysely';
 import type { UserContext } from '../../context.ts';
-import { pageThrough, type PageQuery } from '../../db/page.ts';
+import { onePage, toPage, type PageQuery } from '../../db/page.ts';
+import { prepare } from '../../db/prepare.ts';
+import type { Slot } from '../../db/slot.ts';
 import { IDLE_LIFE_MS } from '../accounts/sessions.ts';
 
+const selectDevices = prepare(
+  ({ db, now }, userId: Slot<string>, sessionId: Slot<string>, query: Slot<PageQuery>) => {
+    const sessions = db
+      .selectFrom('sessions')
+      .select(['id', 'deviceName as name', 'createdAt as signedInAt', 'expiresAt'])
+      .select(sql<boolean>`id = ${sessionId}`.as('isThisDevice'))
+      .where('userId', '=', userId)
+      .where(sql<boolean>`expires_at > ${now}`)
+      .orderBy('isThisDevice', 'desc')
+      .orderBy('expiresAt', 'desc')
+      .orderBy('id');
+    return onePage(sessions, query);
+  },
+);
+
 export async function listDevices(
-  { db, now, userId, sessionId }: UserContext,
+  ctx: UserContext,
   query: PageQuery,
 ): Promise<Page<SignedInDevice>> {
-  const sessions = db
-    .selectFrom('sessions')
-    .select(['id', 'deviceName as name', 'createdAt as signedInAt', 'expiresAt'])
-    .select(sql<boolean>`id = ${sessionId}`.as('isThisDevice'))
-    .where('userId', '=', userId)
-    .where('expiresAt', '>', now.toISOString())
-    .orderBy('isThisDevice', 'desc')
-    .orderBy('expiresAt', 'desc')
-    .orderBy('id');
-  const { items, next } = await pageThrough(sessions, query);
+  const { items, next } = toPage(await selectDevices(ctx, ctx.userId, ctx.sessionId, query), query);
   return {
     // Use renews a session, so its expiry tells when that was.
     items: items.map(({ expiresAt, ...device }) => ({

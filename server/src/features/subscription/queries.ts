@@ -1,5 +1,7 @@
 import { Refusal, type Plan } from '@league/contract';
 import type { ClubContext, Context } from '../../context.ts';
+import { prepare } from '../../db/prepare.ts';
+import type { Slot } from '../../db/slot.ts';
 import type { Checkout, PaidSubscription, Payments } from '../../ports/payments.ts';
 
 /** A span for which a club is subscribed. */
@@ -46,17 +48,20 @@ export function findGrant({ db }: Context, clubId: string): Promise<Cover | unde
     .executeTakeFirst();
 }
 
-export function findPayment(
-  { db }: Context,
-  clubId: string,
-): Promise<PaidSubscription | undefined> {
-  return db
+const selectPayment = prepare(({ db }, clubId: Slot<string>) =>
+  db
     .selectFrom('customers')
     .select(['state', 'dueAt', 'pricePence'])
     .where('clubId', '=', clubId)
     .where('state', 'is not', null)
-    .$narrowType<PaidSubscription>()
-    .executeTakeFirst();
+    .$narrowType<PaidSubscription>(),
+);
+
+export async function findPayment(
+  ctx: Context,
+  clubId: string,
+): Promise<PaidSubscription | undefined> {
+  return (await selectPayment(ctx, clubId))[0];
 }
 
 export async function findCustomerId({ db }: Context, clubId: string): Promise<string | undefined> {
