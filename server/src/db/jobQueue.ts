@@ -8,7 +8,7 @@ export interface Job<Payload extends object = object> {
   name: string;
   /** Also runs on this schedule, in one process only. */
   cron?: string;
-  /** Of those that are waiting with the same payload, one run serves for all. */
+  /** It waits up to a second, and one run serves all that came with the same payload. */
   mergesRepeats?: true;
   run: (ctx: Context, payload: Payload) => Promise<void>;
 }
@@ -30,7 +30,6 @@ export interface JobQueue {
 }
 
 const QUEUE = {
-  notify: true,
   retryLimit: 6,
   retryDelay: 5,
   retryBackoff: true,
@@ -40,8 +39,12 @@ const QUEUE = {
 // How often missed heartbeats are looked for. By default the job of a process that has died waits
 // 15 minutes, which is longer than an emailed code lasts.
 const SUPERVISION = { superviseIntervalSeconds: 15, monitorIntervalSeconds: 15 };
-// A new job wakes a worker at once. Polling picks up retries and delayed jobs.
-const WORKER = { burstWhenBatchFull: true, notifyPollingIntervalSeconds: 5 };
+// A new job wakes a worker at once. Polling picks up retries, delayed jobs and those that merge.
+const WORKER = {
+  burstWhenBatchFull: true,
+  notifyPollingIntervalSeconds: 5,
+  pollingIntervalSeconds: 1,
+};
 
 export async function openJobQueue(connectionString: string, log: Logger): Promise<JobQueue> {
   const boss = new PgBoss({ connectionString, max: 3, useListenNotify: true, ...SUPERVISION });
@@ -56,7 +59,8 @@ export async function openJobQueue(connectionString: string, log: Logger): Promi
       });
     },
     async work(jobs, context) {
-      for (const job of jobs) await boss.createQueue(job.name, QUEUE);
+      for (const job of jobs)
+        await boss.createQueue(job.name, { ...QUEUE, notify: !job.mergesRepeats });
       for (const job of jobs) {
         if (job.cron) await boss.schedule(job.name, job.cron, {});
         const batchSize = job.mergesRepeats ? 100 : 1;
