@@ -2,6 +2,7 @@ import { Kysely } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import { StartupFault } from '../startupFault.ts';
+import { CONTRACT_TYPES, TIME_FORMAT } from './contractTypes.ts';
 import { SnakeCaseDialect } from './names.ts';
 import { withPreparedStatements } from './preparedStatements.ts';
 import type { Tables } from './tables.ts';
@@ -21,10 +22,10 @@ export async function connect(url: string, log: Logger): Promise<{ db: Db; pool:
     connectionString: url,
     ...KEEP_ALIVE,
     connectionTimeoutMillis: 10_000,
-    types: contractTypes(),
+    types: CONTRACT_TYPES,
     pipeline: true,
     // eslint-disable-next-line @typescript-eslint/no-misused-promises -- the pool waits for it
-    onConnect: (client) => client.query(PLANNING),
+    onConnect: (client) => client.query(`${PLANNING}; ${TIME_FORMAT}`),
   });
   // A broken connection also fails its query, where it is handled. Unheard, it would end the process.
   pool.on('connect', (client) => client.on('error', () => undefined));
@@ -47,15 +48,4 @@ export function unreachableDatabase(url: string, cause: unknown): StartupFault {
   return new StartupFault(
     `Can't use PostgreSQL at ${host}${reason}: start it, or set DATABASE_URL to one that is running.`,
   );
-}
-
-/** Values as the contract carries them: counts as numbers, and days and times as ISO text. */
-function contractTypes(): pg.CustomTypesConfig {
-  const { DATE, INT8, TIMESTAMPTZ } = pg.types.builtins;
-  const parseTime = pg.types.getTypeParser(TIMESTAMPTZ) as (text: string) => Date;
-  const types = new pg.TypeOverrides();
-  types.setTypeParser(INT8, Number);
-  types.setTypeParser(DATE, String);
-  types.setTypeParser(TIMESTAMPTZ, (text) => parseTime(text).toISOString());
-  return types;
 }

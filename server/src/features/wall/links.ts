@@ -1,6 +1,8 @@
 import { api, pathTo, type Reply } from '@league/contract';
 import { sql, type RawBuilder } from 'kysely';
 import type { ClubContext, Context } from '../../context.ts';
+import { prepare } from '../../db/prepare.ts';
+import type { Given, Slot } from '../../db/slot.ts';
 import { newCode } from '../accounts/secrets.ts';
 import { lockCompetition } from '../competitions/lock.ts';
 import type { CompetitionRow } from '../competitions/tables.ts';
@@ -13,7 +15,7 @@ const ALPHABET = 'abcdefghjkmnpqrstuvwxyz23456789';
 const CODE_LENGTH = 20;
 
 export async function getWallLink(ctx: ClubContext, competitionId: string): Promise<WallLink> {
-  const link = await findLink(ctx, ctx.club.id, competitionId);
+  const [link] = await selectLink(ctx, ctx.club.id, competitionId);
   return { path: link ? pathTo(api.getWall, link) : null };
 }
 
@@ -33,7 +35,7 @@ export async function createWallLink(ctx: ClubContext, competitionId: string): P
 
 export async function revokeWallLink(ctx: ClubContext, competitionId: string): Promise<WallLink> {
   await lockCompetition(ctx, ctx.club.id, competitionId);
-  const link = await findLink(ctx, ctx.club.id, competitionId);
+  const [link] = await selectLink(ctx, ctx.club.id, competitionId);
   if (link) {
     await ctx.db.deleteFrom('wallLinks').where('id', '=', link.id).execute();
     await endStreamsOf(ctx, link.id);
@@ -43,7 +45,7 @@ export async function revokeWallLink(ctx: ClubContext, competitionId: string): P
 
 /** Open screens are following the period before. They reconnect, and find this one. */
 export async function turnWallTo(ctx: Context, period: CompetitionRow): Promise<void> {
-  const link = await findLink(ctx, period.clubId, period.id);
+  const [link] = await selectLink(ctx, period.clubId, period.id);
   if (link) await endStreamsOf(ctx, link.id);
 }
 
@@ -71,21 +73,16 @@ export async function inheritWallLink(
   if (link) await endStreamsOf(ctx, link.id);
 }
 
-function findLink(
-  { db }: Context,
-  clubId: string,
-  competitionId: string,
-): Promise<{ id: string; code: string } | undefined> {
-  return db
+const selectLink = prepare(({ db }, clubId: Slot<string>, competitionId: Slot<string>) =>
+  db
     .selectFrom('wallLinks')
     .select(['id', 'code'])
     .where('clubId', '=', clubId)
-    .where('competitionId', '=', firstPeriodOf(competitionId))
-    .executeTakeFirst();
-}
+    .where('competitionId', '=', firstPeriodOf(competitionId)),
+);
 
 /** A box league's periods share one link, which is kept with the first. */
-function firstPeriodOf(competitionId: string): RawBuilder<string> {
+function firstPeriodOf(competitionId: Given<string>): RawBuilder<string> {
   return sql`(
     select first.id from competitions c join competitions first using (club_id, series_id)
     where c.id = ${competitionId} order by first.period limit 1
