@@ -5,13 +5,16 @@ import type { Listed } from './readRow.ts';
 const GRID_HEADING =
   /^([a-h1-8]|(player)? ?names?|players?|tel(ephone)?|phone|mobile|contact|e-?mail|totals?|pts|points|pos|p|w|l)[.:]?$/i;
 const FEWEST_GRID_HEADINGS = 3;
+const OPPONENTS = /,(a,b,c|1,2,3,4)(,|$)/i;
 
 /** A row that heads the people under it: "Box 2", "Waiting list", or the top of a box's grid. */
 export function isBoxHeading(cells: string[]): boolean {
+  if (!cells.some(namesGroup)) return false;
   const others = cells.filter((cell) => cell && !namesGroup(cell));
   const isGrid =
-    others.length >= FEWEST_GRID_HEADINGS && others.every((cell) => GRID_HEADING.test(cell));
-  return cells.some(namesGroup) && (others.length === 0 || isGrid);
+    OPPONENTS.test(cells.join()) ||
+    (others.length >= FEWEST_GRID_HEADINGS && others.every((cell) => GRID_HEADING.test(cell)));
+  return others.length === 0 || isGrid;
 }
 
 export function namesGroup(cell: string): boolean {

@@ -57,10 +57,11 @@ test.each(
     ),
     'as the grids on a clubhouse wall': [
       'Play your matches by the end of the month please',
+      'Ring Ruth',
       ',BOX 1,,A,B,Total',
       'A,Zoë Müller,zoe@example.com,X,5,5',
       'B,Gary Player,,2,X,2',
-      ',BOX 2,,A,B,Total',
+      ',BOX 2,,A,B,C,Notes',
       'A,Seán Box,sean@example.com,X,,0',
       'B,Mei Poole,mei@example.com,,X,0',
     ].join('\n'),

@@ -40,14 +40,16 @@ export function readRow(cells: string[], line: number, columns: Columns, box = '
 
   const row = {
     line,
-    name: firstNameFirst(typedName.replace(NUMBERING, '').replace(/ [-–]$| ?\*+$/, '')),
+    name: firstNameFirst(typedName.replace(NUMBERING, '').replace(/ [-–]$|^\*+| ?\*+$/g, '')),
     email: email?.replace(/^mailto:|[<>()]/gi, '').toLowerCase() ?? null,
     box: readBox(places.box),
     rung: readPlace(places.rung),
     isUnplaced: namesNoPlace(optional(columns.box) || box),
   };
-  if (TOTAL.test(cells.find(Boolean) ?? '') || (!email && isTitle(cells)))
-    return { ...row, fate: 'skip', remark: "This doesn't look like a person" };
+  const [firstCell = '', secondCell] = cells.filter(Boolean);
+  const isStrayNote = !row.name && !secondCell;
+  if (TOTAL.test(firstCell) || (!email && (isTitle(cells) || isStrayNote)))
+    return { ...row, name: firstCell, fate: 'skip', remark: "This doesn't look like a person" };
 
   const unread = (['box', 'rung'] as const).find((kind) => places[kind] && row[kind] === null);
   const fault =
