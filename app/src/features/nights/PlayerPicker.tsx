@@ -39,8 +39,9 @@ export function PlayerPicker({
     setTyped('');
   }
 
-  // Under any members who match, so that a quick thumb doesn't make a guest of one.
-  const guestButton = name.length > 1 && (
+  // It comes after any members who match, so that a quick thumb doesn't make a guest of one.
+  const isSearched = search === name && !everyone.isLoading;
+  const guestButton = name.length > 1 && isSearched && (
     <Button
       compact
       kind="secondary"
