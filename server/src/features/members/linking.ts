@@ -8,7 +8,7 @@ export const HAS_HISTORY = sql<boolean>`(
   or exists (select from photos where uploader_id = m.id)
 )`;
 
-/** Whether the account in the membership aliased `m` could leave it without losing any matches of its own. */
+/** Whether the account could leave the membership aliased `m`, and lose no matches of its own. */
 export const CAN_RELINK = sql<boolean>`(
   m.user_id is not null and (
     m.listed_name is not null

@@ -64,7 +64,8 @@
   tr {
     height: 1.9rem;
   }
-  .tall tr {
+  .tall tr,
+  .thirds tr {
     height: 2.14rem;
   }
   .standings.tall table {
