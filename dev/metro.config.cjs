@@ -3,7 +3,7 @@ const { transformer } = require('../app/metro.config.js');
 
 const config = getDefaultConfig(__dirname);
 
-// So that modules run in the same order here as in the production app.
-config.transformer.getTransformOptions = transformer.getTransformOptions;
+// Modules then run in the same order as in the production app, and the two share Metro's cache.
+config.transformer = transformer;
 
 module.exports = config;
