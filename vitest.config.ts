@@ -7,9 +7,12 @@ const LOADED_AFRESH = [
   'server/src/features/pictures/pictures.test.ts',
 ];
 
+// Node loads these itself, as it does in production, and faster than Vite would.
+const RUN_BY_NODE = /\/(rules|contract|server)\/src\/.*(?<!\.test)\.ts$/;
+
 export default defineConfig({
   test: {
-    globalSetup: ['test/support/checkPostgres.ts'],
+    globalSetup: ['test/support/checkPostgres.ts', 'test/support/makeTemplate.ts'],
     setupFiles: ['test/support/seedProperties.ts'],
     maxWorkers: WORKERS,
     // These only end a hung run. No test depends on how long it takes.
@@ -24,6 +27,7 @@ export default defineConfig({
           include: ['{rules,contract,server,app,dev,test}/**/*.test.ts'],
           exclude: [...defaultExclude, ...LOADED_AFRESH],
           isolate: false,
+          server: { deps: { external: [RUN_BY_NODE] } },
         },
       },
     ],

@@ -23,6 +23,12 @@ export async function createDatabaseIfMissing(url: string): Promise<void> {
   }
 }
 
+/** Nothing may be connected to the original. */
+export function copyDatabase(original: string, copy: string): Promise<void> {
+  const statement = `create database ${nameIn(copy)} template ${nameIn(original)}`;
+  return run(siblingDatabase('postgres'), statement);
+}
+
 export function dropDatabase(url: string): Promise<void> {
   return run(siblingDatabase('postgres'), `drop database if exists ${nameIn(url)} with (force)`);
 }

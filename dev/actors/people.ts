@@ -66,7 +66,10 @@ export async function signIn(
   return toActor(stage, await clientFor(stage)(api.signIn, { body: { email, password } }));
 }
 
-function toActor(stage: Pick<Stage, 'url'>, { token, account: { user } }: NewSession): Actor {
+export function toActor(
+  stage: Pick<Stage, 'url'>,
+  { token, account: { user } }: NewSession,
+): Actor {
   return {
     name: user.displayName,
     email: user.email,

@@ -20,7 +20,6 @@ const ROW_END = '\x1e';
 
 /** From here on jobs are queued and never run, so nothing changes but by a request. */
 export async function watchStoredData({ db, jobs, settings }: Context): Promise<StoredData> {
-  await sql`delete from pgboss.schedule`.execute(db);
   await jobs.drain();
   const { enqueue } = jobs;
   jobs.enqueue = (within, job, payload) => enqueue(within, job, payload, A_YEAR);

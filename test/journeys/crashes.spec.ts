@@ -11,6 +11,8 @@ const test = journey.extend({
   settings: ({ sentry }, provide) => provide({ EXPO_PUBLIC_SENTRY_DSN: sentry.dsn }),
 });
 
+test.use({ serviceWorkers: 'allow' });
+
 async function hasFetchedSdk() {
   await navigator.serviceWorker.ready;
   const kept = await (await caches.open((await caches.keys())[0])).keys();

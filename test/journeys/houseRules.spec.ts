@@ -3,7 +3,7 @@ import { expect, test } from '../support/journey.ts';
 import { relaunch, setSignal, waitUntilSaved } from '../support/signal.ts';
 import { smallBox } from '../support/smallBox.ts';
 
-test('an admin chooses one game of badminton to 15, and a phone with no signal follows it @house-rules', async ({
+test('an admin chooses one game of badminton to 15, and a phone with no signal follows it @house-rules @offline', async ({
   world,
   phoneOf,
   allowFailedRequests,

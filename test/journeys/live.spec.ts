@@ -61,7 +61,7 @@ test('a silent stream is given up, and polling stands in while none can be had @
   await expect(phone.find('button', 'Confirm')).toBeVisible();
 });
 
-test("a change that lands during a read's first fetch is not missed", async ({
+test("a change that lands during a read's first fetch is not missed @offline", async ({
   world,
   phoneOf,
 }) => {

@@ -3,6 +3,9 @@ import { expect, test } from '../support/journey.ts';
 import { enterWin } from '../support/signal.ts';
 import { smallBox } from '../support/smallBox.ts';
 
+// Here sheets slide, as they do for most people.
+test.use({ reducedMotion: 'no-preference' });
+
 test('from Home, 3–0 in squash takes 6 taps at most, and confirming it 1 @taps', async ({
   world,
   phoneOf,

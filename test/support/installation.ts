@@ -6,7 +6,7 @@ import type { Mailbox } from '@league/dev/standIns/mailbox.ts';
 import { loopbackSettings, startProductionServer } from './productionServer.ts';
 import type { ProductionServer } from './productionServer.ts';
 import { startSmtpServer, type LoopbackSmtp } from './smtpServer.ts';
-import { createThrowawayDatabase } from './world.ts';
+import { createThrowawayDatabase } from './throwawayDatabase.ts';
 
 /** What an operator provides: an empty database, a folder and a mail server. */
 export interface Installation {

@@ -8,7 +8,8 @@ import {
 } from '@playwright/test';
 import { WEB_DIR } from './buildWebApp.ts';
 import { Phone } from './phone.ts';
-import { createThrowawayDatabase, startWorld, type World } from './world.ts';
+import { createThrowawayDatabase } from './throwawayDatabase.ts';
+import { startWorld, type World } from './world.ts';
 
 interface Fixtures {
   /** For a journey's server, beyond the usual. */
@@ -45,6 +46,10 @@ export const test = base.extend<
 
   // eslint-disable-next-line no-empty-pattern -- Playwright reads what a fixture needs from here
   settings: ({}, provide) => provide({}),
+
+  // Installing the worker costs as much as starting the app, and only matters with no signal.
+  // eslint-disable-next-line no-empty-pattern
+  serviceWorkers: ({}, provide, { tags }) => provide(tags.includes('@offline') ? 'allow' : 'block'),
 
   async world({ settings, borrowedDatabase }, provide) {
     const world = await startWorld({ settings: { WEB_DIR, ...settings }, borrowedDatabase });

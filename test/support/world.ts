@@ -1,25 +1,27 @@
-import { randomUUID } from 'node:crypto';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import type { ClubDetails } from '@league/contract';
-import { admit, emailOf, foundClub, signUp } from '@league/dev/actors/index.ts';
+import { admit, emailOf, foundClub, toActor } from '@league/dev/actors/index.ts';
 import type { Actor, Player, Stage, StagedClub } from '@league/dev/actors/index.ts';
-import { createDatabaseIfMissing, dropDatabase, siblingDatabase } from '@league/dev/databases.ts';
+import { dropDatabase } from '@league/dev/databases.ts';
 import { createStandIns } from '@league/dev/standIns/index.ts';
 import { startStripe, type StripeStandIn } from '@league/dev/standIns/stripe/startStripe.ts';
 import { createServer, type Server } from '@league/server/createServer.ts';
 import { jobs } from '@league/server/features/index.ts';
 import type { Ports } from '@league/server/ports/index.ts';
 import { readSettings, type Settings } from '@league/server/settings.ts';
+import { sql } from 'kysely';
+import { insertAccount } from './accounts.ts';
 import { emptyDatabase } from './emptyDatabase.ts';
+import { createThrowawayDatabase } from './throwawayDatabase.ts';
 
 /** A real server on a throwaway database. */
 export interface World extends Stage {
   server: Server;
   stripe: StripeStandIn;
   databaseUrl: string;
-  /** Signs someone up, with an email address that nobody else here has. */
+  /** Someone signed in, with an email address that nobody else here has. */
   person: (name: string) => Promise<Actor>;
   /** A club on trial, whose admin is Olivia Grant, with these approved members. */
   club: (
@@ -37,20 +39,16 @@ export interface WorldOptions {
   settings?: Record<string, string>;
   /** Real adapters to use in place of stand-ins. */
   ports?: Partial<Ports>;
+  /** A migrated database to start from a copy of, which is quicker than migrating. */
+  template?: string;
   /** A database to use and leave empty, which is quicker than making and dropping one. */
   borrowedDatabase?: string;
   /** Runs while the database and the photo folder are still empty. */
   beforeStart?: (settings: Settings) => Promise<void>;
 }
 
-export async function createThrowawayDatabase(): Promise<string> {
-  const url = siblingDatabase(`league_test_${randomUUID().replaceAll('-', '')}`);
-  await createDatabaseIfMissing(url);
-  return url;
-}
-
 export async function startWorld(options: WorldOptions = {}): Promise<World> {
-  const databaseUrl = options.borrowedDatabase ?? (await createThrowawayDatabase());
+  const databaseUrl = options.borrowedDatabase ?? (await createThrowawayDatabase(options.template));
   const photoDir = await mkdtemp(join(tmpdir(), 'league-photos-'));
   const standIns = createStandIns();
   const settings = readSettings({
@@ -74,10 +72,14 @@ export async function startWorld(options: WorldOptions = {}): Promise<World> {
   settings.PUBLIC_URL = options.settings?.PUBLIC_URL ?? url;
   stripe.serverUrl = url;
   const { db, jobs: queue } = server.context();
+  // Otherwise the real time of day would start jobs in the middle of a test.
+  await sql`delete from pgboss.schedule`.execute(db);
 
   let people = 0;
-  const person = (name: string): Promise<Actor> =>
-    signUp({ ...standIns, url }, name, emailOf(`${name}${(people += 1)}`));
+  async function person(name: string): Promise<Actor> {
+    const email = emailOf(`${name}${(people += 1)}`);
+    return toActor({ url }, await insertAccount(server.context(), name, email));
+  }
 
   return {
     ...standIns,

@@ -5,7 +5,7 @@ import { dropDatabase } from '@league/dev/databases.ts';
 import { createMovableClock, type MovableClock } from '@league/dev/standIns/movableClock.ts';
 import { connect, type Db } from '@league/server/db/connect.ts';
 import { createLog } from '@league/server/log.ts';
-import { createThrowawayDatabase } from '../../support/world.ts';
+import { createThrowawayDatabase } from '../../support/throwawayDatabase.ts';
 import type { Report } from '../report.ts';
 import { createChance, type Chance } from './chance.ts';
 import { startServer, type SoakServer } from './server.ts';

@@ -1,5 +1,5 @@
 import { api } from '@league/contract';
-import { clientFor, signIn, takeCode } from '@league/dev/actors/index.ts';
+import { clientFor, signIn, signUp, takeCode } from '@league/dev/actors/index.ts';
 import { worldForFile } from '@league/test/support/worldForFile.ts';
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
@@ -20,7 +20,7 @@ async function choosePassword(email, password) {
 }
 
 test('the database holds a password as Argon2id, and no token or code that could be used', async () => {
-  const { email, token, userId } = await world.person('Asha');
+  const { email, token, userId } = await signUp(world, 'Asha');
   const { codeId } = await askForCode(email);
   const code = await takeCode(world, email);
   const { rows } = await sql`
