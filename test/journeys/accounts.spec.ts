@@ -1,5 +1,6 @@
 import { PASSWORD, takeCode } from '@league/dev/actors/index.ts';
 import { expect, test } from '../support/journey.ts';
+import { setSignal } from '../support/signal.ts';
 
 test('a new organiser signs up, creates a club and starts the trial @acceptance-1', async ({
   world,
@@ -89,12 +90,12 @@ test('resetting a password signs in here and signs out the lost phone', async ({
 });
 
 test('with no server in reach, signing in says so', async ({ phoneOf, allowFailedRequests }) => {
-  allowFailedRequests('ERR_INTERNET_DISCONNECTED');
+  allowFailedRequests('net::ERR_');
   const phone = await phoneOf(null);
   await phone.tap('Sign in');
   await phone.fill('Email', 'asha@example.com');
   await phone.fill('Password', PASSWORD);
-  await phone.page.context().setOffline(true);
+  await setSignal(phone, 'off');
   await phone.tap('Sign in');
   await expect(phone.text("Can't sign in right now")).toBeVisible();
 });

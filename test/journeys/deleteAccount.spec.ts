@@ -1,11 +1,5 @@
-import { PASSWORD, play, signIn, startCompetition } from '@league/dev/actors/index.ts';
+import { play, signIn, startCompetition } from '@league/dev/actors/index.ts';
 import { expect, test } from '../support/journey.ts';
-
-async function signInAs(phone, { email }) {
-  await phone.fill('Email', email);
-  await phone.fill('Password', PASSWORD);
-  await phone.tap('Sign in');
-}
 
 async function confirmDeletion(phone) {
   await expect(phone.find('heading', 'What is deleted')).toBeVisible();
@@ -39,14 +33,16 @@ test('a player deletes their account, and their opponent sees "Former member" @d
 test('with only a browser, someone reads the privacy page, signs in and deletes their account @delete-account', async ({
   world,
   phoneOf,
+  allowFailedRequests,
 }) => {
+  allowFailedRequests(401);
   const sam = await world.person('Sam Lee');
   const browser = await phoneOf(null, { path: '/privacy' });
   await expect(browser.find('heading', 'What is stored about you')).toBeVisible();
 
   await browser.page.goto('/delete-account');
   await browser.tap('Sign in to continue');
-  await signInAs(browser, sam);
+  await browser.signInAs(sam);
   await confirmDeletion(browser);
 
   await expect(signIn(world, sam.email)).rejects.toThrow('Wrong email or password');
@@ -61,7 +57,7 @@ test('a lost phone is signed out from another device, and then every device is',
   const [asha] = (await world.club(['Asha Patel'])).players;
   const [lost, phone] = await Promise.all([phoneOf(asha), phoneOf(null)]);
   await phone.tap('Sign in');
-  await signInAs(phone, asha);
+  await phone.signInAs(asha);
   await phone.tap('Profile', 'tab');
   await phone.tap('Signed-in devices');
   await expect(phone.text(/^Browser on /)).toBeVisible();

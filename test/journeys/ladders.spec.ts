@@ -2,6 +2,7 @@ import { api } from '@league/contract';
 import { addByName, challenge, confirm, startCompetition } from '@league/dev/actors/index.ts';
 import { DAY_MS } from '@league/rules';
 import { expect, test } from '../support/journey.ts';
+import { enterWin } from '../support/signal.ts';
 
 const LADDER = { name: 'Club Ladder', type: 'ladder' } as const;
 
@@ -9,13 +10,6 @@ async function expectRungs(phone, names) {
   await expect(phone.find('button', /^Rung \d/)).toHaveCount(names.length);
   for (const [index, name] of names.entries())
     await expect(phone.find('button', new RegExp(`^Rung ${index + 1} · ${name} `))).toBeVisible();
-}
-
-async function enterWin(phone, opponent) {
-  await phone.tap(`Enter score: v ${opponent}`);
-  for (let game = 0; game < 3; game += 1) await phone.tap('You won 11–7');
-  await phone.tap('Submit: you won 3–0');
-  await expect(phone.text('Awaiting confirmation')).toBeVisible();
 }
 
 test('rung 4 challenges rung 2 in three taps, wins, and takes the rung @acceptance-6', async ({
@@ -29,6 +23,7 @@ test('rung 4 challenges rung 2 in three taps, wins, and takes the rung @acceptan
   await asha.tap('Challenge Ben');
   await asha.tap('Send challenge');
   await enterWin(asha, 'Ben');
+  await expect(asha.text('Awaiting confirmation')).toBeVisible();
   await asha.openCompetition('Club Ladder');
   await expectRungs(asha, ['Tom', 'Ben', 'Cara', 'Asha']);
   await expect(asha.text('Finish your open challenge first')).toHaveCount(2);
@@ -69,6 +64,7 @@ for (const { format, add, after } of FORMATS) {
     await phone.tap('Send challenge');
     await phone.tap('Fixtures', 'tab');
     await enterWin(phone, after[1]);
+    await expect(phone.text('Awaiting confirmation')).toBeVisible();
     await confirm(al, (await al.call(api.getHome, { id: club.id })).unsettled[0]);
 
     for (const button of ['Manage', 'Finish competition', 'Finish it']) await admin.tap(button);

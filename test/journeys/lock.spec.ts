@@ -1,14 +1,13 @@
 import { api } from '@league/contract';
-import { fixtureBetween, PASSWORD, startCompetition } from '@league/dev/actors/index.ts';
 import { MINUTE_MS } from '@league/rules';
 import { expect, test } from '../support/journey.ts';
+import { enterWin, setSignal } from '../support/signal.ts';
+import { smallBox } from '../support/smallBox.ts';
 
 const LOCKED = 'Racket League is locked';
 
 async function phoneWithLock(world, phoneOf) {
-  const club = await world.club(['Asha', 'Ben']);
-  const [asha, ben] = club.players;
-  const match = await fixtureBetween(await startCompetition(club, club.players), asha, ben);
+  const { asha, match } = await smallBox(world);
   const phone = await phoneOf(asha);
   await phone.tap('Profile', 'tab');
   await phone.tap('Biometric lock', 'switch');
@@ -53,7 +52,7 @@ test('six minutes away locks the app, even offline, and loses no typing @accepta
 
   await phone.tap('Enter score: v Ben');
   await phone.tap('You won 11–7');
-  await phone.page.context().setOffline(true);
+  await setSignal(phone, 'off');
   await goAway(phone, 6);
   await expectOnlyTheLock(phone);
   await phone.tap('Recognise me');
@@ -69,9 +68,7 @@ test('three failures, counted across restarts, need a sign-in that keeps a queue
   const { phone, asha, match } = await phoneWithLock(world, phoneOf);
   const context = phone.page.context();
   await context.route(`**/matches/${match.id}/*`, (request) => request.abort());
-  await phone.tap('Enter score: v Ben');
-  for (const game of ['11–7', '11–5', '11–9']) await phone.tap(`You won ${game}`);
-  await phone.tap('Submit: you won 3–0');
+  await enterWin(phone, 'Ben');
   await expect(phone.text('Pending upload').first()).toBeVisible();
 
   await phone.page.goto(`/match?id=${match.id}`);
@@ -88,9 +85,7 @@ test('three failures, counted across restarts, need a sign-in that keeps a queue
   await expect(phone.text('Sign in to continue')).toBeVisible();
   await context.unrouteAll();
   await phone.tap('Sign in');
-  await phone.fill('Email', asha.email);
-  await phone.fill('Password', PASSWORD);
-  await phone.tap('Sign in');
+  await phone.signInAs(asha);
   await expect(phone.text(/^Awaiting confirmation/)).toBeVisible();
   await expect(asha.call(api.getAccount, {})).rejects.toMatchObject({ code: 'signedOut' });
 
@@ -109,9 +104,7 @@ test('when biometrics go away the way in is to sign in, and the toggle is disabl
   await phone.page.reload();
   await phone.tap('Remove biometrics');
   await phone.tap('Sign in');
-  await phone.fill('Email', asha.email);
-  await phone.fill('Password', PASSWORD);
-  await phone.tap('Sign in');
+  await phone.signInAs(asha);
   await phone.tap('Profile', 'tab');
 
   await phone.page.reload();

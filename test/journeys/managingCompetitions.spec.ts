@@ -33,7 +33,10 @@ test('an admin enters a latecomer, moves and withdraws players, finishes and reo
 test('an admin selects everyone, seeds by position, is warned of a short box, and deletes the draft', async ({
   world,
   phoneOf,
+  allowFailedRequests,
 }) => {
+  // A refresh that the last move set off can still be on its way as the draft goes.
+  allowFailedRequests(404);
   const club = await world.club(['Al', 'Bo', 'Cy', 'Di', 'Ed', 'Fi']);
   await draftCompetition(club, [], { format: 'doublesRotating', boxSize: 4 });
   const phone = await phoneOf(club.admin);

@@ -1,6 +1,6 @@
 import { api } from '@league/contract';
 import { choose, openCheckout } from '@league/dev/actors/billing.ts';
-import { confirm, enter, PASSWORD } from '@league/dev/actors/index.ts';
+import { confirm, enter } from '@league/dev/actors/index.ts';
 import { DAY_MS } from '@league/rules';
 import { expect, test } from '../support/journey.ts';
 import { enterWin, relaunch, setSignal, storedOn, waitUntilSaved } from '../support/signal.ts';
@@ -101,12 +101,10 @@ test('a result outlives its session, and only its own account sees or sends it @
   allowFailedRequests(401);
   const box = await smallBox(world);
   const phone = await queueWinOverBen(await phoneOf(box.asha));
-  async function signInAs({ email }) {
+  async function signInAs(player) {
     await expect(phone.text('1 result still to send')).toBeVisible();
     await phone.tap('Sign in');
-    await phone.fill('Email', email);
-    await phone.fill('Password', PASSWORD);
-    await phone.tap('Sign in');
+    await phone.signInAs(player);
   }
 
   await box.asha.call(api.signOut, {});

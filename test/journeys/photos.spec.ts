@@ -1,21 +1,16 @@
 import { api } from '@league/contract';
-import { addMatchPhoto, addProfilePhoto, approvePhoto } from '@league/dev/actors/index.ts';
-import { enter, fixtureBetween, startCompetition } from '@league/dev/actors/index.ts';
+import { addMatchPhoto, addProfilePhoto, approvePhoto, enter } from '@league/dev/actors/index.ts';
 import { drawCourt, drawPortrait } from '@league/dev/pictures/drawings.ts';
 import sharp from 'sharp';
 import { expect, test } from '../support/journey.ts';
 import { Phone } from '../support/phone.ts';
 import { choosePicture, filesOf } from '../support/pictures.ts';
 import { setSignal } from '../support/signal.ts';
+import { smallBox } from '../support/smallBox.ts';
 
 const UPLOADS = /photos\?uploadId=/;
 
-async function boxOfTwo(world) {
-  const club = await world.club(['Asha', 'Ben']);
-  const [asha, ben] = club.players;
-  const match = await fixtureBetween(await startCompetition(club, club.players), asha, ben);
-  return { club, asha, ben, match, atMatch: { path: `/match?id=${match.id}` } };
-}
+const atMatch = ({ id }) => ({ path: `/match?id=${id}` });
 
 async function enterWithPhoto(phone, picture) {
   await choosePicture(phone, 'Add a photo, Optional', picture);
@@ -35,7 +30,7 @@ test('a match photo is hidden from other members until the admin approves it @ac
   world,
   phoneOf,
 }) => {
-  const box = await boxOfTwo(world);
+  const box = await smallBox(world);
   const asha = await phoneOf(box.asha);
   await asha.tap('Enter score: v Ben');
   const upload = asha.page.waitForRequest(UPLOADS);
@@ -52,11 +47,11 @@ test('a match photo is hidden from other members until the admin approves it @ac
   await asha.tap(/you won 3–0/);
   await expect(asha.text('Awaiting approval')).toBeVisible();
 
-  const ben = await phoneOf(box.ben, box.atMatch);
+  const ben = await phoneOf(box.ben, atMatch(box.match));
   await expect(ben.find('button', 'Add a photo')).toBeVisible();
   await expect(ben.find('button', /^Match photo/)).toHaveCount(0);
 
-  const admin = await phoneOf(box.club.admin);
+  const admin = await phoneOf(box.admin);
   await admin.tap('Admin', 'tab');
   await admin.tap('Photo moderation, 1 waiting');
   await admin.tap('Approve: Match photo from Asha');
@@ -75,7 +70,7 @@ test('a photo waits out having no signal and the app being closed, then follows 
   allowFailedRequests,
 }) => {
   allowFailedRequests('net::ERR_');
-  const box = await boxOfTwo(world);
+  const box = await smallBox(world);
   const before = await phoneOf(box.asha);
   const context = before.page.context();
   await before.tap('Enter score: v Ben');
@@ -105,8 +100,10 @@ test('a photo waits out having no signal and the app being closed, then follows 
   await expect(after.text('Awaiting confirmation')).toBeVisible();
   await expect(after.text('Waiting to upload')).toHaveCount(0);
   expect(sent).toEqual(['result', 'photos']);
-  const { items } = await box.club.admin.call(api.listPhotosToReview, { id: box.club.id });
-  expect(items.map((photo) => photo.context).sort()).toEqual(['match', 'profile']);
+  await expect(async () => {
+    const { items } = await box.admin.call(api.listPhotosToReview, { id: box.club.id });
+    expect(items.map((photo) => photo.context).sort()).toEqual(['match', 'profile']);
+  }).toPass();
 });
 
 test('a denied library prompts for Settings, and an upload fails after three retries @photos', async ({
@@ -143,13 +140,15 @@ test('a denied library prompts for Settings, and an upload fails after three ret
 test("a member reports a photo and hides someone's photos, and rejecting deletes the file @photos", async ({
   world,
   phoneOf,
+  allowFailedRequests,
 }) => {
-  const { club, asha, match, ...box } = await boxOfTwo(world);
+  allowFailedRequests(404);
+  const { club, asha, match, ...box } = await smallBox(world);
   await enter(asha, match, '11-5 11-5 11-5');
   await approvePhoto(club, await addMatchPhoto(match, asha));
   await approvePhoto(club, await addProfilePhoto(club, asha));
 
-  const ben = await phoneOf(box.ben, box.atMatch);
+  const ben = await phoneOf(box.ben, atMatch(match));
   const pictures = ben.page.locator('img[src^="blob:"]');
   for (const button of ['Match photo from Asha', 'Report photo', 'Offensive or unsuitable'])
     await ben.tap(button);

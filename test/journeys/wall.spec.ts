@@ -1,5 +1,6 @@
 import { api } from '@league/contract';
 import { confirm, enter, importList, play, putOnWall } from '@league/dev/actors/index.ts';
+import { HOUR_MS } from '@league/rules';
 import { expect, test } from '../support/journey.ts';
 import { setSignal } from '../support/signal.ts';
 import { smallBox } from '../support/smallBox.ts';
@@ -74,7 +75,8 @@ test('a large league turns on a TV, scrolls on a phone and prints on A4 @public'
   const { path } = await putOnWall(club, { id });
 
   const tv = await phoneOf(null, { ...TV, path });
-  await tv.page.clock.install();
+  // Stopped, so that the screens turn only when the journey says.
+  await tv.page.clock.pauseAt(Date.now() + HOUR_MS);
   await tv.page.reload();
   await expect(tv.find('table', 'Box 5')).not.toBeInViewport();
   for (const box of [5, 9, 13, 17, 21, 25, 30, 31, 1]) {

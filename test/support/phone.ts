@@ -1,3 +1,4 @@
+import { PASSWORD, type Actor } from '@league/dev/actors/index.ts';
 import type { Locator, Page } from '@playwright/test';
 
 type Role = Parameters<Page['getByRole']>[0];
@@ -30,6 +31,13 @@ export class Phone {
 
   async fill(label: Name, value: string): Promise<void> {
     await this.find('textbox', label).fill(value);
+  }
+
+  /** From the sign-in form. */
+  async signInAs({ email }: Actor): Promise<void> {
+    await this.fill('Email', email);
+    await this.fill('Password', PASSWORD);
+    await this.tap('Sign in');
   }
 
   async openCompetition(name: string): Promise<void> {
