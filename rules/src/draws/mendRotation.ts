@@ -1,4 +1,4 @@
-import { keyOfSide } from './meetings.ts';
+import { keyOfSide, opponentsIn } from './meetings.ts';
 import type { Fixture } from './roundRobin.ts';
 
 type Pair = string[];
@@ -40,10 +40,13 @@ export function mendRotation(
 function matchUp(pairs: Pair[], drawn: readonly Fixture[]): { matches: Fixture[]; spare: Pair[] } {
   const timesMet = new Map<string, number>();
   const note = (match: Fixture): void => {
-    for (const key of opponentsIn(match)) timesMet.set(key, (timesMet.get(key) ?? 0) + 1);
+    for (const key of opponentsIn(match).map(keyOfSide))
+      timesMet.set(key, (timesMet.get(key) ?? 0) + 1);
   };
   const familiarityOf = (match: Fixture): number =>
-    opponentsIn(match).reduce((sum, key) => sum + (timesMet.get(key) ?? 0) ** 2, 0);
+    opponentsIn(match)
+      .map(keyOfSide)
+      .reduce((sum, key) => sum + (timesMet.get(key) ?? 0) ** 2, 0);
   drawn.forEach(note);
 
   const matches: Fixture[] = [];
@@ -77,8 +80,4 @@ function breakUpMatchFor(one: Pair, other: Pair, toPlay: Fixture[]): boolean {
 
 function canMeet(one: Pair, other: Pair): boolean {
   return !one.some((id) => other.includes(id));
-}
-
-function opponentsIn({ sideA, sideB }: Fixture): string[] {
-  return sideA.flatMap((a) => sideB.map((b) => keyOfSide([a, b])));
 }

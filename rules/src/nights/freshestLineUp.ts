@@ -1,4 +1,5 @@
 import { repeatableRandom } from '../draws/baseRound.ts';
+import { opponentsIn } from '../draws/meetings.ts';
 import type { Fixture } from '../draws/roundRobin.ts';
 
 /** Having a partner again is this much worse than having an opponent again. */
@@ -57,10 +58,6 @@ export function freshestLineUp(
 
 function partnersIn({ sideA, sideB }: Fixture): string[][] {
   return [sideA, sideB];
-}
-
-function opponentsIn({ sideA, sideB }: Fixture): string[][] {
-  return sideA.flatMap((a) => sideB.map((b) => [a, b]));
 }
 
 /** How often two of `ids`, given by their places in it, are one of `pairs`. */
