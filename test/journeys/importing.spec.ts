@@ -42,7 +42,7 @@ test('a volunteer goes from a spreadsheet of 80 to fixtures in the same boxes @i
   expect(tables.map(({ rows }) => rows.length)).toEqual(BOX_SIZES);
 });
 
-test('an admin mends a pasted list, imports it, and adds and renames a player by hand @import', async ({
+test('an admin mends a pasted list, imports it, and adds and renames one more player @import', async ({
   world,
   phoneOf,
 }) => {

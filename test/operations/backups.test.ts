@@ -3,7 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { api } from '@league/contract';
 import { addMatchPhoto, admit, approvePhoto, clientFor } from '@league/dev/actors/index.ts';
-import { play, signIn, startCompetition } from '@league/dev/actors/index.ts';
+import { play, signIn, signUp, startCompetition } from '@league/dev/actors/index.ts';
 import { createMovableClock } from '@league/dev/standIns/movableClock.ts';
 import { expect, onTestFinished, test } from 'vitest';
 import { smallBox } from '../support/smallBox.ts';
@@ -51,7 +51,7 @@ test.each(await readdir(KEPT))(
 
     const { code } = await admin.call(api.createInvite, { id: kept.clubId, body: {} });
     const club = { id: kept.clubId, admin, inviteCode: code };
-    const sam = await admit(club, await world.person('Sam'));
+    const sam = await admit(club, await signUp(world, 'Sam'));
     const jo = await admit(club, await world.person('Jo'));
     const match = await play(await startCompetition(club, [sam, jo]), sam, jo, '11-5 11-6 11-7');
     expect(match.status).toBe('confirmed');

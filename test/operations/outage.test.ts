@@ -1,5 +1,5 @@
 import { api } from '@league/contract';
-import { signIn } from '@league/dev/actors/index.ts';
+import { signIn, signUp } from '@league/dev/actors/index.ts';
 import { sql } from 'kysely';
 import pg from 'pg';
 import { afterAll, expect, test } from 'vitest';
@@ -23,6 +23,8 @@ const invite = () => admin.call(api.createInvite, { id, body: {} });
 
 test('a lost database gives 503s, and requests, jobs and events all come back with it', async () => {
   const streamBefore = await admin.call(api.followClub, { id });
+  // A new stream checks its access again, and would end at once if that failed.
+  await invite();
   await line.cut();
   expect(await health()).toBe(503);
   await expect(admin.call(api.getHome, { id })).rejects.toMatchObject(UNAVAILABLE);
@@ -32,7 +34,7 @@ test('a lost database gives 503s, and requests, jobs and events all come back wi
   expect(await health()).toBe(200);
   // It ends so that the app fetches what it may have missed.
   await streamBefore.text();
-  await world.person('Sam Lee');
+  await signUp(world, 'Sam Lee');
   const device = await signIn(world, admin.email);
   const stream = await device.call(api.followClub, { id });
   await invite();
