@@ -43,7 +43,7 @@ test('when its one trial runs out, a club is read-only with no job having run', 
 });
 
 test("the 48 hours and a challenge's days pause while the club is inactive", async () => {
-  world.clock.set(new Date('2040-06-01T12:00:00Z'));
+  world.clock.set(new Date('2027-06-01T12:00:00Z'));
   const club = await world.club(['Asha', 'Ben']);
   const [asha, ben] = club.players;
   const league = await startCompetition(club, club.players);
@@ -51,7 +51,7 @@ test("the 48 hours and a challenge's days pause while the club is inactive", asy
   const { id } = await enter(asha, await fixtureBetween(league, asha, ben), '11-1 11-1 11-1');
   const status = async () => (await asha.call(api.getMatch, { id })).match.status;
   const sent = await challenge(
-    await startCompetition(club, club.players, { type: 'ladder' }),
+    await startCompetition(club, club.players, { type: 'ladder', startDate: '2027-06-01' }),
     ben,
     asha,
   );
