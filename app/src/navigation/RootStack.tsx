@@ -22,7 +22,6 @@ import { CompetitionScreen } from '../features/competitions/CompetitionScreen';
 import { EditCompetitionScreen } from '../features/competitions/EditCompetitionScreen';
 import { NewCompetitionScreen } from '../features/competitions/NewCompetitionScreen';
 import { PhoneNumberScreen } from '../features/contacts/PhoneNumberScreen';
-import { ScreenBoundary } from '../features/crashes/ScreenBoundary';
 import { AddPlayersScreen } from '../features/entrants/AddPlayersScreen';
 import { EntrantsScreen } from '../features/entrants/EntrantsScreen';
 import { ChoosePartnerScreen } from '../features/entryRequests/ChoosePartnerScreen';
@@ -56,6 +55,8 @@ import { NewSponsorScreen } from '../features/sponsors/NewSponsorScreen';
 import { SponsorsScreen } from '../features/sponsors/SponsorsScreen';
 import { SubscribeScreen } from '../features/subscription/SubscribeScreen';
 import { WallLinkScreen } from '../features/wall/WallLinkScreen';
+import { PRESENTATION } from './Coverable';
+import { screenLayout } from './screenLayout';
 import { StackLayout } from './StackLayout';
 import { Tabs } from './Tabs';
 import { during, useHasAdminTools, useIsAdmin } from './useStage';
@@ -63,8 +64,8 @@ import { during, useHasAdminTools, useIsAdmin } from './useStage';
 /** Every screen. The first one that a stage allows is where that stage starts. */
 export const RootStack = createNativeStackNavigator({
   layout: (props) => <StackLayout {...props} />,
-  screenLayout: ({ children }) => <ScreenBoundary>{children}</ScreenBoundary>,
-  screenOptions: { headerShown: false },
+  screenLayout,
+  screenOptions: { headerShown: false, presentation: PRESENTATION },
   groups: {
     SignedOut: {
       if: during('signedOut'),

@@ -4,18 +4,18 @@ import Trophy from 'lucide-react-native/icons/trophy';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { AdminScreen } from '../features/clubs/AdminScreen';
 import { CompetitionsScreen } from '../features/competitions/CompetitionsScreen';
-import { ScreenBoundary } from '../features/crashes/ScreenBoundary';
 import { HomeScreen } from '../features/home/HomeScreen';
 import { LiveChanges } from '../features/live/LiveChanges';
 import { ProfileScreen } from '../features/profile/ProfileScreen';
 import { AdminTabIcon } from './AdminTabIcon';
+import { screenLayout } from './screenLayout';
 import { TabBar } from './TabBar';
 import { useHasAdminTools } from './useStage';
 
 export const Tabs = createBottomTabNavigator({
   layout: ({ children }) => <LiveChanges>{children}</LiveChanges>,
   tabBar: (props) => <TabBar {...props} />,
-  screenLayout: ({ children }) => <ScreenBoundary>{children}</ScreenBoundary>,
+  screenLayout,
   screenOptions: { headerShown: false },
   screens: {
     Home: { screen: HomeScreen, options: { tabBarIcon: ({ color }) => <House color={color} /> } },
