@@ -28,6 +28,9 @@ interface Props<Item> {
   joined?: boolean;
 }
 
+/** By default the first screenful is drawn two rows at a time, and laid out after each pair. */
+const FIRST_DRAW = { initialDrawBatchSize: 16 };
+
 /** A list of any length, which fetches as it is scrolled. Put it in a `Screen` that is `fixed`. */
 export function PagedList<Item extends { id: string }>({
   read,
@@ -46,12 +49,16 @@ export function PagedList<Item extends { id: string }>({
         {...usePullToRefresh()}
         data={items}
         keyExtractor={({ id }) => id}
-        renderItem={({ item, index }) => {
-          const row = renderItem(item, items[index - 1]);
-          if (!joined) return <View style={styles.item}>{row}</View>;
-          const neighbours = { above: index > 0, below: index < items.length - 1 };
-          return <JoinedContext value={neighbours}>{row}</JoinedContext>;
-        }}
+        renderItem={({ item, index }) => (
+          <PagedRow
+            item={item}
+            previous={items[index - 1]}
+            isLast={index === items.length - 1}
+            joined={joined}
+            renderItem={renderItem}
+          />
+        )}
+        overrideProps={FIRST_DRAW}
         ListHeaderComponent={header ? <Stack style={styles.header}>{header}</Stack> : null}
         ListEmptyComponent={read.data ? <Empty {...empty} /> : <NotLoaded read={read} />}
         ListFooterComponent={
@@ -71,6 +78,22 @@ export function PagedList<Item extends { id: string }>({
       />
     </View>
   );
+}
+
+interface RowProps<Item> extends Pick<Props<Item>, 'joined' | 'renderItem'> {
+  item: Item;
+  previous: Item | undefined;
+  isLast: boolean;
+}
+
+/** While `renderItem` stays the same, a page that arrives mid-scroll leaves the other rows alone. */
+function PagedRow<Item>({ item, previous, isLast, joined, renderItem }: RowProps<Item>): ReactNode {
+  return useMemo(() => {
+    const row = renderItem(item, previous);
+    if (!joined) return <View style={styles.item}>{row}</View>;
+    const neighbours = { above: previous !== undefined, below: !isLast };
+    return <JoinedContext value={neighbours}>{row}</JoinedContext>;
+  }, [item, previous, isLast, joined, renderItem]);
 }
 
 /** A row can be on two pages if the list changed between them. */

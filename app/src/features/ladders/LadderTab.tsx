@@ -1,7 +1,7 @@
-import { api, type Competition } from '@league/contract';
+import { api, type Competition, type Rung } from '@league/contract';
 import { useNavigation } from '@react-navigation/native';
 import Users from 'lucide-react-native/icons/users';
-import { useState, type ReactNode } from 'react';
+import { useCallback, useMemo, useState, type ReactNode } from 'react';
 import { usePagedRead } from '../../api';
 import { PagedList, RowGroup, Section } from '../../ui';
 import { ChallengeSheet } from './ChallengeSheet';
@@ -12,10 +12,13 @@ export function LadderTab({ competition: { id } }: { competition: Competition })
   const rungs = usePagedRead(api.listRungs, { id });
   const [opponentId, setOpponentId] = useState<string>();
   const foothold = rungs.data?.pages[0]?.foothold;
-  const actions = {
-    onOpen: (entrantId: string) => navigation.navigate('Rung', { id: entrantId }),
-    onChallenge: setOpponentId,
-  };
+  const actions = useMemo(
+    () => ({
+      onOpen: (entrantId: string) => navigation.navigate('Rung', { id: entrantId }),
+      onChallenge: setOpponentId,
+    }),
+    [navigation],
+  );
 
   // Near the top, the list itself opens on the viewer and those in their reach.
   const aroundMe = foothold && foothold.mine.rung > foothold.rules.reach + 1 && (
@@ -30,7 +33,15 @@ export function LadderTab({ competition: { id } }: { competition: Competition })
       <Section title="From the top" />
     </>
   );
-  const inReach = aroundMe ? [] : foothold?.inReach;
+  const inReach = aroundMe ? undefined : foothold?.inReach;
+  const renderRung = useCallback(
+    (rung: Rung) => (
+      <RowGroup>
+        <RungRow rung={inReach?.find((near) => near.id === rung.id) ?? rung} {...actions} />
+      </RowGroup>
+    ),
+    [inReach, actions],
+  );
 
   return (
     <>
@@ -43,11 +54,7 @@ export function LadderTab({ competition: { id } }: { competition: Competition })
           title: 'Nobody is on this ladder',
           detail: 'An admin can add players.',
         }}
-        renderItem={(rung) => (
-          <RowGroup>
-            <RungRow rung={inReach?.find((near) => near.id === rung.id) ?? rung} {...actions} />
-          </RowGroup>
-        )}
+        renderItem={renderRung}
       />
       {foothold && opponentId && (
         <ChallengeSheet
