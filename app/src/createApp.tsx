@@ -1,7 +1,7 @@
 import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
 import type { ComponentType, ReactNode } from 'react';
-import { View } from 'react-native';
+import { useColorScheme, View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { createAppClient } from './api/createAppClient';
 import { createSessionStore } from './features/accounts/sessionStore';
@@ -16,7 +16,7 @@ import { AccountStorage } from './offline/AccountStorage';
 import { keepAppFiles } from './offline/keepAppFiles';
 import type { Ports } from './ports';
 import { ServicesContext } from './services';
-import { Toasts, useTheme } from './ui';
+import { IsDarkContext, Toasts, useTheme } from './ui';
 import { FONTS } from './ui/fonts';
 
 export function createApp(apiUrl: string, ports: Ports): ComponentType {
@@ -30,11 +30,13 @@ export function createApp(apiUrl: string, ports: Ports): ComponentType {
   return function App(): ReactNode {
     return (
       <ServicesContext value={services}>
-        <SafeAreaProvider>
-          <AppBoundary>
-            <Shell />
-          </AppBoundary>
-        </SafeAreaProvider>
+        <IsDarkContext value={useColorScheme() === 'dark'}>
+          <SafeAreaProvider>
+            <AppBoundary>
+              <Shell />
+            </AppBoundary>
+          </SafeAreaProvider>
+        </IsDarkContext>
       </ServicesContext>
     );
   };

@@ -3,6 +3,7 @@ import { use, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Picture, PictureAccessContext } from './Picture';
 import { isCramped } from './room';
+import { edged, filled, styleFor } from './styleFor';
 import { Text } from './Text';
 import { useTheme } from './theme';
 import { radius } from './tokens';
@@ -16,19 +17,8 @@ export function Avatar({ person, size = 40 }: Props): ReactNode {
   const { sunken, card } = useTheme();
   const isHidden = use(PictureAccessContext).hiddenMemberIds.some((id) => id === person.id);
   return (
-    <View
-      aria-hidden
-      style={[
-        styles.avatar,
-        { width: size, height: size, backgroundColor: sunken, borderColor: card },
-      ]}
-    >
-      <Text
-        variant="label"
-        colour="muted"
-        allowFontScaling={false}
-        style={{ fontSize: size * 0.36, lineHeight: size / 2 }}
-      >
+    <View aria-hidden style={[styles.avatar, square(size), filled(sunken), edged(card)]}>
+      <Text variant="label" colour="muted" allowFontScaling={false} style={lettering(size)}>
         {initialsOf(person.name)}
       </Text>
       {person.photoUrl && !isHidden ? (
@@ -47,16 +37,21 @@ export function SideAvatar({
   size?: number;
 }): ReactNode {
   if (isCramped()) return null;
+  const [first, partner] = people;
+  if (first && !partner) return <Avatar person={first} size={size} />;
   return (
-    <View style={{ width: size, height: size }}>
+    <View style={square(size)}>
       {people.map((person, index) => (
-        <View key={person.id} style={index > 0 && styles.partner}>
-          <Avatar person={person} size={people.length > 1 ? size * 0.66 : size} />
+        <View key={index} style={index > 0 && styles.partner}>
+          <Avatar person={person} size={size * 0.66} />
         </View>
       ))}
     </View>
   );
 }
+
+const square = styleFor((size: number) => ({ width: size, height: size }));
+const lettering = styleFor((size: number) => ({ fontSize: size * 0.36, lineHeight: size / 2 }));
 
 const styles = StyleSheet.create({
   avatar: {

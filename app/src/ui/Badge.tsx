@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { filled } from './styleFor';
 import { Text } from './Text';
 import { TONES, useTheme, type Tone } from './theme';
 import { radius, space } from './tokens';
@@ -12,7 +13,7 @@ export interface BadgeProps {
 export function Badge({ label, tone = 'neutral' }: BadgeProps): ReactNode {
   const { ink, fill } = TONES[tone];
   return (
-    <View style={[styles.badge, { backgroundColor: useTheme()[fill] }]}>
+    <View style={[styles.badge, filled(useTheme()[fill])]}>
       <Text variant="label" colour={ink}>
         {label}
       </Text>

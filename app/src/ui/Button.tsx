@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { Icon, type Glyph } from './Icon';
+import { filled } from './styleFor';
 import { Text } from './Text';
 import { useTheme, type Colour } from './theme';
 import { radius, space } from './tokens';
@@ -51,7 +52,7 @@ export function Button({
         styles.button,
         !compact && styles.large,
         fill && styles.fill,
-        ground && { backgroundColor: theme[ground] },
+        ground && filled(theme[ground]),
       ]}
     >
       {busy ? (

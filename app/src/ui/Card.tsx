@@ -8,15 +8,14 @@ import {
 } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Row, Stack } from './layout';
+import { edged, filled } from './styleFor';
 import { Text } from './Text';
 import { useTheme } from './theme';
 import { radius, space } from './tokens';
 
 export function Card({ style, ...rest }: ComponentProps<typeof Stack>): ReactNode {
   const { card, line } = useTheme();
-  return (
-    <Stack {...rest} style={[styles.card, { backgroundColor: card, borderColor: line }, style]} />
-  );
+  return <Stack {...rest} style={[styles.card, filled(card), edged(line), style]} />;
 }
 
 /** Makes the `RowGroup` of each item in a long list part of one card. */
@@ -32,10 +31,7 @@ export function RowGroup({ children }: { children: ReactNode }): ReactNode {
       style={[styles.group, above && styles.joinedAbove, below && styles.joinedBelow]}
     >
       {Children.toArray(children).map((child, index) => (
-        <View
-          key={isValidElement(child) ? child.key : index}
-          style={[styles.ruled, { borderColor: line }]}
-        >
+        <View key={isValidElement(child) ? child.key : index} style={[styles.ruled, edged(line)]}>
           {child}
         </View>
       ))}

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import type { ChoiceProps, ToggleProps } from './choices';
 import { Icon, type Glyph } from './Icon';
 import { Row } from './layout';
+import { edged, filled } from './styleFor';
 import { Text } from './Text';
 import { useTheme } from './theme';
 import { radius, space } from './tokens';
@@ -22,10 +23,7 @@ export function Chip({ label, glyph, checked, ...rest }: ChipProps): ReactNode {
       {...rest}
       label={label}
       aria-checked={checked}
-      style={[
-        styles.chip,
-        { backgroundColor: checked ? accent : card, borderColor: checked ? accent : line },
-      ]}
+      style={[styles.chip, filled(checked ? accent : card), edged(checked ? accent : line)]}
     >
       {glyph && <Icon glyph={glyph} colour={ink} size={18} />}
       <Text variant="label" colour={ink}>

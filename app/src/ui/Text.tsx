@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, Text as NativeText, type TextProps } from 'react-native';
+import { styleFor } from './styleFor';
 import { useTheme, type Colour } from './theme';
 import { typeScale } from './tokens';
 
@@ -34,12 +35,14 @@ export function Text({
         centred && styles.centred,
         figures && styles.figures,
         fill && styles.fill,
-        { color },
+        inked(color),
         style,
       ]}
     />
   );
 }
+
+const inked = styleFor((color: string) => ({ color }));
 
 const styles = StyleSheet.create({
   ...typeScale,

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
+import { styleFor } from './styleFor';
 import { useTheme } from './theme';
 import { space, type Space } from './tokens';
 
@@ -10,7 +11,7 @@ interface Props extends ViewProps {
 }
 
 export function Stack({ gap = 'md', fill, style, ...rest }: Props): ReactNode {
-  return <View {...rest} style={[{ gap: space[gap] }, fill && styles.fill, style]} />;
+  return <View {...rest} style={[spaced(gap), fill && styles.fill, style]} />;
 }
 
 export function Row({ wrap, style, ...rest }: Props & { wrap?: boolean }): ReactNode {
@@ -20,6 +21,8 @@ export function Row({ wrap, style, ...rest }: Props & { wrap?: boolean }): React
 export function Divider(): ReactNode {
   return <View style={{ height: 1, backgroundColor: useTheme().line }} />;
 }
+
+const spaced = styleFor((gap: Space) => ({ gap: space[gap] }));
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },

@@ -1,5 +1,4 @@
-import { useSyncExternalStore } from 'react';
-import { Appearance } from 'react-native';
+import { createContext, use } from 'react';
 
 const light = {
   ground: '#f5f6f2',
@@ -47,21 +46,11 @@ export const TONES = {
 } satisfies Record<string, { ink: Colour; fill: Colour }>;
 export type Tone = keyof typeof TONES;
 
-// One listener serves every component. `useColorScheme` would add one for each piece of text.
-const listeners = new Set<() => void>();
-let isDark = Appearance.getColorScheme() === 'dark';
-Appearance.addChangeListener(({ colorScheme }) => {
-  isDark = colorScheme === 'dark';
-  for (const listener of listeners) listener();
-});
-
-function subscribe(listener: () => void): () => void {
-  listeners.add(listener);
-  return () => listeners.delete(listener);
-}
+/** One listener serves every component. `useColorScheme` would add one for each piece of text. */
+export const IsDarkContext = createContext(false);
 
 export function useIsDark(): boolean {
-  return useSyncExternalStore(subscribe, () => isDark);
+  return use(IsDarkContext);
 }
 
 export function useTheme(): Theme {
