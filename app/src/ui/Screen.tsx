@@ -8,8 +8,10 @@ import { Header, type HeaderProps } from './Header';
 import { Stack } from './layout';
 import { OfflineBanner } from './OfflineBanner';
 import { ScreenScroll } from './ScreenScroll';
+import { Skeleton } from './states';
 import { useTheme } from './theme';
 import { column, space } from './tokens';
+import { useIsOpening } from './useIsOpening';
 
 interface Props extends Partial<HeaderProps> {
   /** Stays in reach at the bottom, above the keyboard. */
@@ -40,6 +42,7 @@ export function Screen({
   const { ground } = useTheme();
   const isAboveTabs = use(TabBarLayoutContext) !== undefined;
   const [fetchTimes] = useState(createFetchTimes);
+  const content = useIsOpening() ? <Skeleton /> : children;
 
   return (
     <View
@@ -65,10 +68,10 @@ export function Screen({
               keyboardShouldPersistTaps="handled"
               contentContainerStyle={[styles.sides, styles.fixed]}
             >
-              {children}
+              {content}
             </ScrollView>
           ) : (
-            <ScreenScroll refreshable={refreshable}>{children}</ScreenScroll>
+            <ScreenScroll refreshable={refreshable}>{content}</ScreenScroll>
           )}
         </FetchTimesContext>
         {footer ? (
