@@ -1,6 +1,6 @@
 import { createStaticNavigation, DefaultTheme } from '@react-navigation/native';
 import { useIsRestoring } from '@tanstack/react-query';
-import type { ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useAccount } from '../features/accounts/useAccount';
 import { useSession } from '../features/accounts/useSession';
@@ -18,6 +18,11 @@ const Navigator = createStaticNavigation(RootStack);
 export function Navigation(): ReactNode {
   const { ground } = useTheme();
   const dark = useIsDark();
+  // A new theme would draw every navigator again.
+  const theme = useMemo(
+    () => ({ ...DefaultTheme, dark, colors: { ...DefaultTheme.colors, background: ground } }),
+    [dark, ground],
+  );
   const account = useAccount();
   const isSignedIn = useSession(({ token }) => token !== null);
   const clubId = useSession((session) => session.clubId);
@@ -43,11 +48,7 @@ export function Navigation(): ReactNode {
       <PictureAccessProvider>
         <PhotoQueueProvider>
           <Navigator
-            theme={{
-              ...DefaultTheme,
-              dark,
-              colors: { ...DefaultTheme.colors, background: ground },
-            }}
+            theme={theme}
             linking={{
               enabled: 'auto',
               prefixes: ['racketleague://'],

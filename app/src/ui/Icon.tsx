@@ -1,9 +1,9 @@
 import type { ComponentType, ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, type ViewStyle } from 'react-native';
 import { useTheme, type Colour } from './theme';
 
 /** Import each from `lucide-react-native/icons/…`. The package's root would bundle them all. */
-export type Glyph = ComponentType<{ color: string; size: number }>;
+export type Glyph = ComponentType<{ color: string; size: number; style?: ViewStyle }>;
 
 interface Props {
   glyph: Glyph;
@@ -12,9 +12,7 @@ interface Props {
 }
 
 export function Icon({ glyph: Drawing, colour = 'text', size = 20 }: Props): ReactNode {
-  return (
-    <View aria-hidden>
-      <Drawing color={useTheme()[colour]} size={size} />
-    </View>
-  );
+  return <Drawing aria-hidden color={useTheme()[colour]} size={size} style={styles.icon} />;
 }
+
+const styles = StyleSheet.create({ icon: { flexShrink: 0 } });
