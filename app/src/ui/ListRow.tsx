@@ -1,6 +1,6 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Badge } from './Badge';
 import { Icon, type Glyph } from './Icon';
 import { Row, Stack } from './layout';
@@ -36,7 +36,7 @@ export function ListRow({
 }: Props): ReactNode {
   const hasIcons = !isCramped();
   const content = (
-    <Row>
+    <>
       {glyph && hasIcons ? (
         <Icon glyph={glyph} colour={danger ? 'danger' : 'accent'} size={22} />
       ) : (
@@ -54,19 +54,20 @@ export function ListRow({
       </Stack>
       {count ? <Badge tone="warning" label={String(count)} /> : null}
       {onPress && !actions && hasIcons && <Icon glyph={ChevronRight} colour="outline" />}
-    </Row>
+    </>
   );
   const label = [title, detail, count && `${count} waiting`].filter(Boolean).join(', ');
 
   if (onPress && !actions) {
     return (
-      <TouchableCard label={label} onPress={onPress} style={styles.row}>
+      <TouchableCard label={label} onPress={onPress} style={[styles.content, styles.row]}>
         {content}
       </TouchableCard>
     );
   }
 
   const main = [
+    styles.content,
     styles.main,
     { flexBasis: roomFor(title) + (glyph || leading ? PICTURE_WIDTH : 0) },
   ];
@@ -77,7 +78,7 @@ export function ListRow({
           {content}
         </TouchableCard>
       ) : (
-        <Stack style={main}>{content}</Stack>
+        <View style={main}>{content}</View>
       )}
       {actions}
     </Row>
@@ -85,6 +86,7 @@ export function ListRow({
 }
 
 const styles = StyleSheet.create({
+  content: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   row: { minHeight: 60, paddingHorizontal: space.lg, paddingVertical: space.sm },
   withActions: { alignContent: 'center', justifyContent: 'flex-end' },
   main: { flexGrow: 1, flexShrink: 1 },

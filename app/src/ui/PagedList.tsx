@@ -1,7 +1,7 @@
 import type { Page } from '@league/contract';
 import { FlashList } from '@shopify/flash-list';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { JoinedContext } from './Card';
 import { useReportFetchTime } from './fetchTimes';
 import { Stack } from './layout';
@@ -31,6 +31,9 @@ interface Props<Item> {
 /** By default the first screenful is drawn two rows at a time, and laid out after each pair. */
 const FIRST_DRAW = { initialDrawBatchSize: 16 };
 
+/** In a browser the list draws twice as far ahead, so it can recycle rows a few at a time. */
+const SCROLL_EVENTS = Platform.select({ web: { scrollEventThrottle: 100 } });
+
 /** A list of any length, which fetches as it is scrolled. Put it in a `Screen` that is `fixed`. */
 export function PagedList<Item extends { id: string }>({
   read,
@@ -59,6 +62,7 @@ export function PagedList<Item extends { id: string }>({
           />
         )}
         overrideProps={FIRST_DRAW}
+        {...SCROLL_EVENTS}
         ListHeaderComponent={header ? <Stack style={styles.header}>{header}</Stack> : null}
         ListEmptyComponent={read.data ? <Empty {...empty} /> : <NotLoaded read={read} />}
         ListFooterComponent={
