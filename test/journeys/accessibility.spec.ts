@@ -6,6 +6,7 @@ import { smallBox } from '../support/smallBox.ts';
 import { planTour, visit } from '../support/tour.ts';
 
 const SMALL_PHONE = { viewport: { width: 320, height: 640 }, reducedMotion: 'reduce' } as const;
+const ZOOMED_PHONE = { viewport: { width: 188, height: 334 } };
 const GROUNDS = { light: 'rgb(245, 246, 242)', dark: 'rgb(12, 17, 14)' };
 
 async function seriousFaults(page, runOnly) {
@@ -96,12 +97,17 @@ test('the return key leads to the password, which can be shown @a11y', async ({ 
   await expect(password).toHaveJSProperty('type', 'text');
 });
 
-test("a half-entered score isn't lost without a question", async ({ world, phoneOf }) => {
+test("zoomed to 200%, a half-entered score is read back, and isn't lost without a question", async ({
+  world,
+  phoneOf,
+}) => {
   const { club, match } = await smallBox(world);
   const player = club.players.find(({ id }) => id === match.sideA[0].id);
-  const phone = await phoneOf(player, { path: `/score-entry?id=${match.id}` });
+  const phone = await phoneOf(player, { ...ZOOMED_PHONE, path: `/score-entry?id=${match.id}` });
 
   await phone.tap('You won 11–7');
+  await expect(phone.find('button', '1–0 so far')).toBeInViewport();
+  await expect(phone.find('heading', 'Game 2: You won')).toBeVisible();
   await phone.tap('Back');
   await phone.tap('Cancel');
   await expect(phone.find('textbox', `Game 1, ${player.name}`)).toHaveValue('11');

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { IconButton } from './Button';
 import { Row, Stack } from './layout';
+import { isCramped } from './room';
 import { Text } from './Text';
 import { space } from './tokens';
 
@@ -30,13 +31,14 @@ export function Header({ title, subtitle, action }: HeaderProps): ReactNode {
   const { name } = useRoute();
   const navigator = useNavigation().getState();
   const hasBack = navigator?.type === 'stack' && navigator.routeNames[0] !== name;
+  const isSlim = isCramped();
 
   return (
-    <Row gap="xs" style={[styles.header, hasBack && styles.withBack]}>
+    <Row gap="xs" style={[styles.header, hasBack && styles.withBack, isSlim && styles.slim]}>
       {hasBack && <IconButton label="Back" glyph={ArrowLeft} onPress={goBack} />}
       <Stack gap="none" fill>
         <Text
-          variant={hasBack ? 'heading' : 'title'}
+          variant={isSlim ? 'strong' : hasBack ? 'heading' : 'title'}
           role="heading"
           numberOfLines={2}
           maxFontSizeMultiplier={1.5}
@@ -44,7 +46,12 @@ export function Header({ title, subtitle, action }: HeaderProps): ReactNode {
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="small" colour="muted" numberOfLines={2} maxFontSizeMultiplier={1.5}>
+          <Text
+            variant="small"
+            colour="muted"
+            numberOfLines={isSlim ? 1 : 2}
+            maxFontSizeMultiplier={1.5}
+          >
             {subtitle}
           </Text>
         ) : null}
@@ -57,4 +64,5 @@ export function Header({ title, subtitle, action }: HeaderProps): ReactNode {
 const styles = StyleSheet.create({
   header: { minHeight: 64, paddingHorizontal: space.lg, paddingVertical: space.sm },
   withBack: { paddingLeft: space.xs },
+  slim: { minHeight: 52, gap: 0, paddingVertical: space.xs, paddingRight: space.xs },
 });

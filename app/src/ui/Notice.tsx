@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import { describeFailure, type Message } from './describeFailure';
 import { Icon, type Glyph } from './Icon';
 import { Row, Stack } from './layout';
+import { isCramped } from './room';
 import { Text } from './Text';
 import { TONES, useTheme, type Tone } from './theme';
 import { radius, space } from './tokens';
@@ -40,7 +41,7 @@ export function Notice({
       role={tone === 'danger' ? 'alert' : 'status'}
       style={[styles.notice, { backgroundColor: useTheme()[fill] }]}
     >
-      <Icon glyph={glyph} colour={ink} />
+      {!isCramped() && <Icon glyph={glyph} colour={ink} />}
       <Stack gap="none" fill>
         <Text variant="label" colour={ink}>
           {title}

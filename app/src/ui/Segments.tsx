@@ -4,7 +4,7 @@ import type { ChoiceProps } from './choices';
 import { Row } from './layout';
 import { Text } from './Text';
 import { useTheme } from './theme';
-import { radius } from './tokens';
+import { radius, space } from './tokens';
 import { Touchable } from './Touchable';
 
 /** Tabs within a screen. */
@@ -17,6 +17,7 @@ export function Segments<Value>({
   const { card, sunken } = useTheme();
   return (
     <Row
+      wrap
       gap="none"
       role="tablist"
       aria-label={label}
@@ -50,5 +51,5 @@ export function Segments<Value>({
 
 const styles = StyleSheet.create({
   segments: { padding: 2, borderRadius: radius.md },
-  segment: { flexGrow: 1, flexShrink: 1, borderRadius: radius.md - 2 },
+  segment: { flexGrow: 1, flexShrink: 1, paddingHorizontal: space.xs, borderRadius: radius.md - 2 },
 });

@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import type { Glyph } from './Icon';
+import { isCramped } from './room';
 import { useIsDark } from './theme';
 
 /** Drawn to Lucide's grid and stroke, for the sports that it lacks. */
@@ -48,6 +49,7 @@ export const SPORT_MARKS: Record<Sport, { glyph: Glyph; hue: number }> = {
 export function SportMark({ sport, size = 40 }: { sport: Sport; size?: number }): ReactNode {
   const { glyph: Drawing, hue } = SPORT_MARKS[sport];
   const [ground, ink] = useIsDark() ? ['35%, 18%', '80%, 72%'] : ['70%, 90%', '75%, 28%'];
+  if (isCramped()) return null;
   return (
     <View
       aria-hidden

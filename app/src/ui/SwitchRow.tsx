@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, Switch } from 'react-native';
 import { Icon, type Glyph } from './Icon';
 import { Row, Stack } from './layout';
-import { isCramped } from './room';
+import { isCramped, roomFor } from './room';
 import { Text } from './Text';
 import { useTheme } from './theme';
 import { space } from './tokens';
@@ -21,9 +21,9 @@ export function SwitchRow({ title, detail, glyph, onChange, ...state }: Props): 
   // The second is the browser's name for the thumb's colour while it is on.
   const thumb = { thumbColor: '#fff', activeThumbColor: '#fff' };
   return (
-    <Row style={styles.row}>
+    <Row wrap style={styles.row}>
       {!isCramped() && <Icon glyph={glyph} colour="accent" size={22} />}
-      <Stack gap="none" fill>
+      <Stack gap="none" style={[styles.words, { flexBasis: roomFor(title) }]}>
         <Text variant="strong">{title}</Text>
         <Text variant="small" colour="muted">
           {detail}
@@ -44,5 +44,6 @@ export function SwitchRow({ title, detail, glyph, onChange, ...state }: Props): 
 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: space.lg, paddingVertical: space.md },
+  words: { flexGrow: 1, flexShrink: 1 },
   switch: { height: 28 },
 });

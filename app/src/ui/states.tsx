@@ -8,6 +8,7 @@ import type { Message } from './describeFailure';
 import { useReportFetchTime } from './fetchTimes';
 import { Icon, type Glyph } from './Icon';
 import { Stack } from './layout';
+import { isCramped } from './room';
 import { Text } from './Text';
 import { useTheme } from './theme';
 import { radius, space } from './tokens';
@@ -19,11 +20,15 @@ export interface EmptyProps extends Message {
 }
 
 export function Empty({ glyph, title, detail, action }: EmptyProps): ReactNode {
+  const { accentSoft } = useTheme();
+  const isRoomy = !isCramped();
   return (
-    <Stack style={styles.empty}>
-      <View style={[styles.disc, { backgroundColor: useTheme().accentSoft }]}>
-        <Icon glyph={glyph} colour="accent" size={28} />
-      </View>
+    <Stack style={[styles.empty, isRoomy && styles.roomy]}>
+      {isRoomy && (
+        <View style={[styles.disc, { backgroundColor: accentSoft }]}>
+          <Icon glyph={glyph} colour="accent" size={28} />
+        </View>
+      )}
       <Text variant="heading" centred>
         {title}
       </Text>
@@ -85,7 +90,8 @@ export function Loaded<Data>({
 }
 
 const styles = StyleSheet.create({
-  empty: { alignItems: 'center', paddingHorizontal: space.lg, paddingVertical: space.xxl },
+  empty: { alignItems: 'center', paddingVertical: space.sm },
+  roomy: { paddingHorizontal: space.lg, paddingVertical: space.xxl },
   disc: { padding: space.lg, borderRadius: radius.round },
   bone: { height: 72, borderRadius: radius.lg },
 });

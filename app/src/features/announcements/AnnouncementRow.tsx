@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Icon, Row, space, Stack, Text, TouchableCard } from '../../ui';
+import { Icon, isCramped, Row, space, Stack, Text, TouchableCard } from '../../ui';
 import { Byline } from './Byline';
 
 interface Props {
@@ -30,7 +30,7 @@ export function AnnouncementRow({ announcement, brief }: Props): ReactNode {
           </Text>
           {!brief && <Byline announcement={announcement} />}
         </Stack>
-        <Icon glyph={ChevronRight} colour="outline" />
+        {!isCramped() && <Icon glyph={ChevronRight} colour="outline" />}
       </Row>
     </TouchableCard>
   );

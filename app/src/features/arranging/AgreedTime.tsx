@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import { useState, type ReactNode } from 'react';
 import { useWrite } from '../../api';
-import { Button, Card, ConfirmSheet, Icon, Row, Stack, Text } from '../../ui';
+import { Button, Card, ConfirmSheet, Icon, isCramped, Row, Stack, Text } from '../../ui';
 import { useTimeNamer } from './useTimeNamer';
 
 export function AgreedTime({ id, at }: { id: string; at: string }): ReactNode {
@@ -16,7 +16,7 @@ export function AgreedTime({ id, at }: { id: string; at: string }): ReactNode {
   return (
     <Card>
       <Row>
-        <Icon glyph={CalendarCheck} colour="accent" size={28} />
+        {!isCramped() && <Icon glyph={CalendarCheck} colour="accent" size={28} />}
         <Stack gap="none" fill>
           <Text variant="heading">{nameTime(at)}</Text>
           <Text variant="small" colour="muted">

@@ -24,8 +24,8 @@ export function ChosenSlots({ slots, onChange }: Props): ReactNode {
         const nudge = (by: number): void =>
           onChange(slots.map((each) => (each === slot ? nudged(slot, by) : each)));
         return (
-          <Row key={index} gap="none" style={styles.row}>
-            <Text variant="strong" figures fill>
+          <Row key={index} wrap gap="none" style={styles.row}>
+            <Text variant="strong" figures style={styles.name}>
               {name}
             </Text>
             <IconButton
@@ -53,4 +53,7 @@ export function ChosenSlots({ slots, onChange }: Props): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ row: { padding: space.xs, paddingLeft: space.lg } });
+const styles = StyleSheet.create({
+  row: { justifyContent: 'flex-end', padding: space.xs, paddingLeft: space.lg },
+  name: { flexGrow: 1 },
+});

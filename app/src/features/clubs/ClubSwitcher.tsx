@@ -1,7 +1,7 @@
 import type { Membership } from '@league/contract';
 import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down';
 import { useState, type ReactNode } from 'react';
-import { Avatar, dotted, IconButton, ListRow, RowGroup, Sheet } from '../../ui';
+import { Avatar, dotted, IconButton, isCramped, ListRow, RowGroup, Sheet } from '../../ui';
 import { useAccount } from '../accounts/useAccount';
 import { useSession } from '../accounts/useSession';
 import { AddClubRows } from './AddClubRows';
@@ -28,7 +28,7 @@ export function ClubsSheet({ onClose }: { onClose: () => void }): ReactNode {
         {memberships?.map(({ id, club, ...standing }) => (
           <ListRow
             key={id}
-            leading={<Avatar person={{ name: club.name, photoUrl: null }} />}
+            leading={!isCramped() && <Avatar person={{ name: club.name, photoUrl: null }} />}
             title={club.name}
             detail={dotted(describeStanding(standing), id === current.id && 'Open now')}
             onPress={() => {

@@ -3,7 +3,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState, type ReactNode } from 'react';
-import { dotted, Icon, IconButton, Row, Sheet, Text, Touchable } from '../../ui';
+import { dotted, Icon, IconButton, isCramped, Row, Sheet, Text, Touchable } from '../../ui';
 import { BoxChoice } from './BoxChoice';
 
 interface Props {
@@ -15,6 +15,7 @@ interface Props {
 export function BoxPicker({ competition: { boxCount, myPlace }, box, onChange }: Props): ReactNode {
   const [isChoosing, setChoosing] = useState(false);
   const name = dotted(`Box ${box} of ${boxCount}`, box === myPlace?.box && 'Your box');
+  const isBrief = isCramped();
 
   function jumpTo(chosen: number): void {
     setChoosing(false);
@@ -36,9 +37,9 @@ export function BoxPicker({ competition: { boxCount, myPlace }, box, onChange }:
       >
         <Row gap="xs" style={{ justifyContent: 'center' }}>
           <Text variant="strong" centred aria-live="polite">
-            {name}
+            {isBrief ? `Box ${box}` : name}
           </Text>
-          <Icon glyph={ChevronDown} colour="accent" />
+          {!isBrief && <Icon glyph={ChevronDown} colour="accent" />}
         </Row>
       </Touchable>
       <IconButton

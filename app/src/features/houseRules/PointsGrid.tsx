@@ -24,35 +24,39 @@ export function PointsGrid({ format, renderCell }: Props): ReactNode {
 
   return (
     <RowGroup>
-      <Row aria-hidden gap="sm" style={styles.row}>
-        <Text variant="label" colour="muted" fill>
+      <Row aria-hidden wrap gap="sm" style={styles.row}>
+        <Text variant="label" colour="muted" maxFontSizeMultiplier={1.3} style={styles.score}>
           Score
         </Text>
-        {['Winner', 'Loser'].map((heading) => (
-          <Text
-            key={heading}
-            variant="label"
-            colour="muted"
-            centred
-            maxFontSizeMultiplier={1.3}
-            style={styles.cell}
-          >
-            {heading}
-          </Text>
-        ))}
+        <Row gap="sm" style={styles.cells}>
+          {['Winner', 'Loser'].map((heading) => (
+            <Text
+              key={heading}
+              variant="label"
+              colour="muted"
+              centred
+              maxFontSizeMultiplier={1.3}
+              style={styles.cell}
+            >
+              {heading}
+            </Text>
+          ))}
+        </Row>
       </Row>
       {endings.map((dropped) => {
         const score = dropped === null ? 'Walkover' : `${needed}–${dropped}`;
         return (
-          <Row key={score} gap="sm" style={styles.row}>
-            <Text variant="strong" figures fill>
+          <Row key={score} wrap gap="sm" style={styles.row}>
+            <Text variant="strong" figures maxFontSizeMultiplier={1.3} style={styles.score}>
               {score}
             </Text>
-            {TAKERS.map((taker) => (
-              <View key={taker} style={styles.cell}>
-                {renderCell({ dropped, taker, label: `${score}, ${taker}'s points` })}
-              </View>
-            ))}
+            <Row gap="sm" style={styles.cells}>
+              {TAKERS.map((taker) => (
+                <View key={taker} style={styles.cell}>
+                  {renderCell({ dropped, taker, label: `${score}, ${taker}'s points` })}
+                </View>
+              ))}
+            </Row>
           </Row>
         );
       })}
@@ -62,5 +66,7 @@ export function PointsGrid({ format, renderCell }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   row: { minHeight: 44, paddingHorizontal: space.lg, paddingVertical: space.sm },
-  cell: { width: 68, flexShrink: 0 },
+  score: { flexGrow: 1 },
+  cells: { flexShrink: 1 },
+  cell: { width: 68, flexShrink: 1 },
 });

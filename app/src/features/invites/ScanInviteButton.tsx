@@ -1,13 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import ScanQrCode from 'lucide-react-native/icons/scan-qr-code';
 import type { ReactNode } from 'react';
-import { IconButton } from '../../ui';
+import { IconButton, isCramped } from '../../ui';
 import { useScanning } from './useScanning';
 
 export function ScanInviteButton(): ReactNode {
   const navigation = useNavigation();
   const { isDenied, askToScan } = useScanning();
-  if (isDenied) return null;
+  // The club switcher also leads to scanning, and the club's name needs the room more.
+  if (isDenied || isCramped()) return null;
   return (
     <IconButton
       label="Scan an invite"

@@ -61,9 +61,14 @@ export function Scoreline({ meeting, score, linked }: Props): ReactNode {
         );
       })}
       {note ? (
-        <Text variant="small" colour="muted" figures>
-          {note}
-        </Text>
+        // Apart, since a line of text may break at the dash within a game's score.
+        <Row accessible wrap gap="none">
+          {note.split(/(?<=, )/).map((part, index) => (
+            <Text key={index} variant="small" colour="muted" figures>
+              {part}
+            </Text>
+          ))}
+        </Row>
       ) : null}
     </Stack>
   );

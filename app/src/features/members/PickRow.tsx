@@ -1,6 +1,6 @@
 import type { Person } from '@league/contract';
 import type { ReactNode } from 'react';
-import { Avatar, CheckRow, RowGroup } from '../../ui';
+import { CheckRow, RowGroup, SideAvatar } from '../../ui';
 
 interface Props {
   person: Person;
@@ -13,7 +13,7 @@ interface Props {
 export function PickRow({ person, ...row }: Props): ReactNode {
   return (
     <RowGroup>
-      <CheckRow {...row} label={person.name} leading={<Avatar person={person} size={32} />} />
+      <CheckRow {...row} label={person.name} leading={<SideAvatar people={[person]} size={32} />} />
     </RowGroup>
   );
 }

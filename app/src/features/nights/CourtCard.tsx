@@ -11,6 +11,7 @@ import {
   dotted,
   Icon,
   radius,
+  roomFor,
   Row,
   Sheet,
   SideAvatar,
@@ -65,24 +66,26 @@ export function CourtCard({ match, court, total }: Props): ReactNode {
               disabled={!canScore}
               onPress={() => setScoring(side)}
             >
-              <Row>
+              <Row wrap>
                 <SideAvatar people={people} />
-                <Stack gap="none" fill>
+                <Stack gap="none" style={[styles.names, { flexBasis: roomFor(nameSide(people)) }]}>
                   {people.map(({ id, name }) => (
                     <Text key={id} variant={id === me.id ? 'strong' : 'body'}>
                       {id === me.id ? `${name} (you)` : name}
                     </Text>
                   ))}
                 </Stack>
-                <View style={[styles.points, canScore && { backgroundColor: theme.accentSoft }]}>
-                  {game ? (
-                    <Text variant="title" colour={hasWon ? 'accent' : 'muted'} figures>
-                      {points}
-                    </Text>
-                  ) : (
-                    canScore && <Icon glyph={Plus} colour="accent" />
-                  )}
-                </View>
+                {(game ?? canScore) && (
+                  <View style={[styles.points, canScore && { backgroundColor: theme.accentSoft }]}>
+                    {game ? (
+                      <Text variant="title" colour={hasWon ? 'accent' : 'muted'} figures>
+                        {points}
+                      </Text>
+                    ) : (
+                      <Icon glyph={Plus} colour="accent" />
+                    )}
+                  </View>
+                )}
               </Row>
             </TouchableCard>
           </Fragment>
@@ -100,6 +103,7 @@ export function CourtCard({ match, court, total }: Props): ReactNode {
 const styles = StyleSheet.create({
   card: { paddingVertical: space.md },
   top: { justifyContent: 'space-between' },
+  names: { flexGrow: 1, flexShrink: 1 },
   points: {
     minWidth: 56,
     minHeight: TOUCH,

@@ -4,7 +4,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState, type ReactNode } from 'react';
 import { useRead } from '../../api';
-import { IconButton, Loaded, Notice, Row, Text } from '../../ui';
+import { IconButton, isCramped, Loaded, Notice, Row, Text } from '../../ui';
 import { CourtCard } from './CourtCard';
 
 /** The latest round, and the way back through those before it. */
@@ -13,14 +13,14 @@ export function RoundsTab({ night }: { night: Night }): ReactNode {
   const [number, setNumber] = useState(latest);
   return (
     <>
-      <Row>
+      <Row gap="none">
         <IconButton
           label="Earlier round"
           glyph={ChevronLeft}
           disabled={number === 1}
           onPress={() => setNumber(number - 1)}
         />
-        <Text variant="title" role="heading" aria-level={2} centred fill>
+        <Text variant={isCramped() ? 'strong' : 'title'} role="heading" aria-level={2} centred fill>
           Round {number}
         </Text>
         <IconButton

@@ -15,12 +15,12 @@ export function SportRecords({ sports }: { sports: SportRecord[] }): ReactNode {
       {sports.map(({ sport, played, won }) => (
         <Row key={sport} accessible role="listitem">
           <SportMark sport={sport} size={32} />
-          <Text variant="strong" fill>
-            {nameSport(sport)}
-          </Text>
-          <Text variant="small" colour="muted" figures>
-            {played === 0 ? 'Yet to play' : `Won ${won} of ${played}`}
-          </Text>
+          <Row wrap fill style={{ justifyContent: 'space-between', rowGap: 0 }}>
+            <Text variant="strong">{nameSport(sport)}</Text>
+            <Text variant="small" colour="muted" figures>
+              {played === 0 ? 'Yet to play' : `Won ${won} of ${played}`}
+            </Text>
+          </Row>
         </Row>
       ))}
     </Stack>

@@ -11,16 +11,23 @@ interface Props {
   form: ScoreForm;
 }
 
+const LARGEST_TEXT = 1.4;
+
 /** A scoreboard that grows sideways, so that the pad under it never moves. */
 export function ScoreCells(props: Props): ReactNode {
   const { meeting } = props;
   const [upper, lower] = sidesInOrder(meeting);
+  const nameOf = (side: Side): ReactNode => (
+    <Text variant="strong" maxFontSizeMultiplier={LARGEST_TEXT}>
+      {nameSide(peopleOn(meeting, side))}
+    </Text>
+  );
   return (
     <Card gap="sm" style={styles.board}>
-      <Text variant="strong">{nameSide(peopleOn(meeting, upper))}</Text>
+      {nameOf(upper)}
       <SideCells {...props} side={upper} />
       <SideCells {...props} side={lower} />
-      <Text variant="strong">{nameSide(peopleOn(meeting, lower))}</Text>
+      {nameOf(lower)}
     </Card>
   );
 }
@@ -42,7 +49,8 @@ function SideCells({ meeting, form, side }: Props & { side: Side }): ReactNode {
             invalid={isFaulty}
             inputMode="numeric"
             maxLength={2}
-            maxFontSizeMultiplier={1.4}
+            placeholder="–"
+            maxFontSizeMultiplier={LARGEST_TEXT}
             selectTextOnFocus
             style={[
               styles.cell,

@@ -1,21 +1,25 @@
 import { isSubscribed, type Match } from '@league/contract';
-import { describeFault } from '@league/rules';
+import { describeFault, describeGames } from '@league/rules';
 import type { StaticScreenProps } from '@react-navigation/native';
 import Undo from 'lucide-react-native/icons/undo-2';
 import { useState, type ReactNode } from 'react';
+import { useConnection } from '../../offline/connection';
 import { usePendingResult } from '../../offline/useResultQueue';
 import type { PickedPicture } from '../../ports/photoPicker';
 import {
   Button,
   DiscardGuard,
   FailureNotice,
+  IconButton,
+  isCramped,
   Notice,
   NotLoaded,
   Screen,
+  showToast,
   useGoBack,
 } from '../../ui';
 import { useClub, useToday } from '../clubs/currentClub';
-import { describeVerdict } from '../matches/sides';
+import { describeVerdict, sidesInOrder } from '../matches/sides';
 import { useMatch } from '../matches/useMatch';
 import { ResultPhotoField } from '../photos/ResultPhotoField';
 import { InactiveNotice } from '../subscription/InactiveNotice';
@@ -23,7 +27,7 @@ import { OutcomeFields } from './OutcomeFields';
 import { ScoreCells } from './ScoreCells';
 import { ScorePad } from './ScorePad';
 import { ShareEntry } from './ShareEntry';
-import { useScoreForm } from './useScoreForm';
+import { useScoreForm, type ScoreForm } from './useScoreForm';
 import { useSubmitScore } from './useSubmitScore';
 
 export function ScoreEntryScreen({
@@ -47,9 +51,19 @@ function ScoreEntry({ match, isCorrection }: { match: Match; isCorrection: boole
   const [picture, setPicture] = useState<PickedPicture | null>(null);
   // A save can be done before its own state has reached the screen.
   const [isSubmitted, setSubmitted] = useState(false);
-  const submit = useSubmitScore(match, { isCorrection, picture, onDone: useGoBack() });
+  const goBack = useGoBack();
+  const submit = useSubmitScore(match, {
+    isCorrection,
+    picture,
+    onDone() {
+      const { isReachable } = useConnection.getState();
+      showToast(isReachable ? 'Score saved' : 'Saved. It will send when you have signal');
+      goBack();
+    },
+  });
   const { finished, fault, next, rows } = form;
   const hasGames = form.outcome !== 'walkover';
+  const undo = { glyph: Undo, label: 'Undo', onPress: form.undo };
 
   return (
     <Screen
@@ -58,16 +72,19 @@ function ScoreEntry({ match, isCorrection }: { match: Match; isCorrection: boole
       steady
       action={
         hasGames &&
-        rows.some(({ a, b }) => Boolean(a) || Boolean(b)) && (
-          <Button compact kind="plain" glyph={Undo} label="Undo" onPress={form.undo} />
-        )
+        rows.some(({ a, b }) => Boolean(a) || Boolean(b)) &&
+        (isCramped() ? (
+          <IconButton {...undo} colour="accent" />
+        ) : (
+          <Button {...undo} compact kind="plain" />
+        ))
       }
       footer={
         <>
           {fault && <Notice tone="danger" title={describeFault(match.competition, fault)} />}
           <FailureNotice failure={submit.error} />
           <Button
-            label={finished ? `Submit: ${describeVerdict(match, finished)}` : 'Submit'}
+            label={readBack(match, form)}
             disabled={!finished}
             busy={submit.isPending || submit.isSuccess}
             onPress={() => {
@@ -87,4 +104,11 @@ function ScoreEntry({ match, isCorrection }: { match: Match; isCorrection: boole
       <DiscardGuard when={form.isChanged && (!isSubmitted || submit.isError)} />
     </Screen>
   );
+}
+
+function readBack(match: Match, { finished, won }: ScoreForm): string {
+  if (finished) return `Submit: ${describeVerdict(match, finished)}`;
+  // Large text puts the scoreboard out of sight of the pad.
+  const showsProgress = isCramped() && won.a + won.b > 0;
+  return showsProgress ? `${describeGames([won], sidesInOrder(match)[0])} so far` : 'Submit';
 }

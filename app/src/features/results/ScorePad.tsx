@@ -8,7 +8,17 @@ import {
 } from '@league/rules';
 import { useState, type ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
-import { Chip, feelKeyPress, radius, Row, Section, Text, Touchable, useTheme } from '../../ui';
+import {
+  Chip,
+  feelKeyPress,
+  isCramped,
+  radius,
+  Row,
+  Section,
+  Text,
+  Touchable,
+  useTheme,
+} from '../../ui';
 import { addressSide, sidesInOrder, type Meeting } from '../matches/sides';
 
 interface Props {
@@ -26,29 +36,67 @@ export function ScorePad({ meeting, index, tieBreak, onPick }: Props): ReactNode
     isTieBreak && tieBreak ? tieBreak : scoringRules(meeting.competition).game,
   );
   const sides = sidesInOrder(meeting);
+  const game = nameGame(meeting.competition, index + 1);
 
   function pick(side: Side, winning: number, losing: number): void {
     feelKeyPress();
-    AccessibilityInfo.announceForAccessibility(
-      `${nameGame(meeting.competition, index + 1)} entered`,
-    );
+    AccessibilityInfo.announceForAccessibility(`${game} entered`);
     onPick(side === 'A' ? { a: winning, b: losing } : { a: losing, b: winning });
   }
 
+  const tieBreakChip = tieBreak && (
+    <Chip
+      role="checkbox"
+      label="Match tie-break"
+      checked={isTieBreak}
+      onPress={() => setTieBreak(!isTieBreak)}
+    />
+  );
+
+  function keysOf(side: Side): ReactNode {
+    const isFirst = side === sides[0];
+    const colours = {
+      backgroundColor: isFirst ? theme.accentSoft : theme.card,
+      borderColor: theme.line,
+    };
+    return scores.map(({ winning, losing }) => (
+      <Touchable
+        key={losing}
+        label={`${addressSide(meeting, side)} won ${winning}–${losing}`}
+        onPress={() => pick(side, winning, losing)}
+        style={[styles.key, colours]}
+      >
+        <Text
+          variant="strong"
+          colour={isFirst ? 'accent' : 'text'}
+          figures
+          centred
+          maxFontSizeMultiplier={1.7}
+        >
+          {winning}–{losing}
+        </Text>
+      </Touchable>
+    ));
+  }
+
+  // Side by side, the keys would run down the screen and out of sight of whose they are.
+  if (isCramped()) {
+    return (
+      <>
+        {tieBreakChip}
+        {sides.map((side) => (
+          <Section key={side} title={`${game}: ${addressSide(meeting, side)} won`}>
+            <Row wrap gap="xs">
+              {keysOf(side)}
+            </Row>
+          </Section>
+        ))}
+      </>
+    );
+  }
+
   return (
-    <Section
-      title={nameGame(meeting.competition, index + 1)}
-      action={
-        tieBreak && (
-          <Chip
-            role="checkbox"
-            label="Match tie-break"
-            checked={isTieBreak}
-            onPress={() => setTieBreak(!isTieBreak)}
-          />
-        )
-      }
-    >
+    <Section title={game} action={tieBreakChip}>
       <Row gap="lg" style={styles.headings}>
         {sides.map((side) => (
           <Text key={side} variant="label" colour="muted" fill>
@@ -57,26 +105,9 @@ export function ScorePad({ meeting, index, tieBreak, onPick }: Props): ReactNode
         ))}
       </Row>
       <Row gap="lg">
-        {sides.map((side, column) => (
+        {sides.map((side) => (
           <Row key={side} wrap fill gap="xs">
-            {scores.map(({ winning, losing }) => (
-              <Touchable
-                key={losing}
-                label={`${addressSide(meeting, side)} won ${winning}–${losing}`}
-                onPress={() => pick(side, winning, losing)}
-                style={[
-                  styles.key,
-                  {
-                    backgroundColor: column === 0 ? theme.accentSoft : theme.card,
-                    borderColor: theme.line,
-                  },
-                ]}
-              >
-                <Text variant="strong" colour={column === 0 ? 'accent' : 'text'} figures centred>
-                  {winning}–{losing}
-                </Text>
-              </Touchable>
-            ))}
+            {keysOf(side)}
           </Row>
         ))}
       </Row>
@@ -86,5 +117,12 @@ export function ScorePad({ meeting, index, tieBreak, onPick }: Props): ReactNode
 
 const styles = StyleSheet.create({
   headings: { alignItems: 'flex-end' },
-  key: { flexGrow: 1, minWidth: 50, minHeight: 48, borderRadius: radius.md, borderWidth: 1 },
+  key: {
+    flexGrow: 1,
+    flexBasis: '30%',
+    minWidth: 50,
+    minHeight: 48,
+    borderRadius: radius.md,
+    borderWidth: 1,
+  },
 });

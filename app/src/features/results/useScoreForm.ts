@@ -8,6 +8,7 @@ import {
 } from '@league/rules';
 import type {
   Day,
+  Game,
   GameEntry,
   GameRule,
   Outcome,
@@ -32,6 +33,8 @@ export interface ScoreForm {
   outcome: Outcome;
   /** The games so far, and a blank one while the match needs another. */
   rows: GameEntry[];
+  /** How many each side has won so far. */
+  won: Game;
   /** The row that the pad fills, with the match tie-break if one may be played there. */
   next: { index: number; tieBreak: GameRule | undefined } | null;
   fault: ScoreFault | null;
@@ -91,6 +94,7 @@ export function useScoreForm(
     control,
     outcome,
     rows: games.slice(0, Math.max(typed.length, winner ? 0 : index + 1)),
+    won,
     next: winner ? null : { index, tieBreak: tieBreakAt(rules, won) },
     fault: isExcused ? null : (fault ?? lateRetirement),
     finished:

@@ -37,9 +37,9 @@ export function SponsorStrip(): ReactNode {
 
 function SponsorTurn({ sponsor: { name, logoUrl, link } }: { sponsor: Sponsor }): ReactNode {
   const content = (
-    <Row>
+    <Row wrap>
       <SponsorLogo logo={logoUrl} />
-      <Stack gap="none" fill>
+      <Stack gap="none" fill style={styles.name}>
         <Text variant="small" colour="muted" numberOfLines={1} maxFontSizeMultiplier={1.3}>
           Sponsored by
         </Text>
@@ -64,5 +64,6 @@ function SponsorTurn({ sponsor: { name, logoUrl, link } }: { sponsor: Sponsor })
 
 const styles = StyleSheet.create({
   strip: { flexDirection: 'row', alignItems: 'center', padding: space.sm, marginBottom: space.sm },
+  name: { minWidth: 92 },
   turn: { flex: 1 },
 });

@@ -1,9 +1,9 @@
-import { api, nameSide, type Competition, type TableRow } from '@league/contract';
+import { api, initialsOf, nameSide, type Competition, type TableRow } from '@league/contract';
 import { movesIn } from '@league/rules';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useRead } from '../../api';
-import { Loaded, RowGroup, SideAvatar, space, Text, useTheme } from '../../ui';
+import { isCramped, Loaded, RowGroup, SideAvatar, space, Text, useTheme } from '../../ui';
 import { cellStyle, GridCell } from './GridCell';
 
 interface Props {
@@ -11,6 +11,9 @@ interface Props {
   box: number;
   rows: TableRow[];
 }
+
+// Its cells can't grow. The table and History say the same at any size.
+const LARGEST_TEXT = 1.2;
 
 /** The box as it hangs on a clubhouse wall: read along a row for that player's scores. */
 export function BoxGrid({ competition, box, rows }: Props): ReactNode {
@@ -27,7 +30,13 @@ export function BoxGrid({ competition, box, rows }: Props): ReactNode {
               <View style={styles.name} />
               {rows.map(({ id, members }) => (
                 <View key={id} style={[cellStyle, { borderColor: line }]}>
-                  <SideAvatar people={members} size={32} />
+                  {isCramped() ? (
+                    <Text variant="label" colour="muted" maxFontSizeMultiplier={LARGEST_TEXT}>
+                      {members.map(({ name }) => initialsOf(name)).join('\n')}
+                    </Text>
+                  ) : (
+                    <SideAvatar people={members} size={32} />
+                  )}
                 </View>
               ))}
             </View>
@@ -44,7 +53,7 @@ export function BoxGrid({ competition, box, rows }: Props): ReactNode {
                   ]}
                 >
                   <View style={styles.name}>
-                    <Text variant="label" numberOfLines={3}>
+                    <Text variant="label" numberOfLines={3} maxFontSizeMultiplier={LARGEST_TEXT}>
                       {nameSide(row.members)}
                     </Text>
                   </View>

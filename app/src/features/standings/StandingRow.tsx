@@ -2,7 +2,17 @@ import { nameSide, type TableRow } from '@league/contract';
 import type { Move } from '@league/rules';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { dotted, ordinal, Row, SideAvatar, space, Stack, Text, useTheme } from '../../ui';
+import {
+  dotted,
+  isCramped,
+  ordinal,
+  Row,
+  SideAvatar,
+  space,
+  Stack,
+  Text,
+  useTheme,
+} from '../../ui';
 import { MOVE_MARKS, MoveMark } from '../periods/MoveMark';
 import { PlayerLink } from '../profile/PlayerLink';
 
@@ -20,6 +30,16 @@ export function StandingRow({ row, isMine, record, move, score }: Props): ReactN
   const name = nameSide(row.members) + (isMine ? ' (you)' : '');
   const notes = dotted(record, move && MOVE_MARKS[move].label);
   const label = `${ordinal(row.rank)}, ${name}, ${score.spoken}. ${notes}`;
+  const isStacked = isCramped();
+  const points = (
+    <Text variant="title" colour="accent" figures style={styles.figure}>
+      {score.figure}
+      <Text variant="small" colour="muted">
+        {' '}
+        {score.unit}
+      </Text>
+    </Text>
+  );
 
   return (
     <Stack role="listitem" aria-label={label}>
@@ -35,14 +55,9 @@ export function StandingRow({ row, isMine, record, move, score }: Props): ReactN
               {record}
             </Text>
             {move && <MoveMark move={move} />}
+            {isStacked && points}
           </Stack>
-          <Text variant="title" colour="accent" figures style={styles.figure}>
-            {score.figure}
-            <Text variant="small" colour="muted">
-              {' '}
-              {score.unit}
-            </Text>
-          </Text>
+          {!isStacked && points}
         </Row>
       </PlayerLink>
     </Stack>

@@ -14,6 +14,7 @@ export function inputStyle(theme: Theme, invalid = false) {
     borderStyle: 'solid',
     borderWidth: invalid ? 2 : 1,
     borderColor: invalid ? theme.danger : theme.outline,
+    outlineColor: invalid ? theme.danger : theme.accent,
     backgroundColor: theme.card,
     color: theme.text,
     fontFamily: typeScale.body.fontFamily,
