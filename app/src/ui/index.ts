@@ -42,6 +42,7 @@ export * from './SwitchRow';
 export * from './Text';
 export * from './theme';
 export * from './Toasts';
+export * from './Together';
 export * from './tokens';
 export { Touchable } from './Touchable';
 export * from './TouchableCard';

@@ -1,23 +1,22 @@
-import { api, CONTACT_WAYS, type Contact, type Match } from '@league/contract';
+import { CONTACT_WAYS, type api, type Contact, type Reply } from '@league/contract';
 import { useNavigation } from '@react-navigation/native';
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactNode } from 'react';
-import { useRead } from '../../api';
-import { Avatar, Button, Card, ListRow, openLink, Row, RowGroup, Stack, Text } from '../../ui';
+import { Button, Card, ListRow, openLink, Row, RowGroup, SideAvatar, Stack, Text } from '../../ui';
 import { linkTo, WAYS } from './ways';
 
 /** How to reach the other players in the viewer's match. */
-export function MatchContacts({ match: { id, arrangement } }: { match: Match }): ReactNode {
+export function MatchContacts({
+  contacts,
+  isMineShared,
+}: Reply<typeof api.listContacts>): ReactNode {
   const navigation = useNavigation();
-  const { data } = useRead(api.listContacts, { id }, { enabled: Boolean(arrangement) });
-  if (!arrangement || !data) return null;
-
   return (
     <>
-      {data.contacts.map((contact) => (
+      {contacts.map((contact) => (
         <ContactCard key={contact.person.id} {...contact} />
       ))}
-      {!data.isMineShared && (
+      {!isMineShared && (
         <RowGroup>
           <ListRow
             glyph={Phone}
@@ -35,7 +34,7 @@ function ContactCard({ person, number, ways }: Contact): ReactNode {
   return (
     <Card>
       <Row>
-        <Avatar person={person} />
+        <SideAvatar people={[person]} />
         <Stack gap="none" fill>
           <Text variant="strong">{person.name}</Text>
           <Text variant="small" colour="muted" selectable>

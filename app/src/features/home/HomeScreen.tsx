@@ -57,10 +57,10 @@ export function HomeScreen(): ReactNode {
             {fixtures.length + unsettled.length > 0 && (
               <NotificationsOffer reason="Hear when you have a result to confirm, a challenge or club news." />
             )}
+            <SponsorStrip />
           </>
         )}
       </Loaded>
-      <SponsorStrip />
     </Screen>
   );
 }

@@ -1,6 +1,8 @@
+import { api } from '@league/contract';
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { Loaded, Screen } from '../../ui';
+import { useRead } from '../../api';
+import { Loaded, Screen, Together } from '../../ui';
 import { MatchArrangement } from '../arranging/MatchArrangement';
 import { MatchContacts } from '../contacts/MatchContacts';
 import { ChallengeActions } from '../ladders/ChallengeActions';
@@ -12,7 +14,13 @@ import { MatchSummary } from './MatchSummary';
 import { useMatch } from './useMatch';
 
 export function MatchScreen({ route }: StaticScreenProps<{ id: string }>): ReactNode {
-  const read = useMatch(route.params.id);
+  const { id } = route.params;
+  const read = useMatch(id);
+  const isToArrange = Boolean(read.data?.match.arrangement);
+  const contacts = useRead(api.listContacts, { id }, { enabled: isToArrange });
+  const ratings = useRead(api.getMatchRatings, { id });
+  const photos = useRead(api.listMatchPhotos, { id });
+
   return (
     <Screen title="Match" subtitle={read.data?.match.competition.name} refreshable>
       <Loaded read={read}>
@@ -21,11 +29,13 @@ export function MatchScreen({ route }: StaticScreenProps<{ id: string }>): React
             <MatchSummary match={match} />
             <ResultActions match={match} />
             <MatchArrangement match={match} />
-            <MatchContacts match={match} />
             <ChallengeActions match={match} />
-            <RatingsInMatch match={match} />
-            <MatchPhotos matchId={match.id} />
-            <MatchEvents match={match} events={events} />
+            <Together reads={[contacts, ratings, photos]}>
+              {isToArrange && contacts.data && <MatchContacts {...contacts.data} />}
+              {ratings.data && <RatingsInMatch match={match} {...ratings.data} />}
+              <MatchPhotos matchId={id} {...photos.data} />
+              <MatchEvents match={match} events={events} />
+            </Together>
           </>
         )}
       </Loaded>

@@ -1,7 +1,6 @@
-import { api, isSubscribed, type Photo } from '@league/contract';
+import { isSubscribed, type api, type Photo, type Reply } from '@league/contract';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
 import { useState, type ReactNode } from 'react';
-import { useRead } from '../../api';
 import { usePendingResult } from '../../offline/useResultQueue';
 import { Button } from '../../ui';
 import { useClub } from '../clubs/currentClub';
@@ -11,8 +10,9 @@ import { useAddPhoto, useQueuedPhotos } from './queue/usePhotoQueue';
 import { QueuedPhotoCard } from './QueuedPhotos';
 import { usePicker } from './usePicker';
 
-export function MatchPhotos({ matchId }: { matchId: string }): ReactNode {
-  const { photos = [], canAdd = false } = useRead(api.listMatchPhotos, { id: matchId }).data ?? {};
+type Props = Partial<Reply<typeof api.listMatchPhotos>> & { matchId: string };
+
+export function MatchPhotos({ matchId, photos = [], canAdd = false }: Props): ReactNode {
   const queued = useQueuedPhotos().find((photo) => photo.matchId === matchId);
   const hasUnsentResult = usePendingResult(matchId) !== undefined;
   const isOpen = isSubscribed(useClub());

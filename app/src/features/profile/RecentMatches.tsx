@@ -1,17 +1,20 @@
-import { api } from '@league/contract';
+import type { Match } from '@league/contract';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { usePagedRead } from '../../api';
-import { Button, itemsOf, Loaded, Notice, Section } from '../../ui';
+import { Button, itemsOf, Loaded, Notice, Section, type PagedRead } from '../../ui';
 import { MatchCard } from '../matches/MatchCard';
 import { NO_RESULTS } from '../matches/noResults';
 
 // Few enough that the settings under them stay within a swipe.
 const SHOWN = 2;
 
-export function RecentMatches({ memberId: id }: { memberId: string }): ReactNode {
+interface Props {
+  memberId: string;
+  read: PagedRead<Match>;
+}
+
+export function RecentMatches({ memberId: id, read }: Props): ReactNode {
   const navigation = useNavigation();
-  const read = usePagedRead(api.listPlayerMatches, { id });
   const matches = itemsOf(read.data);
 
   return (

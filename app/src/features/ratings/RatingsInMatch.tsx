@@ -1,7 +1,6 @@
-import { api, type Match, type MatchRatings, type Person } from '@league/contract';
+import type { Match, MatchRatings, Person } from '@league/contract';
 import type { ReactNode } from 'react';
-import { useRead } from '../../api';
-import { Avatar, Badge, Card, Row, Section, Stack, Text } from '../../ui';
+import { Badge, Card, roomFor, Row, Section, SideAvatar, Stack, Text } from '../../ui';
 import { peopleOn, sidesInOrder } from '../matches/sides';
 import { ChanceBar } from './ChanceBar';
 import { describeChange, signed } from './wording';
@@ -9,10 +8,12 @@ import { describeChange, signed } from './wording';
 type Rated = MatchRatings['players'][number];
 
 /** Before a match, each side's chance. After it, how it moved each rating. */
-export function RatingsInMatch({ match }: { match: Match }): ReactNode {
-  const { data } = useRead(api.getMatchRatings, { id: match.id });
-  if (!data || data.players.length === 0) return null;
-  const { chanceOfA, players } = data;
+export function RatingsInMatch({
+  match,
+  chanceOfA,
+  players,
+}: MatchRatings & { match: Match }): ReactNode {
+  if (players.length === 0) return null;
   const isFixture = chanceOfA !== null;
   const rows = sidesInOrder(match)
     .flatMap((side) => peopleOn(match, side))
@@ -41,9 +42,9 @@ function RatingRow({ person, rated }: { person: Person; rated?: Rated }): ReactN
   const change = rated?.change ?? null;
   const spoken = [person.name, rated?.value, change !== null && describeChange(change), note];
   return (
-    <Row gap="sm" accessible role="group" aria-label={spoken.filter(Boolean).join(', ')}>
-      <Avatar person={person} size={32} />
-      <Stack gap="none" fill>
+    <Row wrap gap="sm" accessible role="group" aria-label={spoken.filter(Boolean).join(', ')}>
+      <SideAvatar people={[person]} size={32} />
+      <Stack gap="none" style={{ flexGrow: 1, flexShrink: 1, flexBasis: roomFor(person.name) }}>
         <Text>{person.name}</Text>
         {note && (
           <Text variant="small" colour="muted">
