@@ -48,6 +48,8 @@ test('an opponent reaches a player in the ways that they chose @arranging', asyn
   await ben.tap(/^v Asha/);
   await ben.tap(/^Share your number/);
   await ben.fill('Your number', '900123');
+  await ben.tap('Back');
+  await ben.tap('Cancel');
   await ben.tap('Call', 'checkbox');
   await ben.tap('Share number');
   await expect(ben.text(/^Enter one whole phone number/)).toBeVisible();

@@ -2,7 +2,17 @@ import { api, MOST_PROPOSED_TIMES, nameSide, type Slot } from '@league/contract'
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useWrite } from '../../api';
-import { Button, count, Loaded, Screen, showToast, Stack, Text, useGoBack } from '../../ui';
+import {
+  Button,
+  count,
+  DiscardGuard,
+  Loaded,
+  Screen,
+  showToast,
+  Stack,
+  Text,
+  useGoBack,
+} from '../../ui';
 import { opponentsIn } from '../matches/sides';
 import { useMatch } from '../matches/useMatch';
 import { ChosenSlots } from './ChosenSlots';
@@ -47,6 +57,7 @@ export function ProposeTimesScreen({ route }: StaticScreenProps<{ id: string }>)
           <SlotPicker endDate={match.competition.endDate} slots={slots} onChange={setSlots} />
         )}
       </Loaded>
+      <DiscardGuard when={slots.length > 0 && (propose.isIdle || propose.isError)} />
     </Screen>
   );
 }

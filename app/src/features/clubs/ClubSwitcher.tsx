@@ -30,7 +30,7 @@ export function ClubsSheet({ onClose }: { onClose: () => void }): ReactNode {
             key={id}
             leading={!isCramped() && <Avatar person={{ name: club.name, photoUrl: null }} />}
             title={club.name}
-            detail={dotted(describeStanding(standing), id === current.id && 'Open now')}
+            detail={dotted(describeStanding(standing), id === current.id && 'Current club')}
             onPress={() => {
               onClose();
               chooseClub(club.id);

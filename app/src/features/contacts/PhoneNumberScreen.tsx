@@ -1,8 +1,8 @@
 import { api, CONTACT_WAYS, type SharedNumber } from '@league/contract';
 import type { ReactNode } from 'react';
 import { useCheckedForm, useRead, useSend, useWrite } from '../../api';
-import { Button, Loaded, MultiChoiceField, Screen, showToast, SubmitButton } from '../../ui';
-import { Text, TextField, useGoBack } from '../../ui';
+import { Button, DiscardGuard, Loaded, MultiChoiceField, Screen, showToast } from '../../ui';
+import { SubmitButton, Text, TextField, useGoBack } from '../../ui';
 import { useClub } from '../clubs/currentClub';
 import { WAYS } from './ways';
 
@@ -67,6 +67,7 @@ function NumberForm({ shared }: { shared: SharedNumber | null }): ReactNode {
           onPress={() => stop.mutate({ id })}
         />
       )}
+      <DiscardGuard when={form.isUnsaved} />
     </>
   );
 }

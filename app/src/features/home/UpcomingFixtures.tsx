@@ -1,4 +1,5 @@
 import type { Match } from '@league/contract';
+import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useResultQueue } from '../../offline/useResultQueue';
 import { Button, Card, RowGroup, Section, Text } from '../../ui';
@@ -12,6 +13,7 @@ interface Props {
 }
 
 export function UpcomingFixtures({ fixtures, brief }: Props): ReactNode {
+  const navigation = useNavigation();
   const [isUnfolded, setUnfolded] = useState(false);
   const unsent = useResultQueue((queue) => queue.unsent);
   const unplayed = fixtures.filter(({ id }) => !unsent.some(({ match }) => match.id === id));
@@ -30,6 +32,12 @@ export function UpcomingFixtures({ fixtures, brief }: Props): ReactNode {
       {shown.length === 0 ? (
         <Card>
           <Text colour="muted">Nothing to play just now. Your next matches appear here.</Text>
+          <Button
+            compact
+            kind="secondary"
+            label="Find a competition"
+            onPress={() => navigation.navigate('Tabs', { screen: 'Competitions' })}
+          />
         </Card>
       ) : (
         <RowGroup>
