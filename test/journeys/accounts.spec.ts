@@ -13,7 +13,6 @@ test('a new organiser signs up, creates a club and starts the trial @acceptance-
   await phone.fill('Password', PASSWORD);
   await phone.tap('Continue');
   await phone.fill('Code', await takeCode(world, 'olivia@example.com'));
-  await phone.tap('Verify');
 
   await phone.tap(/^Create club/);
   await phone.fill('Club name', 'Harbour Rackets');
@@ -63,7 +62,6 @@ test('a player signs in with an emailed code', async ({ world, phoneOf }) => {
   await phone.tap('Email me a code instead');
   await phone.tap('Send code');
   await phone.fill('Code', await takeCode(world, asha.email));
-  await phone.tap('Verify');
   await expect(phone.find('heading', 'Riverside Rackets')).toBeVisible();
 });
 

@@ -46,7 +46,7 @@ test('denying the camera hides scanning and keeps code entry', async ({ world, p
 test("an invite link's code survives a restart and signing up", async ({ world, phoneOf }) => {
   const { inviteCode } = await world.club();
   const phone = await phoneOf(null, { path: `/join/${inviteCode}` });
-  await expect(phone.text(`Invite ${inviteCode} is saved`)).toBeVisible();
+  await expect(phone.find('heading', 'Join Riverside Rackets')).toBeVisible();
   await phone.page.goto('/');
 
   await phone.tap('Create account');
@@ -54,9 +54,10 @@ test("an invite link's code survives a restart and signing up", async ({ world, 
   await phone.fill('Email', 'sam@example.com');
   await phone.fill('Password', PASSWORD);
   await phone.tap('Continue');
+  await expect(phone.page).toHaveURL('/enter-code');
+  await phone.page.reload();
   await phone.fill('Code', await takeCode(world, 'sam@example.com'));
-  await phone.tap('Verify');
-  await expect(phone.find('textbox', 'Invite code')).toHaveValue(inviteCode);
+  await expect(phone.find('heading', 'Your invite')).toBeVisible();
   await phone.page.reload();
   await phone.tap('Join club');
   await expect(phone.text('Waiting for admin approval')).toBeVisible();

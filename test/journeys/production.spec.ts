@@ -48,7 +48,6 @@ async function signUp(world, phone, name) {
   await phone.fill('Password', PASSWORD);
   await phone.tap('Continue');
   await phone.fill('Code', await takeCode(world, emailOf(name)));
-  await phone.tap('Verify');
   return phone;
 }
 

@@ -76,7 +76,7 @@ test('an invite link that launches the app is waiting after sign-in', async () =
   Linking.getInitialURL.mockResolvedValueOnce(`https://league.example.com/join/${inviteCode}`);
   await launch();
   await signIn();
-  expect(await screen.findByLabelText('Invite code')).toHaveDisplayValue(inviteCode);
+  expect(await screen.findByText('Your invite')).toBeVisible();
 });
 
 test('the lock blanks the app switcher, and holds when a reinstall keeps the keychain', async () => {

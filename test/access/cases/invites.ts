@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { api } from '@league/contract';
 import { accessCase } from '../accessCase.ts';
-import { ADMINS, SIGNED_IN, SUBSCRIBED_ADMINS } from '../answers.ts';
+import { ADMINS, ANYONE, SIGNED_IN, SUBSCRIBED_ADMINS } from '../answers.ts';
 import { ofClub } from '../scene.ts';
 
 export const cases = [
@@ -13,5 +13,6 @@ export const cases = [
   accessCase(api.revokeInvite, SUBSCRIBED_ADMINS, async ({ club, admin }) => ({
     id: (await admin.call(api.createInvite, { id: club.id, body: {} })).id,
   })),
+  accessCase(api.getInvitation, ANYONE, ({ club }) => ({ query: { code: club.inviteCode } })),
   accessCase(api.joinClub, SIGNED_IN, ({ club }) => ({ body: { code: club.inviteCode } })),
 ];

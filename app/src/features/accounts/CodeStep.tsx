@@ -13,7 +13,7 @@ export function CodeStep(
   const { email, codeId } = useSignInAttempt();
   const askAgain = { label: 'Ask for a new code', onPress: useGoBack() };
 
-  // Reloading a browser forgets which code was asked for.
+  // Another browser tab doesn't know which code was asked for.
   if (!codeId) {
     return (
       <Screen title={TITLE}>

@@ -1,5 +1,6 @@
 import { api } from '@league/contract';
-import type { ReactNode } from 'react';
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useCheckedForm, useSend } from '../../api';
 import { TextField } from '../../ui';
 import { CodeStep } from './CodeStep';
@@ -13,6 +14,12 @@ export function EnterCodeScreen(): ReactNode {
   const form = useCheckedForm(api.enterCode.body, { codeId, code: '' }, async (body) =>
     finish(await send(api.enterCode, { body })),
   );
+
+  const code = useWatch({ control: form.control, name: 'code' });
+  const verify = useEffectEvent(() => form.submit());
+  useEffect(() => {
+    if (api.enterCode.body.isValidSync({ codeId, code })) verify();
+  }, [codeId, code]);
 
   return (
     <CodeStep submitLabel="Verify" form={form}>

@@ -1,11 +1,21 @@
 import type { NewSession } from '@league/contract';
 import { create } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
 import { useServices } from '../../services';
 import { nameThisDevice } from '../sessions/nameThisDevice';
+import { acrossReloads } from './acrossReloads';
 import { useSession } from './useSession';
 
-/** Carried between the sign-in screens here, so that it never shows in a browser's address. */
-export const useSignInAttempt = create(() => ({ email: '', codeId: '' }));
+/**
+ * Carried between the sign-in screens here, so that it never shows in a browser's address. It is
+ * stored, since a browser may reload its page while someone fetches their email.
+ */
+export const useSignInAttempt = create(
+  persist(() => ({ email: '', codeId: '' }), {
+    name: 'sign-in-attempt',
+    storage: createJSONStorage(acrossReloads),
+  }),
+);
 
 export function useFinishSignIn(): (session: NewSession) => void {
   const { call } = useServices();

@@ -1,12 +1,24 @@
 import { api, INVITE_CODE_LENGTH } from '@league/contract';
 import type { StaticScreenProps } from '@react-navigation/native';
 import ScanQrCode from 'lucide-react-native/icons/scan-qr-code';
+import Ticket from 'lucide-react-native/icons/ticket';
 import { useState, type ReactNode } from 'react';
 import { useCheckedForm, useSend } from '../../api';
-import { Button, Notice, Screen, SubmitButton, TextField, useGoBack } from '../../ui';
+import {
+  Button,
+  Card,
+  Empty,
+  Notice,
+  Screen,
+  SubmitButton,
+  TextField,
+  Together,
+  useGoBack,
+} from '../../ui';
 import { useSession } from '../accounts/useSession';
 import { useCurrentMembership } from '../clubs/currentClub';
 import { InviteScanner } from './InviteScanner';
+import { useInvitation } from './useInvitation';
 import { useScanning } from './useScanning';
 
 type Props = StaticScreenProps<{ code?: string; scanning?: boolean } | undefined>;
@@ -20,6 +32,7 @@ function JoinClubForm({ route }: Props): ReactNode {
   const { code = '', scanning = false } = route.params ?? {};
   const [isScanning, setScanning] = useState(scanning);
   const { isDenied, askToScan } = useScanning();
+  const invitation = useInvitation(code);
   const send = useSend();
   const goBack = useGoBack();
   const current = useCurrentMembership();
@@ -36,33 +49,51 @@ function JoinClubForm({ route }: Props): ReactNode {
     form.submit();
   }
 
+  const footer = <SubmitButton form={form} label="Join club" />;
+  const clubName = invitation.data?.clubName;
+  if (!form.formState.errors.code && clubName) {
+    return (
+      <Screen title="Your invite" footer={footer}>
+        <Card>
+          <Empty
+            glyph={Ticket}
+            title={clubName}
+            detail="Joining is free. An admin will see your name, and let you in."
+          />
+        </Card>
+      </Screen>
+    );
+  }
+
   return (
-    <Screen title="Join with code" footer={<SubmitButton form={form} label="Join club" />}>
-      {isScanning && <InviteScanner onCode={joinWith} />}
-      <TextField
-        control={form.control}
-        name="code"
-        label="Invite code"
-        hint={`${INVITE_CODE_LENGTH} letters and numbers, from your organiser or the club's poster.`}
-        autoCapitalize="characters"
-        autoCorrect={false}
-        autoComplete="off"
-        onSubmitEditing={form.submit}
-      />
-      {isDenied && (
-        <Notice
-          title="The camera isn't available"
-          detail="Type the code instead, or allow the camera in your settings."
+    <Screen title="Join with code" footer={footer}>
+      <Together reads={[invitation]}>
+        {isScanning && <InviteScanner onCode={joinWith} />}
+        <TextField
+          control={form.control}
+          name="code"
+          label="Invite code"
+          hint={`${INVITE_CODE_LENGTH} letters and numbers, from your organiser or the club's poster.`}
+          autoCapitalize="characters"
+          autoCorrect={false}
+          autoComplete="off"
+          onSubmitEditing={form.submit}
         />
-      )}
-      {!isDenied && !isScanning && (
-        <Button
-          kind="secondary"
-          label="Scan QR code"
-          glyph={ScanQrCode}
-          onPress={() => askToScan(setScanning)}
-        />
-      )}
+        {isDenied && (
+          <Notice
+            title="The camera isn't available"
+            detail="Type the code instead, or allow the camera in your settings."
+          />
+        )}
+        {!isDenied && !isScanning && (
+          <Button
+            kind="secondary"
+            label="Scan QR code"
+            glyph={ScanQrCode}
+            onPress={() => askToScan(setScanning)}
+          />
+        )}
+      </Together>
     </Screen>
   );
 }

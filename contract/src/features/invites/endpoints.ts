@@ -1,5 +1,5 @@
 import { endpoint } from '../../endpoint.ts';
-import { nothing, pageOf, paging, record, sentOnce, whole } from '../../fields.ts';
+import { nothing, pageOf, paging, record, sentOnce, whole, words } from '../../fields.ts';
 import { membership } from '../clubs/schemas.ts';
 import { invite, inviteCode } from './schemas.ts';
 
@@ -28,6 +28,15 @@ export const revokeInvite = endpoint({
   access: 'admin',
   summary: 'Stops a code from working',
   reply: nothing,
+});
+
+export const getInvitation = endpoint({
+  method: 'GET',
+  path: '/invitation',
+  access: 'public',
+  summary: 'Which club a code is for. Null if it is invalid or expired',
+  query: record({ code: inviteCode() }),
+  reply: record({ clubName: words().nullable() }),
 });
 
 export const joinClub = endpoint({

@@ -54,13 +54,16 @@ test("an admin cannot approve another club's applicant", async () => {
 });
 
 test('revoked, expired and unknown codes all read "Invalid or expired code"', async () => {
-  const { id, admin } = await world.club();
+  const { id, admin, inviteCode } = await world.club();
   const revoked = await admin.call(api.createInvite, { id, body: {} });
   const expired = await admin.call(api.createInvite, { id, body: { validForDays: 1 } });
   await admin.call(api.revokeInvite, { id: revoked.id });
   world.clock.advance(DAY_MS);
   const sam = await world.person('Sam');
+  const clubOf = async (code) => (await sam.call(api.getInvitation, { query: { code } })).clubName;
+  expect(await clubOf(inviteCode)).toBe('Riverside Rackets');
   for (const code of [revoked.code, expired.code, 'AAAAAAAA']) {
+    expect(await clubOf(code)).toBeNull();
     await expect(sam.call(api.joinClub, { body: { code } })).rejects.toThrow(
       'Invalid or expired code',
     );

@@ -10,17 +10,13 @@ import { getMembership } from '../clubs/queries.ts';
 import { publishChange } from '../live/signals.ts';
 import { displayNameOf } from '../members/people.ts';
 import { notifyMembers } from '../notifications/notifyMembers.ts';
-import { statusOf } from './queries.ts';
+import { findOpenInvite } from './queries.ts';
 
 /** Someone who left gets their old membership back, pending, and with it their history. */
 export async function joinClub(ctx: UserContext, code: string): Promise<Membership> {
   const { db, userId, now } = ctx;
-  const invite = await db
-    .selectFrom('invites')
-    .selectAll()
-    .where('code', '=', code)
-    .executeTakeFirst();
-  if (!invite || statusOf(invite, now) !== 'open') throw Refusal.ofField('code', INVALID_INVITE);
+  const invite = await findOpenInvite(ctx, code);
+  if (!invite) throw Refusal.ofField('code', INVALID_INVITE);
   const { clubId } = invite;
 
   const application = {

@@ -32,7 +32,21 @@ export function presentInvite({ settings, now }: Context, row: InviteRow): Invit
   };
 }
 
-export function statusOf({ revoked, expiresAt }: InviteRow, now: Date): Invite['status'] {
+export async function findOpenInvite(
+  { db, now }: Context,
+  code: string,
+): Promise<(InviteRow & { clubName: string }) | null> {
+  const invite = await db
+    .selectFrom('invites')
+    .innerJoin('clubs', 'clubs.id', 'invites.clubId')
+    .selectAll('invites')
+    .select('clubs.name as clubName')
+    .where('code', '=', code)
+    .executeTakeFirst();
+  return invite && statusOf(invite, now) === 'open' ? invite : null;
+}
+
+function statusOf({ revoked, expiresAt }: InviteRow, now: Date): Invite['status'] {
   if (revoked) return 'revoked';
   return expiresAt !== null && expiresAt <= now.toISOString() ? 'expired' : 'open';
 }

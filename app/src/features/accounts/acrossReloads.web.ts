@@ -1,0 +1,5 @@
+import type { StateStorage } from 'zustand/middleware';
+
+export function acrossReloads(): StateStorage {
+  return sessionStorage;
+}
