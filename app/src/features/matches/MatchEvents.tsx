@@ -1,12 +1,15 @@
 import {
+  api,
   AUTO_CONFIRM_HOURS,
+  LIMITS,
   type Match,
   type MatchEvent,
   type MatchEventKind,
 } from '@league/contract';
 import { describeGames } from '@league/rules';
 import type { ReactNode } from 'react';
-import { dotted, ListRow, nameInstant, RowGroup, Section } from '../../ui';
+import { usePagedRead } from '../../api';
+import { Button, dotted, itemsOf, ListRow, nameInstant, RowGroup, Section } from '../../ui';
 import { useClub } from '../clubs/currentClub';
 import { OUTCOME_LABELS } from '../results/OutcomeFields';
 import { sidesInOrder } from './sides';
@@ -22,29 +25,59 @@ const DEEDS: Record<MatchEventKind, string> = {
   withdrawn: 'withdrew the challenge',
 };
 
+interface Props {
+  match: Match;
+  events: MatchEvent[];
+}
+
 /** Who changed what, and when. */
-export function MatchEvents({ match, events }: { match: Match; events: MatchEvent[] }): ReactNode {
-  const { timeZone } = useClub();
-  if (events.length === 0) return null;
+export function MatchEvents(props: Props): ReactNode {
+  const { length } = props.events;
+  if (length === 0) return null;
   return (
     <Section title="What happened">
-      <RowGroup>
-        {events.map(({ id, actorName, kind, result, at }) => (
-          <ListRow
-            key={id}
-            title={
-              actorName
-                ? `${actorName} ${DEEDS[kind]}`
-                : `Confirmed automatically after ${AUTO_CONFIRM_HOURS} hours`
-            }
-            detail={dotted(
-              nameInstant(at, timeZone, new Date()),
-              result && describeGames(result.games, sidesInOrder(match)[0]),
-              result?.concededBy && OUTCOME_LABELS[result.outcome],
-            )}
-          />
-        ))}
-      </RowGroup>
+      {length < LIMITS.pageSize ? <EventRows {...props} /> : <PagedEvents {...props} />}
     </Section>
+  );
+}
+
+function PagedEvents({ match, events }: Props): ReactNode {
+  const read = usePagedRead(api.listMatchEvents, { id: match.id });
+  return (
+    <>
+      {read.hasNextPage && (
+        <Button
+          compact
+          kind="plain"
+          label="Show earlier"
+          busy={read.isFetchingNextPage}
+          onPress={() => void read.fetchNextPage()}
+        />
+      )}
+      <EventRows match={match} events={read.data ? itemsOf(read.data).reverse() : events} />
+    </>
+  );
+}
+
+function EventRows({ match, events }: Props): ReactNode {
+  const { timeZone } = useClub();
+  return (
+    <RowGroup>
+      {events.map(({ id, actorName, kind, result, at }) => (
+        <ListRow
+          key={id}
+          title={
+            actorName
+              ? `${actorName} ${DEEDS[kind]}`
+              : `Confirmed automatically after ${AUTO_CONFIRM_HOURS} hours`
+          }
+          detail={dotted(
+            nameInstant(at, timeZone, new Date()),
+            result && describeGames(result.games, sidesInOrder(match)[0]),
+            result?.concededBy && OUTCOME_LABELS[result.outcome],
+          )}
+        />
+      ))}
+    </RowGroup>
   );
 }

@@ -6,8 +6,18 @@ export const getMatch = endpoint({
   method: 'GET',
   path: '/matches/:id',
   access: 'member',
-  summary: 'A match, with who changed what and when',
+  summary: 'A match, with the latest page of its events, oldest first',
   reply: record({ match, events: list(matchEvent) }),
+  follows: ['competitions', 'members'],
+});
+
+export const listMatchEvents = endpoint({
+  method: 'GET',
+  path: '/matches/:id/events',
+  access: 'member',
+  summary: 'Who changed what in a match and when, latest first',
+  query: record(paging),
+  reply: pageOf(matchEvent),
   follows: ['competitions', 'members'],
 });
 

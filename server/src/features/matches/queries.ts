@@ -1,7 +1,7 @@
 import type { Match, Page } from '@league/contract';
 import type { ClubContext } from '../../context.ts';
 import { preparePage, type PageQuery } from '../../db/page.ts';
-import { found, prepare, prepareInClub, type ClubScope } from '../../db/prepare.ts';
+import { found, prepareInClub, type ClubScope } from '../../db/prepare.ts';
 import type { Slot } from '../../db/slot.ts';
 import { clubMatches, presentMatch, presentMatches } from './present.ts';
 
@@ -13,13 +13,13 @@ export async function getMatch(ctx: ClubContext, id: string): Promise<Match> {
   return presentMatch(ctx, found(await selectMatch(ctx, id)));
 }
 
-export const listMatchEvents = prepare(({ db }, matchId: Slot<string>) =>
+export const listMatchEvents = preparePage(({ db }, matchId: Slot<string>) =>
   db
     .selectFrom('matchEvents as e')
     .leftJoin('memberships as actor', 'actor.id', 'e.actorId')
     .select(['e.id', 'e.kind', 'e.result', 'e.at', 'actor.name as actorName'])
     .where('e.matchId', '=', matchId)
-    .orderBy('e.position'),
+    .orderBy('e.position', 'desc'),
 );
 
 const historyPage = preparePage((scope, competitionId: Slot<string>) =>

@@ -1,4 +1,4 @@
-import { api } from '@league/contract';
+import { api, LIMITS } from '@league/contract';
 import {
   confirm,
   enter,
@@ -72,6 +72,22 @@ describe('entering', () => {
     expect(world.notifier.sent.filter(({ data }) => data.id === match.id)).toMatchObject([
       { body: 'Asha says you lost 3–0 in Winter Boxes.' },
     ]);
+  });
+
+  test('a long history of edits comes a page at a time, latest first', async () => {
+    for (let entry = 0; entry < LIMITS.pageSize; entry += 1)
+      await enter(asha, match, entry % 2 ? WIN_3_0 : WIN_3_2);
+    await confirm(ben, match);
+
+    const { events } = await current();
+    expect(events.at(-1).kind).toBe('confirmed');
+    const latest = await asha.call(api.listMatchEvents, { id: match.id });
+    expect(latest.items).toEqual(events.toReversed());
+    const earlier = { id: match.id, query: { cursor: latest.next } };
+    expect(await asha.call(api.listMatchEvents, earlier)).toMatchObject({
+      items: [{ kind: 'entered' }],
+      next: null,
+    });
   });
 
   test('both sides sending the same score confirms it', async () => {
