@@ -46,6 +46,6 @@ export function unreachableDatabase(url: string, cause: unknown): StartupFault {
   const reason = cause instanceof Error && cause.message ? ` (${cause.message})` : '';
   const host = URL.parse(url)?.host ?? 'DATABASE_URL';
   return new StartupFault(
-    `Can't use PostgreSQL at ${host}${reason}: start it, or set DATABASE_URL to one that is running.`,
+    `Can't use PostgreSQL at ${host}${reason}: check that it is running, and has the database and role in DATABASE_URL.`,
   );
 }
