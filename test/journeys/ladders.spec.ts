@@ -56,7 +56,7 @@ for (const { format, add, after } of FORMATS) {
     for (const { name } of club.players) await admin.tap(name, 'checkbox');
     await admin.tap(add);
     await admin.tap('Start ladder');
-    await expect(admin.text('Ladder started')).toBeVisible();
+    await expect(admin.text('Started. Players can see it now')).toBeVisible();
 
     const phone = await phoneOf(di);
     await phone.openCompetition('Club Ladder');
