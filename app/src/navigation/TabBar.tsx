@@ -1,5 +1,5 @@
-import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import type { ReactNode } from 'react';
+import type { BottomTabBarProps, BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { column, radius, Row, space, Text, Touchable, useTheme } from '../ui';
 
@@ -13,43 +13,49 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
       ]}
     >
       <Row gap="none" role="tablist" aria-label="Main" style={column}>
-        {state.routes.map(({ key, name }, index) => {
-          const focused = index === state.index;
-          const colour = focused ? 'accent' : 'muted';
-          return (
-            <Touchable
-              key={key}
-              role="tab"
-              label={name}
-              aria-selected={focused}
-              onPress={() => navigation.navigate(name)}
-              style={styles.tab}
-            >
-              <View
-                aria-hidden
-                style={[styles.pill, { backgroundColor: focused ? theme.accentSoft : theme.card }]}
-              >
-                {descriptors[key]?.options.tabBarIcon?.({
-                  focused,
-                  color: theme[colour],
-                  size: 24,
-                })}
-              </View>
-              <Text
-                variant="label"
-                colour={colour}
-                maxFontSizeMultiplier={1.2}
-                style={styles.label}
-              >
-                {name}
-              </Text>
-            </Touchable>
-          );
-        })}
+        {state.routes.map(({ key, name }, index) => (
+          <Tab
+            key={key}
+            name={name}
+            focused={index === state.index}
+            icon={descriptors[key]?.options.tabBarIcon}
+            navigation={navigation}
+          />
+        ))}
       </Row>
     </View>
   );
 }
+
+interface TabProps extends Pick<BottomTabBarProps, 'navigation'> {
+  name: string;
+  focused: boolean;
+  icon: BottomTabNavigationOptions['tabBarIcon'];
+}
+
+const Tab = memo(function Tab({ name, focused, icon, navigation }: TabProps): ReactNode {
+  const theme = useTheme();
+  const colour = focused ? 'accent' : 'muted';
+  return (
+    <Touchable
+      role="tab"
+      label={name}
+      aria-selected={focused}
+      onPress={() => navigation.navigate(name)}
+      style={styles.tab}
+    >
+      <View
+        aria-hidden
+        style={[styles.pill, { backgroundColor: focused ? theme.accentSoft : theme.card }]}
+      >
+        {icon?.({ focused, color: theme[colour], size: 24 })}
+      </View>
+      <Text variant="label" colour={colour} maxFontSizeMultiplier={1.2} style={styles.label}>
+        {name}
+      </Text>
+    </Touchable>
+  );
+});
 
 const styles = StyleSheet.create({
   bar: { borderTopWidth: 1 },

@@ -22,6 +22,7 @@ export function Touchable({ label, role = 'button', style, ...rest }: Props): Re
 }
 
 export const touchStyles = StyleSheet.create({
-  target: { minHeight: TOUCH, minWidth: TOUCH, justifyContent: 'center' },
+  // Without `userSelect`, a browser searches the page for a caret's place after every tap.
+  target: { minHeight: TOUCH, minWidth: TOUCH, justifyContent: 'center', userSelect: 'none' },
   pressed: { opacity: 0.6 },
 });
