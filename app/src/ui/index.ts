@@ -38,6 +38,7 @@ export * from './Sheet';
 export { SheetHost } from './SheetHost';
 export * from './SportMark';
 export * from './states';
+export * from './styleFor';
 export * from './SwitchRow';
 export * from './Text';
 export * from './theme';

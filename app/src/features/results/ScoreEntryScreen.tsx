@@ -96,9 +96,7 @@ function ScoreEntry({ match, isCorrection }: { match: Match; isCorrection: boole
       }
     >
       {hasGames && <ScoreCells meeting={match} form={form} />}
-      {hasGames && next && (
-        <ScorePad meeting={match} {...next} onPick={(game) => form.setGame(next.index, game)} />
-      )}
+      {hasGames && next && <ScorePad meeting={match} {...next} onPick={form.setGame} />}
       <OutcomeFields meeting={match} form={form} />
       <ResultPhotoField picture={picture} onChange={setPicture} />
       <DiscardGuard when={form.isChanged && (!isSubmitted || submit.isError)} />

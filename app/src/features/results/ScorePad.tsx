@@ -6,11 +6,13 @@ import {
   type GameRule,
   type Side,
 } from '@league/rules';
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 import {
   Chip,
+  edged,
   feelKeyPress,
+  filled,
   isCramped,
   radius,
   Row,
@@ -25,11 +27,16 @@ interface Props {
   meeting: Meeting;
   index: number;
   tieBreak: GameRule | undefined;
-  onPick: (game: Game) => void;
+  onPick: (index: number, game: Game) => void;
 }
 
 /** The likely legal scores for either side, so that one tap fills a game. */
-export function ScorePad({ meeting, index, tieBreak, onPick }: Props): ReactNode {
+export const ScorePad = memo(function ScorePad({
+  meeting,
+  index,
+  tieBreak,
+  onPick,
+}: Props): ReactNode {
   const theme = useTheme();
   const [isTieBreak, setTieBreak] = useState(false);
   const scores = likelyScores(
@@ -41,7 +48,7 @@ export function ScorePad({ meeting, index, tieBreak, onPick }: Props): ReactNode
   function pick(side: Side, winning: number, losing: number): void {
     feelKeyPress();
     AccessibilityInfo.announceForAccessibility(`${game} entered`);
-    onPick(side === 'A' ? { a: winning, b: losing } : { a: losing, b: winning });
+    onPick(index, side === 'A' ? { a: winning, b: losing } : { a: losing, b: winning });
   }
 
   const tieBreakChip = tieBreak && (
@@ -55,10 +62,7 @@ export function ScorePad({ meeting, index, tieBreak, onPick }: Props): ReactNode
 
   function keysOf(side: Side): ReactNode {
     const isFirst = side === sides[0];
-    const colours = {
-      backgroundColor: isFirst ? theme.accentSoft : theme.card,
-      borderColor: theme.line,
-    };
+    const colours = [filled(isFirst ? theme.accentSoft : theme.card), edged(theme.line)];
     return scores.map(({ winning, losing }) => (
       <Touchable
         key={losing}
@@ -113,7 +117,7 @@ export function ScorePad({ meeting, index, tieBreak, onPick }: Props): ReactNode
       </Row>
     </Section>
   );
-}
+});
 
 const styles = StyleSheet.create({
   headings: { alignItems: 'flex-end' },

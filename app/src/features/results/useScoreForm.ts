@@ -16,7 +16,7 @@ import type {
   ScoreFormat,
   Side,
 } from '@league/rules';
-import { useEffect, useRef } from 'react';
+import { useCallback, useEffect, useRef } from 'react';
 import { useForm, useWatch, type Control } from 'react-hook-form';
 
 export interface ScoreValues {
@@ -52,7 +52,7 @@ export function useScoreForm(
   earlier: ResultEntry | null,
 ): ScoreForm {
   const rules = scoringRules(format);
-  const { control, setValue } = useForm<ScoreValues>({
+  const { control, getValues, setValue } = useForm<ScoreValues>({
     defaultValues: {
       games: Array.from({ length: rules.bestOf }, (_, index) => earlier?.games[index] ?? BLANK),
       outcome: earlier?.outcome ?? 'played',
@@ -83,12 +83,13 @@ export function useScoreForm(
     lastDay.current = today;
   }, [isBlank, today, setValue]);
 
-  function setGame(at: number, game: GameEntry): void {
-    setValue(
-      'games',
-      games.map((other, position) => (position === at ? game : other)),
-    );
-  }
+  const setGame = useCallback(
+    (at: number, game: GameEntry) => {
+      const changed = getValues('games').map((other, position) => (position === at ? game : other));
+      setValue('games', changed);
+    },
+    [getValues, setValue],
+  );
 
   return {
     control,
