@@ -20,13 +20,12 @@ export const emailedCode = () =>
 /** An emailed code works only with the id given to whoever asked for it. */
 export const codeRequest = record({ codeId: id() });
 
-export const user = record({
+const user = record({
   id: id(),
   displayName: words(),
   email: words(),
   biometricEnabled: flag(),
 });
-export type User = InferType<typeof user>;
 
 export const account = record({ user, memberships: list(membership) });
 export type Account = InferType<typeof account>;

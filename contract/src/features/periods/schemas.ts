@@ -41,7 +41,6 @@ export const pastPeriod = record({
 export type PastPeriod = InferType<typeof pastPeriod>;
 
 export const boxWinner = record({ id: id(), box: whole(), members: list(person), points: whole() });
-export type BoxWinner = InferType<typeof boxWinner>;
 
 /** A period that waits for an admin. */
 export const periodTask = record({ id: id(), name: words(), step: choice(['close', 'start']) });
