@@ -5,7 +5,7 @@ import { everyScreenPath } from '../support/screenPaths.ts';
 import { smallBox } from '../support/smallBox.ts';
 import { planTour, visit } from '../support/tour.ts';
 
-const SMALL_PHONE = { viewport: { width: 320, height: 640 }, reducedMotion: 'reduce' } as const;
+const SMALL_PHONE = { viewport: { width: 320, height: 640 } };
 const ZOOMED_PHONE = { viewport: { width: 188, height: 334 } };
 const GROUNDS = { light: 'rgb(245, 246, 242)', dark: 'rgb(12, 17, 14)' };
 
@@ -14,11 +14,11 @@ async function seriousFaults(page, runOnly) {
   const axeSource = (await page.evaluate(() => 'axe' in window)) ? ';' : undefined;
   const { violations } = await new AxeBuilder({ page, axeSource })
     .setLegacyMode()
-    .options({ runOnly, resultTypes: ['violations'] })
+    .options({ runOnly, reporter: 'no-passes', selectors: false, preload: false })
     .analyze();
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-    .map(({ id, nodes }) => `${id}: ${nodes[0].html} ${nodes[0].failureSummary}`);
+    .map(({ help, nodes: [{ html, any }] }) => `${help}: ${html} ${any[0]?.message ?? ''}`);
 }
 
 /** Runs in the page. Words or controls that pass its edge, outside a strip that is made to slide. */
@@ -38,13 +38,13 @@ async function switchTo(page, colorScheme) {
   await page.locator(`[style*="background-color: ${GROUNDS[colorScheme]}"]`).first().waitFor();
 }
 
-async function inspect(page, place) {
-  await switchTo(page, 'light');
+/** Leaves the page in the second of the two colour schemes. */
+async function inspect(page, place, [first, second]) {
   expect.soft(await page.evaluate(findOverflow), `${place}, too wide`).toEqual([]);
-  expect.soft(await seriousFaults(page), `${place}, light`).toEqual([]);
-  await switchTo(page, 'dark');
+  expect.soft(await seriousFaults(page), `${place}, ${first}`).toEqual([]);
+  await switchTo(page, second);
   // Only the colours differ.
-  expect.soft(await seriousFaults(page, ['color-contrast']), `${place}, dark`).toEqual([]);
+  expect.soft(await seriousFaults(page, ['color-contrast']), `${place}, ${second}`).toEqual([]);
 }
 
 test('every screen passes axe in light and dark, and fits 320 points @a11y', async ({
@@ -56,9 +56,11 @@ test('every screen passes axe in light and dark, and fits 320 points @a11y', asy
 
   async function walk({ visitor, stops }) {
     const phone = await phoneOf(visitor, SMALL_PHONE);
+    const schemes = ['light', 'dark'];
     for (const stop of stops) {
       await visit(phone, stop, async () => {
-        await inspect(phone.page, stop.join(' > '));
+        await inspect(phone.page, stop.join(' > '), schemes);
+        schemes.reverse();
         visited.add(new URL(phone.page.url()).pathname);
       });
     }
