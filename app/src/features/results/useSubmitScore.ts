@@ -18,7 +18,7 @@ interface Submission {
 export function useSubmitScore(
   match: Match,
   { isCorrection, picture, onDone }: Submission,
-): UseMutationResult<void, Error, FinishedScore> {
+): UseMutationResult<unknown, Error, FinishedScore> {
   const clubId = useDraftClub().id;
   const send = useSend();
   const addPhoto = useAddPhoto(match.id);
@@ -31,11 +31,14 @@ export function useSubmitScore(
       if (isCorrection) await send(api.correctResult, { id, body: entry });
       else await enqueue({ clubId, match: { id, competition, sideA, sideB, mySide }, entry });
       // The result is safe by now, whatever becomes of its photo.
-      if (picture) await addPhoto(picture).catch(showFailure);
+      const [photo] = await Promise.allSettled(picture ? [addPhoto(picture)] : []);
+      return photo;
     },
-    onSuccess() {
+    onSuccess(photo) {
       feelSuccess();
       onDone();
+      // Last, so that no news of the result covers it.
+      if (photo?.status === 'rejected') showFailure(photo.reason);
     },
   });
 }
