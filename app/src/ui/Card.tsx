@@ -66,7 +66,8 @@ const styles = StyleSheet.create({
   heading: { justifyContent: 'space-between' },
   // A thumb's room for the action adds little to the heading's height.
   action: { marginVertical: -space.sm },
-  joinedAbove: { borderTopLeftRadius: 0, borderTopRightRadius: 0, borderTopWidth: 0 },
+  // The edge keeps its width, since a list doesn't notice when a row's height changes by a point.
+  joinedAbove: { borderTopLeftRadius: 0, borderTopRightRadius: 0, borderTopColor: 'transparent' },
   joinedBelow: { borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
   section: { paddingTop: space.xs },
 });
