@@ -2,6 +2,7 @@ import { readdir, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { Context } from '@league/server/context.ts';
 import { sql, type RawBuilder } from 'kysely';
+import { finishJobs } from '../support/finishJobs.ts';
 
 /** All that the server holds: each table's rows as JSON, its held jobs, and its files' names. */
 export type Snapshot = Record<string, string[]>;
@@ -19,8 +20,9 @@ const HELD_JOBS = sql`pgboss.job where start_after > now() + interval '300 days'
 const ROW_END = '\x1e';
 
 /** From here on jobs are queued and never run, so nothing changes but by a request. */
-export async function watchStoredData({ db, jobs, settings }: Context): Promise<StoredData> {
-  await jobs.drain();
+export async function watchStoredData(ctx: Context): Promise<StoredData> {
+  const { db, jobs, settings } = ctx;
+  await finishJobs(ctx);
   const { enqueue } = jobs;
   jobs.enqueue = (within, job, payload) => enqueue(within, job, payload, A_YEAR);
 

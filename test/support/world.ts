@@ -14,6 +14,7 @@ import { readSettings, type Settings } from '@league/server/settings.ts';
 import { sql } from 'kysely';
 import { insertAccount } from './accounts.ts';
 import { emptyDatabase } from './emptyDatabase.ts';
+import { finishJobs } from './finishJobs.ts';
 import { createThrowawayDatabase } from './throwawayDatabase.ts';
 
 /** A real server on a throwaway database. */
@@ -95,11 +96,11 @@ export async function startWorld(options: WorldOptions = {}): Promise<World> {
         players: await Promise.all(names.map(async (name) => admit(club, await person(name)))),
       };
     },
-    finishJobs: queue.drain,
+    finishJobs: () => finishJobs(server.context()),
     async passTime(ms) {
       standIns.clock.advance(ms);
       for (const job of jobs.filter(({ cron }) => cron)) await queue.enqueue(db, job, {} as never);
-      await queue.drain();
+      await finishJobs(server.context());
     },
     async close() {
       await server.close();

@@ -24,8 +24,8 @@ export interface JobQueue {
     options?: { delaySeconds?: number },
   ) => Promise<void>;
   work: (jobs: readonly AnyJob[], context: () => Context) => Promise<void>;
-  /** Resolves when no job that is due is left. */
-  drain: () => Promise<void>;
+  /** Resolves when none of this name that is due is left. */
+  drain: (name: string) => Promise<void>;
   close: () => Promise<void>;
 }
 
@@ -70,8 +70,8 @@ export async function openJobQueue(connectionString: string, log: Logger): Promi
         });
       }
     },
-    async drain() {
-      while ((await boss.drain()).processed > 0);
+    async drain(name) {
+      await boss.drain(name);
     },
     close: () => boss.stop(),
   };
