@@ -3,6 +3,8 @@ import { chromiumLaunchOptions, PHONE } from './test/support/chromium.ts';
 import { WORKERS } from './test/support/workers.ts';
 
 const PRODUCTION = 'production.spec.ts';
+// A journey's page is closed before optimised code could repay the making of it.
+const SHORT_LIVED_PAGES = '--js-flags=--no-turbofan --no-maglev --min-semi-space-size=16';
 
 export default defineConfig({
   testDir: 'test/journeys',
@@ -24,7 +26,7 @@ export default defineConfig({
   use: {
     ...PHONE,
     reducedMotion: 'reduce',
-    launchOptions: chromiumLaunchOptions(),
+    launchOptions: chromiumLaunchOptions(SHORT_LIVED_PAGES),
     actionTimeout: 40_000,
     screenshot: 'only-on-failure',
   },

@@ -24,8 +24,8 @@ const test = journey.extend({
   },
 });
 
-const chromium = chromiumLaunchOptions();
-chromium.args.push(
+const chromium = chromiumLaunchOptions(
+  '--use-fake-ui-for-media-stream',
   '--use-fake-device-for-media-stream',
   `--use-file-for-fake-video-capture=${IN_FRONT_OF_CAMERA}`,
 );

@@ -9,7 +9,14 @@ export const PHONE = {
   timezoneId: 'Europe/London',
 } satisfies BrowserContextOptions;
 
-const USUAL_NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'chrome'];
+// The first draws no window round a page, which saves a sixth of a journey's time.
+const USUAL_NAMES = [
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+  'chrome',
+];
 
 const UNWANTED_FEATURES = [
   // Each context would render the address bar's pop-ups, which costs more than our app does.
@@ -20,7 +27,7 @@ const UNWANTED_FEATURES = [
   'MediaRouter,OptimizationHints,NetworkTimeServiceQuerying,AimEnabled,PreconnectToSearch',
 ];
 
-export function chromiumLaunchOptions(): LaunchOptions {
+export function chromiumLaunchOptions(...flags: string[]): LaunchOptions {
   const candidates = process.env.CHROMIUM_PATH ? [process.env.CHROMIUM_PATH] : USUAL_NAMES;
   const executablePath = candidates
     .map((name) => which.sync(name, { nothrow: true }))
@@ -28,7 +35,12 @@ export function chromiumLaunchOptions(): LaunchOptions {
   if (executablePath)
     return {
       executablePath,
-      args: ['--disable-quic', '--disable-gpu', `--disable-features=${UNWANTED_FEATURES.join()}`],
+      args: [
+        '--disable-quic',
+        '--disable-gpu',
+        `--disable-features=${UNWANTED_FEATURES.join()}`,
+        ...flags,
+      ],
     };
   console.error("Can't find Chromium: install it, or set CHROMIUM_PATH to where it is.");
   process.exit(1);
