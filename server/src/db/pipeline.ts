@@ -13,7 +13,7 @@ interface Waiting {
 }
 
 // One connection is one PostgreSQL process, so a longer queue is quicker when shared out.
-const MOST_TOGETHER = 8;
+const MOST_TOGETHER = 6;
 
 /**
  * Statements that are asked for in one turn of the event loop go down one connection in one write,
