@@ -25,6 +25,7 @@ export * from './Icon';
 export * from './layout';
 export * from './ListRow';
 export * from './Notice';
+export * from './NotLoadedScreen';
 export * from './openLink';
 export * from './PagedList';
 export * from './Picture';

@@ -2,7 +2,7 @@ import { api } from '@league/contract';
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useSend } from '../../api';
-import { NotLoaded, Screen, showToast } from '../../ui';
+import { NotLoadedScreen, showToast } from '../../ui';
 import { useClub } from '../clubs/currentClub';
 import { AnnouncementForm } from './AnnouncementForm';
 import { useAnnouncement } from './useAnnouncement';
@@ -16,11 +16,7 @@ export function EditAnnouncementScreen({ route }: StaticScreenProps<{ id: string
   const read = useAnnouncement(id);
 
   if (!read.data) {
-    return (
-      <Screen title={HEADING}>
-        <NotLoaded read={read} />
-      </Screen>
-    );
+    return <NotLoadedScreen title={HEADING} read={read} />;
   }
 
   const { title, body, targetSports } = read.data;

@@ -2,7 +2,7 @@ import { api, BOX_SIZE, competitionSettings, type Competition } from '@league/co
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useCheckedForm, useSend } from '../../api';
-import { DiscardGuard, NotLoaded, Screen, SubmitButton, useGoBack } from '../../ui';
+import { DiscardGuard, NotLoadedScreen, Screen, SubmitButton, useGoBack } from '../../ui';
 import { CompetitionFields } from './CompetitionFields';
 import { useCompetition } from './useCompetition';
 
@@ -11,11 +11,7 @@ const TITLE = 'Edit competition';
 export function EditCompetitionScreen({ route }: StaticScreenProps<{ id: string }>): ReactNode {
   const read = useCompetition(route.params.id);
   if (read.data) return <EditCompetition competition={read.data} />;
-  return (
-    <Screen title={TITLE}>
-      <NotLoaded read={read} />
-    </Screen>
-  );
+  return <NotLoadedScreen title={TITLE} read={read} />;
 }
 
 function EditCompetition({ competition }: { competition: Competition }): ReactNode {

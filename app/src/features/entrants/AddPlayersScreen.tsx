@@ -3,7 +3,7 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import Users from 'lucide-react-native/icons/users';
 import { useState, type ReactNode } from 'react';
 import { usePagedRead, useWrite } from '../../api';
-import { Button, count, itemsOf, NotLoaded, PagedList, Screen, useGoBack } from '../../ui';
+import { Button, count, itemsOf, NotLoadedScreen, PagedList, Screen, useGoBack } from '../../ui';
 import { useClub } from '../clubs/currentClub';
 import { useCompetition } from '../competitions/useCompetition';
 import { PickRow } from '../members/PickRow';
@@ -16,11 +16,7 @@ const TITLE = 'Add players';
 export function AddPlayersScreen({ route }: StaticScreenProps<{ id: string }>): ReactNode {
   const read = useCompetition(route.params.id);
   if (read.data) return <AddPlayers competition={read.data} />;
-  return (
-    <Screen title={TITLE}>
-      <NotLoaded read={read} />
-    </Screen>
-  );
+  return <NotLoadedScreen title={TITLE} read={read} />;
 }
 
 function AddPlayers({ competition: { id, format } }: { competition: Competition }): ReactNode {

@@ -2,7 +2,7 @@ import { api, sideSizeOf, type Night } from '@league/contract';
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useWrite } from '../../api';
-import { Button, NotLoaded, Screen, showToast, useGoBack } from '../../ui';
+import { Button, NotLoadedScreen, Screen, showToast, useGoBack } from '../../ui';
 import { PlayerPicker } from './PlayerPicker';
 import { useNight } from './useNight';
 import { describeTurnout } from './wording';
@@ -12,11 +12,7 @@ const TITLE = "Who's here";
 export function AttendanceScreen({ route }: StaticScreenProps<{ id: string }>): ReactNode {
   const read = useNight(route.params.id);
   if (read.data) return <Attendance night={read.data} />;
-  return (
-    <Screen title={TITLE}>
-      <NotLoaded read={read} />
-    </Screen>
-  );
+  return <NotLoadedScreen title={TITLE} read={read} />;
 }
 
 /** Each tick is saved as it is made. */

@@ -2,7 +2,7 @@ import { api, sideSizeOf, type Reply } from '@league/contract';
 import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useRead } from '../../api';
-import { DiscardGuard, NotLoaded, Screen, Section, SubmitButton } from '../../ui';
+import { DiscardGuard, NotLoadedScreen, Screen, Section, SubmitButton } from '../../ui';
 import { useClub } from '../clubs/currentClub';
 import { PlayerPicker } from './PlayerPicker';
 import { SetupSettings } from './SetupSettings';
@@ -16,11 +16,7 @@ export function NewNightScreen(): ReactNode {
   // A form reads its defaults once, so it mustn't start from the saved copy of an older night.
   if (read.data && (read.isFetchedAfterMount || !read.isFetching))
     return <NewNight {...read.data} />;
-  return (
-    <Screen title={TITLE}>
-      <NotLoaded read={read} />
-    </Screen>
-  );
+  return <NotLoadedScreen title={TITLE} read={read} />;
 }
 
 function NewNight({ settings, players }: Reply<typeof api.getLastNight>): ReactNode {

@@ -2,7 +2,7 @@ import { api, Refusal } from '@league/contract';
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useRead } from '../../api';
-import { NotLoaded, Screen } from '../../ui';
+import { NotLoadedScreen } from '../../ui';
 import { useClub } from '../clubs/currentClub';
 import { SponsorForm } from './SponsorForm';
 
@@ -11,8 +11,9 @@ export function EditSponsorScreen({ route }: StaticScreenProps<{ id: string }>):
   const sponsor = data?.sponsors.find(({ id }) => id === route.params.id);
   if (sponsor) return <SponsorForm sponsor={sponsor} />;
   return (
-    <Screen title="Edit sponsor">
-      <NotLoaded read={{ data, refetch, error: data ? Refusal.notFound() : error }} />
-    </Screen>
+    <NotLoadedScreen
+      title="Edit sponsor"
+      read={{ data, refetch, error: data ? Refusal.notFound() : error }}
+    />
   );
 }
