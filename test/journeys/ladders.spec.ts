@@ -2,7 +2,7 @@ import { api } from '@league/contract';
 import { addByName, challenge, confirm, startCompetition } from '@league/dev/actors/index.ts';
 import { DAY_MS } from '@league/rules';
 import { expect, test } from '../support/journey.ts';
-import { enterWin } from '../support/signal.ts';
+import { enterWin } from '../support/scoring.ts';
 
 const LADDER = { name: 'Club Ladder', type: 'ladder' } as const;
 

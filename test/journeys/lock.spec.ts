@@ -1,7 +1,8 @@
 import { api } from '@league/contract';
 import { MINUTE_MS } from '@league/rules';
 import { expect, test } from '../support/journey.ts';
-import { enterWin, setSignal } from '../support/signal.ts';
+import { enterWin } from '../support/scoring.ts';
+import { setSignal } from '../support/signal.ts';
 import { smallBox } from '../support/smallBox.ts';
 
 const LOCKED = 'Racket League is locked';

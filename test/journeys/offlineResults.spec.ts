@@ -3,7 +3,8 @@ import { choose, openCheckout } from '@league/dev/actors/billing.ts';
 import { confirm, enter } from '@league/dev/actors/index.ts';
 import { DAY_MS } from '@league/rules';
 import { expect, test } from '../support/journey.ts';
-import { enterWin, relaunch, setSignal, storedOn, waitUntilSaved } from '../support/signal.ts';
+import { enterWin } from '../support/scoring.ts';
+import { relaunch, setSignal, storedOn, waitUntilSaved } from '../support/signal.ts';
 import { smallBox } from '../support/smallBox.ts';
 
 test.beforeEach(({ allowFailedRequests }) => allowFailedRequests('net::ERR_'));

@@ -6,7 +6,8 @@ import { apply, enter, everyPage, startCompetition } from '@league/dev/actors/in
 import { DAY_MS, dayIn, HOUR_MS } from '@league/rules';
 import { WEB_DIR } from '../support/buildWebApp.ts';
 import { expect, test } from '../support/journey.ts';
-import { relaunch, setSignal, submitWin, waitUntilSaved } from '../support/signal.ts';
+import { submitWin } from '../support/scoring.ts';
+import { relaunch, setSignal, waitUntilSaved } from '../support/signal.ts';
 import { smallBox } from '../support/smallBox.ts';
 import { startWorld } from '../support/world.ts';
 

@@ -9,7 +9,8 @@ import { DEMO_DATA, STAND_INS, tracesOfDevIn } from '../support/devTraces.ts';
 import { createInstallation } from '../support/installation.ts';
 import { expect, test as journey } from '../support/journey.ts';
 import { PROJECT_ROOT } from '../support/productionServer.ts';
-import { enterWin, waitUntilSaved } from '../support/signal.ts';
+import { enterWin } from '../support/scoring.ts';
+import { waitUntilSaved } from '../support/signal.ts';
 
 const IN_FRONT_OF_CAMERA = join(tmpdir(), `league-camera-${process.pid}.mjpeg`);
 

@@ -1,6 +1,6 @@
 import { enter, startCompetition } from '@league/dev/actors/index.ts';
 import { expect, test } from '../support/journey.ts';
-import { enterWin } from '../support/signal.ts';
+import { enterWin } from '../support/scoring.ts';
 import { smallBox } from '../support/smallBox.ts';
 
 // Here sheets slide, as they do for most people.
