@@ -18,17 +18,15 @@ export function* challengesAreKept(club: Club, { matches, entrants }: Stored): F
     const opponent = within({ id: competitionId }, entrants).find(({ memberIds }) =>
       memberIds.every((memberId) => sideB.includes(memberId)),
     );
-    // Someone who left with no result has no entrant any more.
-    const isOpponent = (entrantId: string): boolean =>
-      entrants.find((each) => each.id === entrantId) === opponent;
-    const index = unmatched.findIndex(
-      ({ userId, input }) =>
-        challengers.includes(userId) &&
-        input.id === competitionId &&
-        isOpponent(input.body.opponentId),
+    const theirs = unmatched.filter(
+      ({ userId, input }) => challengers.includes(userId) && input.id === competitionId,
     );
-    if (index < 0) yield ['doubled', `challenge ${id} is one more than was sent`];
-    else unmatched.splice(index, 1);
+    // Someone who leaves with no result loses their entrant, and gets another if they come back.
+    const request =
+      theirs.find(({ input }) => input.body.opponentId === opponent?.id) ??
+      theirs.find(({ input }) => !entrants.some((each) => each.id === input.body.opponentId));
+    if (request) unmatched.splice(unmatched.indexOf(request), 1);
+    else yield ['doubled', `challenge ${id} is one more than was sent`];
   }
 }
 
