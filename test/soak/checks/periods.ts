@@ -61,9 +61,15 @@ export function* entryRequestsAreKept(club: Club, stored: Stored): Findings {
 }
 
 export function* nobodyAwayIsChallenged(club: Club): Findings {
+  // Challenging the same opponent again is answered with the open challenge, and makes none.
+  const byChallenge = Map.groupBy(
+    club.ledger.acknowledged(api.sendChallenge),
+    ({ reply }) => reply.id,
+  );
+  const openings = [...byChallenge.values()].flatMap((requests) => requests.slice(0, 1));
   for (const away of club.ledger.acknowledged(api.setAway)) {
     const member = stayerWith(club, away.userId);
-    for (const { reply, sentAt, answeredAt } of club.ledger.acknowledged(api.sendChallenge)) {
+    for (const { reply, sentAt, answeredAt } of openings) {
       const isWhileAway = sentAt > away.answeredAt && dayOf(answeredAt) <= (away.reply.until ?? '');
       if (isWhileAway && [...reply.sideA, ...reply.sideB].some(({ id }) => id === member?.id))
         yield ['wrong', `challenge ${reply.id} was made while a player was away`];
