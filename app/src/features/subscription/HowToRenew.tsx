@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { Button, Card, openLink, Text } from '../../ui';
 import { useClub } from '../clubs/currentClub';
 
-/** For a server that takes no cards, whose operator extends each club by hand. */
+/** For a server that takes no cards, whose operator extends each club by command. */
 export function HowToRenew({ email }: { email: string | null }): ReactNode {
   const { id, name } = useClub();
   const subject = encodeURIComponent(`Renew ${name}`);
