@@ -36,10 +36,3 @@ export function derive<Inputs extends unknown[], Value>(
   if (!inputs.some((input) => input instanceof Slot)) return compute(...(inputs as Inputs));
   return new Slot((run) => compute(...(inputs.map((input) => fill(input, run)) as Inputs)));
 }
-
-export function fieldOf<Value, Key extends keyof Value>(
-  slot: Slot<Value>,
-  key: Key,
-): Slot<Value[Key]> {
-  return new Slot((run) => slot.valueIn(run)[key]);
-}

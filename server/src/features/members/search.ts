@@ -4,7 +4,7 @@ import type { ClubContext } from '../../context.ts';
 import { preparePage, type PageQuery } from '../../db/page.ts';
 import type { ClubScope, Slots } from '../../db/prepare.ts';
 import { remembered } from '../../db/remembered.ts';
-import { fieldOf } from '../../db/slot.ts';
+import { derive } from '../../db/slot.ts';
 
 interface SearchQuery extends PageQuery {
   search?: string;
@@ -19,7 +19,8 @@ export function prepareSearch<Args extends unknown[], Tables, From extends keyof
       // `searchable` also strips the wildcards of `like`.
       const tests = Array.from(
         { length: count },
-        (_, at) => sql<boolean>`m.search_name like '%' || searchable(${fieldOf(words, at)}) || '%'`,
+        (_, at) =>
+          sql<boolean>`m.search_name like '%' || searchable(${derive((all: string[]) => all[at], words)}) || '%'`,
       );
       return ordered(scope, ...args).where((is) => is.and(tests));
     }),
