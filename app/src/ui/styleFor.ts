@@ -9,7 +9,9 @@ export function styleFor<Value, Style extends TextStyle>(
 ): (value: Value) => Style {
   const made = new Map<Value, Style>();
   return (value) => {
-    const style = made.get(value) ?? StyleSheet.create({ style: describe(value) }).style;
+    const known = made.get(value);
+    if (known) return known;
+    const { style } = StyleSheet.create({ style: describe(value) });
     made.set(value, style);
     return style;
   };
