@@ -14,13 +14,13 @@ import { useRotation } from './useRotation';
 export function SponsorStrip(): ReactNode {
   const { sponsors = [] } = useRead(api.listSponsors, { id: useClub().id }).data ?? {};
   const active = sponsors.filter((sponsor) => sponsor.active);
-  const { index, isTurning, pause, next } = useRotation(active.length);
+  const { index, isTurning, isFirstTurn, pause, next } = useRotation(active.length);
   const shown = active[index];
   if (!shown) return null;
 
   return (
     <Card role="region" aria-label="Sponsors" gap="none" style={styles.strip}>
-      <FadeIn key={shown.id} instant={!isTurning} style={styles.turn}>
+      <FadeIn key={shown.id} instant={isFirstTurn || !isTurning} style={styles.turn}>
         <SponsorTurn sponsor={shown} />
       </FadeIn>
       {active.length > 1 && (

@@ -7,6 +7,7 @@ const TURN_MS = 6000;
 export interface Rotation {
   index: number;
   isTurning: boolean;
+  isFirstTurn: boolean;
   pause: () => void;
   next: () => void;
 }
@@ -29,6 +30,7 @@ export function useRotation(total: number): Rotation {
   return {
     index: turn % total,
     isTurning,
+    isFirstTurn: turn === 0,
     pause: () => setTurning(false),
     next: () => setTurn(turn + 1),
   };
